@@ -1,0 +1,93 @@
+import type { Day } from '../dates/days.ts';
+import {
+  DOCUMENT_STATUSES,
+  DOCUMENT_TYPES,
+  type BillingDocument,
+  type DocumentStatus,
+  type DocumentType,
+} from '../schemas/document.ts';
+import { isEditable, isOwed, statusOn } from './status.ts';
+
+export type ActionSubject = Pick<
+  BillingDocument,
+  | 'type'
+  | 'status'
+  | 'number'
+  | 'is_deposit'
+  | 'valid_until'
+  | 'total_cents'
+  | 'credited_cents'
+  | 'balance_cents'
+  | 'final_invoice_id'
+  | 'related'
+>;
+
+interface ActionRule {
+  types: readonly DocumentType[];
+  from: readonly DocumentStatus[];
+  /** Set on the actions that `POST /documents/{id}/status` performs. */
+  to?: DocumentStatus;
+  when?: (document: ActionSubject) => boolean;
+}
+
+const DELIVERED = DOCUMENT_STATUSES.filter((status) => status !== 'draft');
+
+const isUnconverted = (quote: ActionSubject): boolean => quote.final_invoice_id === null;
+const isUninvoiced = (quote: ActionSubject): boolean =>
+  isUnconverted(quote) && !quote.related.some(({ relation }) => relation === 'deposit');
+const isCreditable = (invoice: ActionSubject): boolean =>
+  invoice.credited_cents < invoice.total_cents;
+
+/** The status table. The server enforces it, and the app shows a button for each row that applies. */
+const ACTION_RULES = {
+  edit: { types: DOCUMENT_TYPES, from: ['draft'], when: isEditable },
+  send: { types: DOCUMENT_TYPES, from: ['draft'] },
+  accept: { types: ['quote'], from: ['sent', 'expired'], to: 'accepted' },
+  decline: { types: ['quote'], from: ['sent', 'expired'], to: 'declined' },
+  convert: { types: ['quote'], from: ['accepted'], when: isUnconverted },
+  deposit: { types: ['quote'], from: ['accepted'], when: isUnconverted },
+  reopen: { types: ['quote'], from: ['accepted', 'declined'], to: 'sent', when: isUninvoiced },
+  mark_paid: {
+    types: ['invoice'],
+    from: ['sent'],
+    to: 'paid',
+    when: (invoice) => isOwed(invoice) || invoice.total_cents === 0,
+  },
+  record_payment: { types: ['invoice'], from: ['sent'], when: isOwed },
+  remind: { types: ['invoice'], from: ['sent'], when: isOwed },
+  resend: { types: DOCUMENT_TYPES, from: DELIVERED },
+  credit: { types: ['invoice'], from: ['sent', 'paid'], when: isCreditable },
+  correct: { types: ['invoice'], from: ['sent', 'paid'], when: isCreditable },
+  duplicate: {
+    types: ['quote', 'invoice'],
+    from: DOCUMENT_STATUSES,
+    when: (document) => !document.is_deposit,
+  },
+  delete: { types: DOCUMENT_TYPES, from: ['draft'], when: isEditable },
+} satisfies Record<string, ActionRule>;
+
+export type DocumentAction = keyof typeof ACTION_RULES;
+
+const RULES: Record<DocumentAction, ActionRule> = ACTION_RULES;
+const ACTIONS = Object.keys(RULES) as DocumentAction[];
+
+export function isAllowed(action: DocumentAction, document: ActionSubject, today: Day): boolean {
+  const { types, from, when } = RULES[action];
+  return (
+    types.includes(document.type) &&
+    from.includes(statusOn(document, today)) &&
+    (when?.(document) ?? true)
+  );
+}
+
+export function allowedActions(document: ActionSubject, today: Day): DocumentAction[] {
+  return ACTIONS.filter((action) => isAllowed(action, document, today));
+}
+
+export function statusAfter(action: DocumentAction): DocumentStatus | undefined {
+  return RULES[action].to;
+}
+
+export function canMoveTo(status: DocumentStatus, document: ActionSubject, today: Day): boolean {
+  return allowedActions(document, today).some((action) => statusAfter(action) === status);
+}

@@ -1,0 +1,3 @@
+export * from './actions.ts';
+export * from './draft.ts';
+export * from './status.ts';

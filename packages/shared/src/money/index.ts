@@ -1,0 +1,5 @@
+export * from './arithmetic.ts';
+export * from './currencies.ts';
+export * from './format.ts';
+export * from './parse.ts';
+export * from './totals.ts';
