@@ -1,0 +1,75 @@
+import { friendlyFormatIBAN } from 'ibantools';
+import { renderSVG } from 'uqr';
+import { homeWorkStatement, paymentNotes } from '../legal/mentions.ts';
+import { factList } from './facts.ts';
+import { html, Markup, typed, type Content } from './html.ts';
+import { sepaPayload } from './sepa.ts';
+import type { Sheet } from './sheet.ts';
+
+/** Longer than this, a text takes the page's whole width instead of a column. */
+const MAX_COLUMN_CHARS = 400;
+
+export function remarks({ document, seller, labels }: Sheet): Content {
+  const terms = document.type === 'credit_note' ? null : seller.payment_terms;
+  const texts = [document.notes, terms];
+  if (!texts.some(Boolean)) return null;
+  const fitSideBySide = texts.every((text) => text && text.length <= MAX_COLUMN_CHARS);
+  const remark = (heading: string, text: string | null): Content =>
+    text &&
+    html`<div>
+      <h2>${heading}</h2>
+      <p>${typed(text)}</p>
+    </div>`;
+  return html`<section class="${fitSideBySide ? 'columns' : 'stack'}">
+    ${remark(labels.notes, document.notes)}${remark(labels.paymentTerms, terms)}
+  </section>`;
+}
+
+export function bankDetails({ document, seller, labels, totals }: Sheet): Content {
+  const { iban, bic } = seller;
+  if (document.type !== 'invoice' || iban === null) return null;
+  const name = seller.account_holder ?? seller.legal_name ?? seller.business_name;
+  const { currency, number: reference } = document;
+  const payload = sepaPayload({ name, iban, bic, currency, reference, cents: totals.total_cents });
+  return html`<section class="bank">
+    <div>
+      <h2>${labels.payByTransfer}</h2>
+      ${factList('rows', [
+        [labels.accountHolder, name],
+        ['IBAN', friendlyFormatIBAN(iban)],
+        ['BIC', bic],
+        [labels.paymentReference, reference],
+      ])}
+    </div>
+    ${
+      payload &&
+      html`<figure>
+        <figcaption>${labels.scanToPay}</figcaption>
+        ${new Markup(renderSVG(payload, { ecc: 'M', border: 4, pixelSize: 1 }))}
+      </figure>`
+    }
+  </section>`;
+}
+
+export function signatureBlock(sheet: Sheet): Content {
+  const { document, labels } = sheet;
+  if (document.type !== 'quote') return null;
+  return html`<section class="columns acceptance">
+    <div>
+      <h2>${labels.acceptance}</h2>
+      <p>${labels.howToAccept}</p>
+      <p class="details">${homeWorkStatement(sheet)}</p>
+    </div>
+    <div>
+      <div class="signature"><span>${labels.date}</span><span>${labels.signature}</span></div>
+    </div>
+  </section>`;
+}
+
+export function smallPrint(sheet: Sheet): Content {
+  const { document, seller } = sheet;
+  const notes = document.type === 'invoice' ? paymentNotes(sheet) : [];
+  const texts = [notes.map(({ text }) => text).join(' '), seller.insurance, seller.legal_text];
+  if (!texts.some(Boolean)) return null;
+  return html`<footer>${texts.map((text) => text && html`<p>${typed(text)}</p>`)}</footer>`;
+}

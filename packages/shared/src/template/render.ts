@@ -1,0 +1,55 @@
+import type { Printable } from '../schemas/printing.ts';
+import { bankDetails, remarks, signatureBlock, smallPrint } from './closing.ts';
+import { references, summary } from './facts.ts';
+import { masthead, parties } from './heading.ts';
+import { html, Markup } from './html.ts';
+import { lineTable } from './lines.ts';
+import { paletteFor } from './palette.ts';
+import { sheetOf } from './sheet.ts';
+import { pageRule, styles } from './styles.ts';
+import { totalsBlock } from './totals.ts';
+
+const NO_SCRIPT_NO_NETWORK = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
+
+const SECTIONS = [
+  masthead,
+  parties,
+  summary,
+  references,
+  lineTable,
+  totalsBlock,
+  remarks,
+  bankDetails,
+  signatureBlock,
+  smallPrint,
+];
+
+export interface RenderOptions {
+  /** iOS takes its margins from the print call, and would add the style sheet's to them. */
+  marginsFrom?: 'css' | 'printer';
+}
+
+/** The one document template: a whole HTML page that needs no script, font or network. */
+export function renderDocument(
+  printable: Printable,
+  { marginsFrom = 'css' }: RenderOptions = {},
+): string {
+  const sheet = sheetOf(printable);
+  const { document, seller, labels, title, language } = sheet;
+  const name = `${title} ${document.number ?? `(${labels.draft})`}`;
+  const page = marginsFrom === 'css' ? pageRule(name, labels.page) : '';
+  const styleElement = `<style>${page}${styles(paletteFor(seller.accent_color))}</style>`;
+  return html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta http-equiv="Content-Security-Policy" content="${NO_SCRIPT_NO_NETWORK}" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${name}</title>
+        ${new Markup(styleElement)}
+      </head>
+      <body>
+        ${SECTIONS.map((section) => section(sheet))}
+      </body>
+    </html>`.source;
+}
