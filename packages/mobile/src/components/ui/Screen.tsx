@@ -1,0 +1,93 @@
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, makeStyles, size, space } from '@/theme';
+import type { IconButtonProps } from './IconButton';
+import { ScreenHeader } from './ScreenHeader';
+
+/** What a layout wants under the header of each of its screens, such as the offline strip. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  title: string;
+  /** A tab has no way back, and the tab bar already clears the home bar. */
+  tab?: boolean;
+  back?: boolean;
+  headerActions?: IconButtonProps[];
+  /** Stays under the header, from edge to edge. */
+  banner?: ReactNode;
+  /** False when the content scrolls by itself, as a list does. It then pads itself too. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  tab,
+  back = !tab,
+  headerActions,
+  banner,
+  scroll = true,
+  scrollRef,
+  refreshControl,
+  footer,
+  fab,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const layoutBanner = use(ScreenBannerContext);
+  const { bottom } = useSafeAreaInsets();
+  const homeBar = tab ? 0 : bottom;
+
+  return (
+    // Android draws from edge to edge and doesn't resize for the keyboard, so it pads like iOS.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      style={styles.screen}
+    >
+      <ScreenHeader title={title} back={back} actions={headerActions} />
+      {layoutBanner}
+      {banner}
+      <View style={styles.body}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, Boolean(fab) && styles.clearOfFab]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fixed}>{children}</View>
+        )}
+        {fab ? (
+          <View style={styles.fabLayer}>
+            <View style={styles.fab}>{fab}</View>
+          </View>
+        ) : null}
+      </View>
+      <View style={[Boolean(footer) && styles.footerBar, { paddingBottom: homeBar }]}>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  clearOfFab: { paddingBottom: size.fabClearance },
+  fixed: { ...column, flex: 1 },
+  fabLayer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  fab: { ...column, alignItems: 'flex-end', padding: space.lg, pointerEvents: 'box-none' },
+  footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

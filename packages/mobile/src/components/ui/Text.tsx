@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { textStyles, useTheme, type ColorName, type TextVariant } from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Digits of equal width, so that amounts line up. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        textStyles[variant],
+        { color: colors[color], textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,41 @@
+import {
+  formatDay,
+  formatMoney,
+  formatPercent,
+  formatQuantity,
+  type Day,
+  type Unit,
+} from '@saybill/shared';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/i18n';
+
+export interface Format {
+  money: (cents: number, currency: string) => string;
+  percent: (basisPoints: number) => string;
+  day: (day: Day, pattern?: string) => string;
+  /** "3", or "3 days" when given a unit. */
+  quantity: (quantity: number, unit?: Unit) => string;
+}
+
+/** The shared formatters, in the app's language. */
+export function useFormat(): Format {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return useMemo(
+    () => ({
+      money: (cents, currency) => formatMoney(cents, currency, language),
+      percent: (basisPoints) => formatPercent(basisPoints, language),
+      day: (day, pattern) => formatDay(day, language, pattern),
+      quantity: (quantity, unit) => {
+        const figure = formatQuantity(quantity, language);
+        if (!unit) return figure;
+        // French stays singular below two: "1,5 jour".
+        const isSingular = language === 'fr' ? quantity < 2 : quantity === 1;
+        return `${figure} ${t(isSingular ? `unitSingular.${unit}` : `unitPlural.${unit}`)}`;
+      },
+    }),
+    [language, t],
+  );
+}

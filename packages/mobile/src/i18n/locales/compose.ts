@@ -1,0 +1,5 @@
+const en = {};
+
+const fr: typeof en = {};
+
+export const compose = { en, fr };

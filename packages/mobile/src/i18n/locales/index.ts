@@ -1,0 +1,15 @@
+export { auth } from './auth';
+export { clients } from './clients';
+export { common } from './common';
+export { compose } from './compose';
+export { documents } from './documents';
+export { editor } from './editor';
+export { errors } from './errors';
+export { overview } from './overview';
+export { payments } from './payments';
+export { profile } from './profile';
+export { send } from './send';
+export { services } from './services';
+export { sync } from './sync';
+export { transfer } from './transfer';
+export { validation } from './validation';
