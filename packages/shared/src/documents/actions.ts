@@ -5,6 +5,7 @@ import {
   type BillingDocument,
   type DocumentStatus,
   type DocumentType,
+  type Relation,
 } from '../schemas/document.ts';
 import { isEditable, isOwed, statusOn } from './status.ts';
 
@@ -32,16 +33,31 @@ interface ActionRule {
 
 const DELIVERED = DOCUMENT_STATUSES.filter((status) => status !== 'draft');
 
+const has = (document: ActionSubject, relation: Relation): boolean =>
+  document.related.some((other) => other.relation === relation);
+
 const isUnconverted = (quote: ActionSubject): boolean => quote.final_invoice_id === null;
 const isUninvoiced = (quote: ActionSubject): boolean =>
-  isUnconverted(quote) && !quote.related.some(({ relation }) => relation === 'deposit');
+  isUnconverted(quote) && !has(quote, 'deposit');
 const isCreditable = (invoice: ActionSubject): boolean =>
   invoice.credited_cents < invoice.total_cents;
+
+/** Once the final invoice exists, no deposit is sent or replaced. */
+export function isLateDeposit(document: ActionSubject): boolean {
+  return document.is_deposit && has(document, 'final_invoice');
+}
+
+function isCorrectable(invoice: ActionSubject): boolean {
+  if (has(invoice, 'replaced_by') || isLateDeposit(invoice)) return false;
+  // A quote converts once, so only a correction can bill it again after a full credit.
+  const isFinalInvoice = !invoice.is_deposit && has(invoice, 'quote');
+  return isCreditable(invoice) || (isFinalInvoice && invoice.credited_cents > 0);
+}
 
 /** The status table. The server enforces it, and the app shows a button for each row that applies. */
 const ACTION_RULES = {
   edit: { types: DOCUMENT_TYPES, from: ['draft'], when: isEditable },
-  send: { types: DOCUMENT_TYPES, from: ['draft'] },
+  send: { types: DOCUMENT_TYPES, from: ['draft'], when: (draft) => !isLateDeposit(draft) },
   accept: { types: ['quote'], from: ['sent', 'expired'], to: 'accepted' },
   decline: { types: ['quote'], from: ['sent', 'expired'], to: 'declined' },
   convert: { types: ['quote'], from: ['accepted'], when: isUnconverted },
@@ -57,7 +73,7 @@ const ACTION_RULES = {
   remind: { types: ['invoice'], from: ['sent'], when: isOwed },
   resend: { types: DOCUMENT_TYPES, from: DELIVERED },
   credit: { types: ['invoice'], from: ['sent', 'paid'], when: isCreditable },
-  correct: { types: ['invoice'], from: ['sent', 'paid'], when: isCreditable },
+  correct: { types: ['invoice'], from: ['sent', 'paid'], when: isCorrectable },
   duplicate: {
     types: ['quote', 'invoice'],
     from: DOCUMENT_STATUSES,

@@ -1,5 +1,6 @@
 import { daysBetween, plusDays, type Day } from '../dates/days.ts';
 import { DEFAULTS, LIMITS } from '../limits.ts';
+import { hasNegativeRate } from '../money/portions.ts';
 import { grossCents, type Totals } from '../money/totals.ts';
 import type { DocumentSettings, DocumentType } from '../schemas/document.ts';
 import type { FieldErrors } from '../schemas/errors.ts';
@@ -76,7 +77,7 @@ export function draftProblems(
     problems.discount = 'discount_too_large';
   } else if (Math.max(totals.lines_cents, grossCents(totals.job_rates)) > LIMITS.maxCents) {
     problems.lines = 'too_large';
-  } else if (totals.total_cents < 0) {
+  } else if (hasNegativeRate(totals.vat_breakdown)) {
     problems.lines = 'below_deposits';
   }
   return problems;

@@ -1,3 +1,6 @@
 export * from './actions.ts';
 export * from './draft.ts';
+export * from './numbers.ts';
+export * from './parts.ts';
+export * from './send-blockers.ts';
 export * from './status.ts';

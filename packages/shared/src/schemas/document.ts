@@ -183,6 +183,7 @@ export const relatedDocumentSchema = documentSummarySchema
     ]),
   });
 export type RelatedDocument = z.infer<typeof relatedDocumentSchema>;
+export type Relation = RelatedDocument['relation'];
 
 export const documentSchema = z.object({
   ...documentSummarySchema.shape,
