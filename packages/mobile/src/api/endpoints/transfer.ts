@@ -1,0 +1,7 @@
+import type { Http } from '../http';
+
+export type TransferApi = object;
+
+export function transferApi(_http: Http): TransferApi {
+  return {};
+}

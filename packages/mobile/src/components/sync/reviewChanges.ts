@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function reviewChanges(): void {
+  router.push('/changes');
+}

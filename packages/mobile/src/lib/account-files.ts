@@ -1,0 +1,20 @@
+import { Directory, Paths } from 'expo-file-system';
+
+/** The system may clear `temporary` files when it needs the space. */
+export type Lifetime = 'kept' | 'temporary';
+
+function folderOf(profileId: string, lifetime: Lifetime): Directory {
+  return new Directory(lifetime === 'kept' ? Paths.document : Paths.cache, 'accounts', profileId);
+}
+
+/** Where an account's files go on the phone, so that signing out can wipe them. */
+export function accountFolder(profileId: string, lifetime: Lifetime): Directory {
+  const folder = folderOf(profileId, lifetime);
+  folder.create({ intermediates: true, idempotent: true });
+  return folder;
+}
+
+export function removeAccountFiles(profileId: string): void {
+  for (const folder of [folderOf(profileId, 'kept'), folderOf(profileId, 'temporary')])
+    if (folder.exists) folder.delete();
+}

@@ -1,0 +1,57 @@
+import { logoSchema, type Profile } from '@saybill/shared';
+import type { QueryObserverOptions } from '@tanstack/react-query';
+import { z } from 'zod';
+import { CACHE_FOLDER } from '../offline/copy-layout';
+import type { RecordKind } from '../offline/record-kinds';
+import type { Account } from './account';
+import { queryKeys } from './query-cache';
+
+const MINUTE_MS = 60_000;
+const STORED_LOGO = `${CACHE_FOLDER}logo`;
+const storedLogoSchema = logoSchema.extend({ id: z.string() });
+
+export function profileQuery(account: Account): QueryObserverOptions<Profile> {
+  return {
+    queryKey: queryKeys.profile,
+    queryFn: async ({ signal }) => {
+      const profile = await account.api.profile.get({ signal });
+      if (!signal.aborted) account.setProfile(profile);
+      void account.queries.prefetchQuery(logoQuery(account, profile.logo_id));
+      return profile;
+    },
+  };
+}
+
+/** Refreshes the offline copy, which holds the data itself. */
+export function offlineCopyQuery(account: Account, kind: RecordKind): QueryObserverOptions<null> {
+  return {
+    queryKey: queryKeys.offlineCopy(kind),
+    queryFn: () => account.records.refresh(kind).then(() => null),
+    staleTime: MINUTE_MS,
+    refetchOnWindowFocus: true,
+    refetchInterval: (query) => (query.state.status === 'error' ? MINUTE_MS : 10 * MINUTE_MS),
+  };
+}
+
+/** A logo's data URI. The current logo is kept on the device, so that drafts print it offline. */
+export function logoQuery(
+  { api, profile, records: { storage } }: Account,
+  id: string | null,
+): QueryObserverOptions<string | null> {
+  return {
+    queryKey: queryKeys.logo(id),
+    queryFn: async () => {
+      if (id === null) return null;
+      const stored = storedLogoSchema.safeParse(await storage.read(STORED_LOGO)).data;
+      if (stored?.id === id) return stored.data_uri;
+
+      const { data_uri } = await api.profile.logo(id);
+      if (id === profile.getState().logo_id)
+        await storage.writeIfRoom(STORED_LOGO, JSON.stringify({ id, data_uri }));
+      return data_uri;
+    },
+    staleTime: 'static',
+    networkMode: 'always',
+    retry: false,
+  };
+}
