@@ -1,4 +1,7 @@
-import { checkVAT, countries } from 'jsvat-next';
+import * as jsvat from 'jsvat-next';
+
+// Node finds no names in this minified CommonJS package, so it offers them only as the default.
+const { checkVAT, countries } = jsvat.default ?? jsvat;
 
 const SIREN_DIGITS = 9;
 /** La Poste has too many sites for the usual check digit, so only its SIREN can be checked. */

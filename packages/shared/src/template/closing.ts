@@ -5,24 +5,27 @@ import { factList } from './facts.ts';
 import { html, Markup, typed, type Content } from './html.ts';
 import { sepaPayload } from './sepa.ts';
 import type { Sheet } from './sheet.ts';
+import { totalsBlock } from './totals.ts';
 
-/** Longer than this, a text takes the page's whole width instead of a column. */
-const MAX_COLUMN_CHARS = 400;
+/** Notes and terms up to this length fill the space beside the totals; longer ones go below. */
+const MAX_ASIDE_CHARS = 400;
 
-export function remarks({ document, seller, labels }: Sheet): Content {
+export function totalsAndRemarks(sheet: Sheet): Content {
+  const { document, seller, labels } = sheet;
   const terms = document.type === 'credit_note' ? null : seller.payment_terms;
-  const texts = [document.notes, terms];
-  if (!texts.some(Boolean)) return null;
-  const fitSideBySide = texts.every((text) => text && text.length <= MAX_COLUMN_CHARS);
   const remark = (heading: string, text: string | null): Content =>
     text &&
-    html`<div>
-      <h2>${heading}</h2>
-      <p>${typed(text)}</p>
-    </div>`;
-  return html`<section class="${fitSideBySide ? 'columns' : 'stack'}">
-    ${remark(labels.notes, document.notes)}${remark(labels.paymentTerms, terms)}
-  </section>`;
+    html`<h2>${heading}</h2>
+      <p>${typed(text)}</p>`;
+  const remarks = [remark(labels.notes, document.notes), remark(labels.paymentTerms, terms)];
+  const fitAside = [document.notes, terms].join('').length <= MAX_ASIDE_CHARS;
+  return [
+    html`<section class="columns reckoning">
+      <aside>${fitAside && remarks}</aside>
+      ${totalsBlock(sheet)}
+    </section>`,
+    !fitAside && html`<section>${remarks}</section>`,
+  ];
 }
 
 export function bankDetails({ document, seller, labels, totals }: Sheet): Content {

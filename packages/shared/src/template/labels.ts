@@ -62,7 +62,7 @@ const en = {
   paymentReference: 'Reference',
   scanToPay: 'Scan with your banking app',
   acceptance: 'Acceptance',
-  howToAccept: 'To accept this quote, date and sign it, then send it back.',
+  howToAccept: 'To accept this quote, return it dated and signed.',
   date: 'Date',
   signature: 'Client’s signature',
   page: 'Page',

@@ -1,5 +1,5 @@
 import type { Printable } from '../schemas/printing.ts';
-import { bankDetails, remarks, signatureBlock, smallPrint } from './closing.ts';
+import { bankDetails, signatureBlock, smallPrint, totalsAndRemarks } from './closing.ts';
 import { references, summary } from './facts.ts';
 import { masthead, parties } from './heading.ts';
 import { html, Markup } from './html.ts';
@@ -7,7 +7,6 @@ import { lineTable } from './lines.ts';
 import { paletteFor } from './palette.ts';
 import { sheetOf } from './sheet.ts';
 import { pageRule, styles } from './styles.ts';
-import { totalsBlock } from './totals.ts';
 
 const NO_SCRIPT_NO_NETWORK = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 
@@ -17,8 +16,7 @@ const SECTIONS = [
   summary,
   references,
   lineTable,
-  totalsBlock,
-  remarks,
+  totalsAndRemarks,
   bankDetails,
   signatureBlock,
   smallPrint,

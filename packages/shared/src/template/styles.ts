@@ -31,29 +31,29 @@ export function styles({ accent, tint, ink }: Palette): string {
   return `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 9pt/1.45 ${FONTS}; color: ${TEXT}; font-variant: tabular-nums no-common-ligatures; }
+body { padding: 0 1px; font: 9pt/1.4 ${FONTS}; color: ${TEXT}; font-variant: tabular-nums no-common-ligatures; }
 bdi { white-space: pre-wrap; overflow-wrap: anywhere; }
 table { width: 100%; border-spacing: 0; }
-section { margin-top: 18pt; }
+section { margin-top: 16pt; }
 h2 { font-size: 8pt; color: ${ink}; margin-bottom: 3pt; break-after: avoid; }
 .quiet, dt { color: ${QUIET}; }
 .details { margin-top: 4pt; font-size: 8pt; color: ${QUIET}; }
 .columns { display: flex; justify-content: space-between; break-inside: avoid; }
 .columns > :first-child { width: 44%; }
 .columns > :last-child { width: 52%; }
-.stack > * + * { margin-top: 12pt; }
+p + h2 { margin-top: 9pt; }
 .rows > div { display: flex; }
 .rows dt { flex: none; width: 104pt; }
 
 header { display: flex; justify-content: space-between; align-items: flex-start; }
-.logo { max-width: 170pt; max-height: 54pt; }
+.logo { max-width: 170pt; max-height: 48pt; }
 .brand { padding-top: 5pt; font-size: 15pt; line-height: 1.2; font-weight: 700; }
 .brand::after { content: ''; display: block; width: 26pt; margin-top: 9pt; border-top: 2.25pt solid ${accent}; }
 .title { margin-left: 28pt; text-align: right; white-space: nowrap; }
 h1 { font-size: 24pt; line-height: 1.1; letter-spacing: -0.02em; color: ${ink}; }
 .number, .draft { margin-top: 4pt; font-size: 11pt; }
 .draft { display: inline-block; padding: 0 8pt; border: 1pt solid; border-radius: 3pt; font-weight: 700; color: #92400e; }
-.parties { margin-top: 26pt; }
+.parties { margin-top: 22pt; }
 .name { font-size: 10.5pt; font-weight: 700; }
 
 .summary { display: flex; justify-content: space-between; padding: 10pt 14pt; border-radius: 4pt; background: ${tint}; white-space: nowrap; break-inside: avoid; }
@@ -65,35 +65,36 @@ h1 { font-size: 24pt; line-height: 1.1; letter-spacing: -0.02em; color: ${ink}; 
 .headline dd { font-size: 15pt; color: ${ink}; }
 .references { margin-top: 12pt; }
 
-.lines { margin-top: 16pt; }
+.lines { margin-top: 12pt; }
 .lines tr { break-inside: avoid; }
-.lines th, .lines td { padding: 5.5pt 0 5.5pt 16pt; text-align: right; vertical-align: baseline; white-space: nowrap; }
+.lines th, .lines td { padding: 5pt 0 5pt 16pt; text-align: right; vertical-align: baseline; white-space: nowrap; }
 .lines th { font-size: 8pt; color: ${ink}; border-bottom: 1pt solid ${ink}; }
 .lines td { border-bottom: 0.5pt solid ${RULE}; }
 .lines .description { width: 100%; padding-left: 0; text-align: left; white-space: normal; }
 .lines .quantity { text-align: center; }
 .lines .unit { padding-left: 3pt; text-align: left; color: ${QUIET}; }
 
-.totals { margin-top: 0; padding-top: 8pt; align-items: flex-end; break-before: avoid; }
-.totals th, .totals td { padding: 2pt 0; vertical-align: baseline; }
+.reckoning { margin-top: 0; padding-top: 8pt; break-before: avoid; }
+aside { padding-top: 3pt; }
+.totals th, .totals td { padding: 1.5pt 0; vertical-align: baseline; }
 .totals th { font-weight: 400; text-align: left; }
 .totals td { padding-left: 10pt; text-align: right; white-space: nowrap; }
 .totals th .quiet { font-size: 8pt; }
 .totals tr:nth-last-child(2) > * { padding-bottom: 7pt; }
 .totals tr:last-child > * { font-size: 12pt; font-weight: 700; color: ${ink}; }
 .totals tr + tr:last-child > * { padding-top: 6pt; border-top: 1pt solid ${ink}; }
-.mentions p { padding-bottom: 3pt; font-size: 8.5pt; }
+.totals p { margin-top: 2pt; font-size: 8pt; }
 
 .bank { display: flex; justify-content: space-between; align-items: center; border: 0.5pt solid ${RULE}; border-radius: 4pt; break-inside: avoid; }
 .bank > div { padding: 10pt 0 10pt 14pt; }
 .bank dt { width: 74pt; }
 figure { display: flex; flex: none; align-items: center; padding: 3pt; }
 figcaption { width: 72pt; margin-right: 2pt; font-size: 7.5pt; text-align: right; color: ${QUIET}; }
-figure svg { width: 86pt; height: 86pt; }
+figure svg { width: 80pt; height: 80pt; }
 .signature { display: flex; height: 68pt; border: 0.5pt solid ${QUIET}; border-radius: 4pt; font-size: 8pt; color: ${QUIET}; }
 .signature span { padding: 6pt 9pt; }
 .signature span:first-child { width: 34%; border-right: 0.5pt solid ${RULE}; }
 
-footer { margin-top: 16pt; font-size: 7.5pt; color: ${QUIET}; }
+footer { margin-top: 12pt; font-size: 7.5pt; color: ${QUIET}; }
 footer p + p { margin-top: 3pt; }`;
 }

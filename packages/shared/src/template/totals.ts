@@ -62,14 +62,10 @@ export function totalsBlock(sheet: Sheet): Markup {
         <td>${sheet.money(cents)}</td>
       </tr>`,
   );
-  return html`<section class="columns totals">
-    <div class="mentions">
-      ${wholeJob(sheet)}${vatMentions(sheet).map((mention) => html`<p>${typed(mention)}</p>`)}
-    </div>
-    <div>
-      <table>
-        ${rows}
-      </table>
-    </div>
-  </section>`;
+  return html`<div class="totals">
+    <table>
+      ${rows}
+    </table>
+    ${vatMentions(sheet).map((mention) => html`<p>${typed(mention)}</p>`)}${wholeJob(sheet)}
+  </div>`;
 }
