@@ -21,6 +21,14 @@ export interface Download<Item> {
   isComplete: boolean;
 }
 
+function isOlder(record: Records[RecordKind], known: Records[RecordKind]): boolean {
+  // A record that was deleted and restored starts its revisions again.
+  if (record.created_at !== known.created_at) return false;
+  // A payment or a change of status leaves the revision alone.
+  if (record.revision === known.revision) return record.updated_at < known.updated_at;
+  return record.revision < known.revision;
+}
+
 /** What the device last heard from the server. It is disposable: losing it loses no work. */
 export class OfflineCopy {
   readonly shelves = createStore<Shelves>(() => readLayout(new Map()));
@@ -49,7 +57,7 @@ export class OfflineCopy {
   ): Promise<void> {
     const shelf = this.shelf(kind);
     const known = shelf.records.get(id) ?? null;
-    const isOutdated = known && record && record.updated_at < known.updated_at;
+    const isOutdated = known && record && isOlder(record, known);
     if (isOutdated || replaceEqualDeep(known, record) === known) return Promise.resolve();
 
     const records = new Map(shelf.records);

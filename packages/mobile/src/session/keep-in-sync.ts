@@ -5,6 +5,7 @@ import { RECORD_KINDS } from '../offline/record-kinds';
 import type { SyncedRecords } from '../offline/synced-records';
 import type { Account } from './account';
 import { offlineCopyQuery, profileQuery } from './account-queries';
+import { queryKeys } from './query-cache';
 
 const LONGEST_BACKOFF_SECONDS = 60;
 
@@ -58,6 +59,10 @@ export function keepInSync(account: Account): Stop {
     keepReplaying(records),
     device.watchStorage((key) => {
       if (key.startsWith(records.storage.prefix + OUTBOX_FOLDER)) void records.outbox.reload();
+    }),
+    // The server's reply went to the other tab.
+    records.outbox.onSettledElsewhere(({ kind }) => {
+      void queries.invalidateQueries({ queryKey: queryKeys.everyRecord(kind) });
     }),
     new QueryObserver(queries, profileQuery(account)).subscribe(ignore),
     ...RECORD_KINDS.map((kind) =>

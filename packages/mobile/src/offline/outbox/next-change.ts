@@ -1,6 +1,6 @@
 import { isChangeOf, type Change } from './entries';
 
-function waitsFor(change: Change, other: Change): boolean {
+export function waitsFor(change: Change, other: Change): boolean {
   if (!isChangeOf('document', change) || change.input === null) return false;
   const { client_id, lines } = change.input;
   if (other.record.id === client_id) return true;

@@ -38,6 +38,7 @@ export class Outbox {
   private receipts: readonly Receipt[] = [];
   private readonly entries = new Map<number, Entry>();
   private readonly editListeners = new Set<() => void>();
+  private readonly otherTabListeners = new Set<(change: Change) => void>();
   private readonly inTurn = takeTurns();
 
   constructor(
@@ -74,6 +75,12 @@ export class Outbox {
     return () => this.editListeners.delete(listener);
   }
 
+  /** Reports each change that another tab turns out to have settled. Returns how to stop. */
+  onSettledElsewhere(listener: (change: Change) => void): () => void {
+    this.otherTabListeners.add(listener);
+    return () => this.otherTabListeners.delete(listener);
+  }
+
   /** Marks the next change as tried, before anything is sent. `postponed` holds tickets to skip. */
   begin(postponed: ReadonlySet<number>): Promise<Attempt | undefined> {
     return this.inTurn(async () => {
@@ -92,8 +99,8 @@ export class Outbox {
 
   settle(change: Change, leadsTo: number | null): Promise<void> {
     return this.inTurn(async () => {
-      await this.dropOldReceipts();
       await this.write(receiptFor(change, leadsTo));
+      await this.dropOldReceipts();
     });
   }
 
@@ -146,7 +153,12 @@ export class Outbox {
     this.entries.clear();
     for (const entry of [...stored.values()].map(parseStored).filter(isEntry))
       this.entries.set(entry.ticket, entry);
+
+    const settled = this.changes
+      .getState()
+      .filter(({ ticket }) => this.entries.get(ticket)?.state === 'settled');
     this.publish();
+    for (const change of settled) this.otherTabListeners.forEach((listener) => listener(change));
   }
 
   private async write(entry: Entry): Promise<void> {

@@ -55,36 +55,45 @@ function isRefusal(error: ApiError): boolean {
   return error.status >= 400 && error.status < 500 && !isPassing;
 }
 
+async function deliver(
+  outbox: Outbox,
+  api: ApiClient,
+  learn: Learn,
+  attempt: Attempt,
+): Promise<void> {
+  const { change } = attempt;
+  const { kind, record } = change;
+  try {
+    const outcome = await send(api, attempt);
+    // In this order, the edit is on screen at every moment, even after a kill.
+    await learn(kind, record.id, outcome.record);
+    await outbox.settle(change, outcome.revision);
+  } catch (error) {
+    if (!(error instanceof ApiError && isRefusal(error))) throw error;
+    if (error.code === 'not_found') await learn(kind, record.id, null);
+    if (error.current) await learn(kind, record.id, error.current as Records[RecordKind]);
+    await outbox.refuse(change, { code: error.code, fields: error.fields });
+  }
+}
+
 /**
  * Sends every change that can go, one at a time. A refused change stays for the user to decide
  * on. Any other failure is thrown, and the same request is repeated by the next replay.
  */
 export async function replay(outbox: Outbox, api: ApiClient, learn: Learn): Promise<void> {
   const postponed = new Set<number>();
-  let serverFault: ApiError | undefined;
+  let fault: ApiError | undefined;
 
   await outbox.reload();
-  for (let next; (next = await outbox.begin(postponed));) {
-    const { change } = next;
-    const { kind, record } = change;
+  for (let next = await outbox.begin(postponed); next; next = await outbox.begin(postponed)) {
     try {
-      const outcome = await send(api, next);
-      // In this order, the edit is on screen at every moment, even after a kill.
-      await learn(kind, record.id, outcome.record);
-      await outbox.settle(change, outcome.revision);
+      await deliver(outbox, api, learn, next);
     } catch (error) {
-      if (error instanceof ApiError && isRefusal(error)) {
-        if (error.code === 'not_found') await learn(kind, record.id, null);
-        if (error.current) await learn(kind, record.id, error.current as Records[RecordKind]);
-        await outbox.refuse(change, { code: error.code, fields: error.fields });
-      } else if (hasCode(error, 'internal')) {
-        // The fault may lie with this one change, so the others get their turn.
-        postponed.add(change.ticket);
-        serverFault = error;
-      } else {
-        throw error;
-      }
+      if (!hasCode(error, 'internal', 'storage_full')) throw error;
+      // The others get their turn: the fault may lie with this change, and each one sent frees space.
+      postponed.add(next.change.ticket);
+      fault = error;
     }
   }
-  if (serverFault) throw serverFault;
+  if (fault) throw fault;
 }
