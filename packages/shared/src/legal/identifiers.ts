@@ -1,7 +1,7 @@
 import * as jsvat from 'jsvat-next';
 
 // Node finds no names in this minified CommonJS package, so it offers them only as the default.
-const { checkVAT, countries } = jsvat.default ?? jsvat;
+const { checkVAT, countries } = (Reflect.get(jsvat, 'default') ?? jsvat) as typeof jsvat;
 
 const SIREN_DIGITS = 9;
 /** La Poste has too many sites for the usual check digit, so only its SIREN can be checked. */

@@ -95,6 +95,6 @@ figure svg { width: 80pt; height: 80pt; }
 .signature span { padding: 6pt 9pt; }
 .signature span:first-child { width: 34%; border-right: 0.5pt solid ${RULE}; }
 
-footer { margin-top: 12pt; font-size: 7.5pt; color: ${QUIET}; }
+footer { margin-top: 12pt; break-before: avoid; font-size: 7.5pt; color: ${QUIET}; }
 footer p + p { margin-top: 3pt; }`;
 }

@@ -1,0 +1,93 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, ErrorState, LoadingState, Row, Screen } from '@/components/ui';
+import { useDocument } from '@/hooks/useDocuments';
+import { useDraftInProgress } from '@/hooks/useDraftInProgress';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useOnline } from '@/hooks/useOnline';
+import { useAddressed, usePdfs } from '@/hooks/usePdfs';
+import { PreviewPages } from './PreviewPages';
+
+/** Shows a saved document given its id, and otherwise the editor's draft without saving it. */
+export function PreviewScreen(): ReactElement {
+  const { t } = useTranslation('send');
+  const errorText = useErrorText();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const draft = useDraftInProgress();
+  const saved = useDocument(id);
+  const parties = useAddressed(id ? saved.data : draft?.document);
+  const pdfs = usePdfs();
+  const isOnline = useOnline();
+  const [isZoomed, setZoomed] = useState(false);
+
+  if (!id && !draft) return <Redirect href="/" />;
+  const subject = parties.data;
+  if (!subject) {
+    const { error, refetch } = saved.error ? saved : parties;
+    return (
+      <Screen title={t('preview.title')}>
+        {error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+
+  const canGetPdf = isOnline || pdfs.printsOffline;
+  const toggleZoom = (): void => setZoomed((zoomed) => !zoomed);
+  const openSend = (mode?: 'share'): unknown =>
+    id
+      ? router.push({ pathname: '/documents/send', params: { id, ...(mode && { mode }) } })
+      : draft?.send(mode);
+
+  return (
+    <Screen
+      title={subject.document.number ?? t('preview.title')}
+      scroll={false}
+      headerActions={[
+        {
+          icon: isZoomed ? 'contract-outline' : 'expand-outline',
+          label: t(isZoomed ? 'preview.zoomOut' : 'preview.zoomIn'),
+          onPress: toggleZoom,
+        },
+      ]}
+      footer={
+        <Row>
+          {canGetPdf ? (
+            <Button
+              label={t('actions.share')}
+              icon="share-outline"
+              variant="secondary"
+              onPress={() => openSend('share')}
+              style={styles.action}
+            />
+          ) : (
+            <Button
+              label={t('actions.print')}
+              icon="print-outline"
+              variant="secondary"
+              onPress={() => pdfs.openPrintDialog(subject)}
+              style={styles.action}
+            />
+          )}
+          <Button
+            label={t(subject.document.status === 'draft' ? 'actions.send' : 'actions.resend')}
+            icon="paper-plane"
+            disabled={!isOnline}
+            onPress={() => openSend()}
+            style={styles.action}
+          />
+        </Row>
+      }
+    >
+      <PreviewPages
+        subject={subject}
+        canGetPdf={canGetPdf}
+        isZoomed={isZoomed}
+        onToggleZoom={toggleZoom}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
