@@ -1,0 +1,21 @@
+import { applyDecorators, HttpCode, Param } from '@nestjs/common';
+import { ApiResponse } from '@nestjs/swagger';
+import { idField, revisionField } from '@saybill/shared';
+import { z } from 'zod';
+
+export const API_PREFIX = '/api/v1';
+
+/** A path parameter that must be a UUID. */
+export function IdParam(name = 'id'): ParameterDecorator {
+  return Param(name, { schema: idField });
+}
+
+/** Sets the status of a successful reply, and shows its shape in the OpenAPI document. */
+export function Returns(schema: z.ZodType, status = 200): MethodDecorator {
+  return applyDecorators(HttpCode(status), ApiResponse({ status, standardSchema: schema }));
+}
+
+export const revisionQuerySchema = z.object({
+  revision: z.coerce.number().pipe(revisionField).optional(),
+});
+export type RevisionQuery = z.infer<typeof revisionQuerySchema>;

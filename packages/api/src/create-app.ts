@@ -1,0 +1,49 @@
+import 'reflect-metadata';
+import type { IncomingMessage } from 'node:http';
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { LIMITS } from '@saybill/shared';
+import compression from 'compression';
+import { AppModule } from './app.module.ts';
+import { serveOpenApi } from './common/http/open-api.ts';
+import { logRequest } from './common/http/request-log.ts';
+import { forbidCaching, securityHeaders } from './common/http/security-headers.ts';
+import { serveWebApp } from './common/http/web-app.ts';
+import { API_PREFIX } from './common/index.ts';
+import type { Settings } from './config/settings.ts';
+import type { OutsideSystems } from './outside-systems.ts';
+
+function isPdfUpload({ method, headers }: IncomingMessage): boolean {
+  return method === 'PUT' && /^application\/pdf\b/i.test(headers['content-type'] ?? '');
+}
+
+/** The whole server on a migrated database, ready to listen. */
+export async function createApp(
+  settings: Settings,
+  systems: OutsideSystems,
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.using(settings, systems), {
+    // The caller words a failure to start.
+    logger: false,
+    abortOnError: false,
+    bodyParser: false,
+  });
+
+  app.set('trust proxy', settings.TRUST_PROXY_HOPS);
+  app.set('etag', false);
+  app.use(logRequest, securityHeaders, compression());
+  app.use(API_PREFIX, forbidCaching);
+  if (settings.CORS_ORIGINS.length > 0) {
+    app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: '*', maxAge: 3600 });
+  }
+  app.useBodyParser('json', { limit: LIMITS.maxJsonBytes });
+  app.useBodyParser('raw', { limit: LIMITS.maxPdfBytes, type: isPdfUpload });
+  app.setGlobalPrefix(API_PREFIX);
+  serveOpenApi(app);
+  serveWebApp(app, settings.WEB_ROOT);
+  await app.init();
+
+  app.useLogger(new ConsoleLogger({ prefix: 'Saybill', logLevels: [settings.LOG_LEVEL] }));
+  return app;
+}
