@@ -1,5 +1,4 @@
-const en = {};
-
-const fr: typeof en = {};
+import { en } from './editor.en';
+import { fr } from './editor.fr';
 
 export const editor = { en, fr };

@@ -1,0 +1,112 @@
+import { draftRequestSchema, idField, isEditable, type BillingDocument } from '@saybill/shared';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasCode } from '@/api/api-error';
+import { ErrorState, LoadingState, Notice, Screen } from '@/components/ui';
+import type { Draft } from '@/draft/draft';
+import { chooseClient } from '@/draft/edit-draft';
+import { asNewDraft, blankDraft, draftFromDocument, type DraftContext } from '@/draft/open-draft';
+import { useDocument } from '@/hooks/useDocuments';
+import { DraftStoreContext, useDraft } from '@/hooks/useDraft';
+import { useDraftContext } from '@/hooks/useDraftContext';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useUnfinished, useUnfinishedStore } from '@/hooks/useUnfinished';
+import { createDraftStore, type DraftOpening } from '@/stores/draft.store';
+import { Editor } from './Editor';
+
+/** `id` names a saved draft. `draft` is the key of an unsaved one, which `type` starts blank. */
+type EditorParams = { id?: string; draft?: string; type?: string; client_id?: string };
+
+function opening(
+  params: EditorParams,
+  document: BillingDocument | undefined,
+  unsaved: Draft | undefined,
+  context: DraftContext,
+): DraftOpening | null {
+  if (unsaved) {
+    const stored = document && isEditable(document) ? document : undefined;
+    return {
+      draft: unsaved.saved && !stored ? asNewDraft(unsaved) : unsaved,
+      untouched: null,
+      stored,
+    };
+  }
+  if (document) {
+    const draft = draftFromDocument(document, context);
+    return { draft, untouched: draft, stored: document };
+  }
+  const type = draftRequestSchema.shape.type.safeParse(params.type).data;
+  if (!type) return null;
+  const clientId = idField.safeParse(params.client_id).data;
+  const blank = blankDraft(type, context);
+  const draft = clientId ? chooseClient(blank, clientId) : blank;
+  return { draft, untouched: draft, stored: undefined };
+}
+
+/** Over edits to a saved draft that were found on the device, until they are saved or dropped. */
+function RestoredNotice(): ReactElement | null {
+  const { t } = useTranslation('editor');
+  const context = useDraftContext();
+  const isPending = useDraft((state) => state.untouched === null);
+  const stored = useDraft((state) => state.stored);
+  const load = useDraft((state) => state.load);
+  if (!isPending) return null;
+  if (!stored) return <Notice tone="warning" title={t('restored.orphaned')} />;
+  return (
+    <Notice
+      tone="accent"
+      icon="time"
+      title={t('restored.edits')}
+      actions={[
+        { label: t('restored.drop'), onPress: () => load(draftFromDocument(stored, context)) },
+      ]}
+    />
+  );
+}
+
+function OpenedEditor({
+  params,
+  document,
+}: {
+  params: EditorParams;
+  document?: BillingDocument;
+}): ReactElement {
+  const context = useDraftContext();
+  const unfinished = useUnfinishedStore();
+  const draftKey = params.id ?? params.draft ?? 'blank';
+  const [{ store, isRestored }] = useState(() => {
+    const unsaved = unfinished.getState().drafts[draftKey];
+    const opened = opening(params, document, unsaved, context);
+    return { store: opened && createDraftStore(opened), isRestored: Boolean(unsaved?.saved) };
+  });
+
+  if (!store) return <Redirect href="/documents/new" />;
+  return (
+    <DraftStoreContext value={store}>
+      <Editor draftKey={draftKey} notice={isRestored && <RestoredNotice />} />
+    </DraftStoreContext>
+  );
+}
+
+export function EditorScreen(): ReactElement {
+  const { t } = useTranslation('editor');
+  const errorText = useErrorText();
+  // Saving a new draft changes the address, which must not open it afresh.
+  const [params] = useState(useLocalSearchParams<EditorParams>());
+  const { data, isLoading, error, refetch } = useDocument(params.id);
+  const isLoaded = useUnfinished((state) => state.isLoaded);
+  const hasEdits = useUnfinished((state) => params.id !== undefined && params.id in state.drafts);
+  const failure = hasEdits && hasCode(error, 'not_found') ? null : error;
+
+  // Once open, the editor stays so whatever becomes of the record.
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && isLoaded && !isLoading && !failure) setOpen(true);
+
+  if (isOpen) return <OpenedEditor params={params} document={data} />;
+  return (
+    <Screen title={t('titles.loading')}>
+      {failure ? <ErrorState message={errorText(failure)} onRetry={refetch} /> : <LoadingState />}
+    </Screen>
+  );
+}

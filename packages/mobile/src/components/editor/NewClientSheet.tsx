@@ -1,0 +1,58 @@
+import { clientInputSchema, type Client } from '@saybill/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { FormText, useZodForm } from '@/components/form';
+import { Button, Notice, Sheet } from '@/components/ui';
+import { useSaveClient } from '@/hooks/useClients';
+import { useDraft } from '@/hooks/useDraft';
+import { useErrorText } from '@/hooks/useErrorText';
+
+const contactSchema = clientInputSchema.pick({ name: true, email: true, address: true });
+export type TypedContact = z.input<typeof contactSchema>;
+
+interface NewClientSheetProps {
+  initial: TypedContact;
+  onCreated: (client: Client) => void;
+  /** Given what was typed, so that closing the sheet by accident loses nothing. */
+  onClose: (typed: TypedContact) => void;
+}
+
+export function NewClientSheet({ initial, onCreated, onClose }: NewClientSheetProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const errorText = useErrorText();
+  const { control, handleSubmit, getValues } = useZodForm(contactSchema, initial);
+  const { mutate, isPending, error } = useSaveClient();
+  const submit = handleSubmit((contact) => mutate(contact, { onSuccess: onCreated }));
+  const flags = useDraft((state) => state.draft.flags);
+  const warningOn = (field: string): string | undefined =>
+    flags.some((flag) => flag.field === field) ? t('flags.mark') : undefined;
+
+  return (
+    <Sheet
+      visible
+      title={t('client.create')}
+      onClose={() => onClose(getValues())}
+      footer={<Button label={t('client.save')} loading={isPending} onPress={submit} />}
+    >
+      <FormText
+        control={control}
+        name="name"
+        kind="name"
+        label={t('client.name')}
+        warning={warningOn('client_name')}
+        autoFocus={!initial.name}
+      />
+      <FormText
+        control={control}
+        name="email"
+        kind="email"
+        label={t('client.email')}
+        warning={warningOn('client_email')}
+        optional
+      />
+      <FormText control={control} name="address" label={t('client.address')} multiline optional />
+      {error && <Notice tone="danger" message={errorText(error)} />}
+    </Sheet>
+  );
+}

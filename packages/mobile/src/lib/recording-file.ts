@@ -1,0 +1,11 @@
+import { File } from 'expo-file-system';
+import type { AudioUpload } from '@/api/endpoints/ai';
+
+export async function recordingAsUpload(uri: string): Promise<AudioUpload> {
+  return { uri, name: 'dictation.m4a', type: 'audio/mp4' };
+}
+
+export function deleteRecording(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
