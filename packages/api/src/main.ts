@@ -8,7 +8,9 @@ try {
   app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
   await app.listen(settings.PORT, settings.HOST);
   Logger.log(`Listening on ${await app.getUrl()}`, 'Start');
-  void systems.pdfPrinter.warmUp();
+  await systems.pdfPrinter
+    .warmUp()
+    .catch((error: Error) => Logger.error(error.message, 'Chromium'));
 } catch (error) {
   console.error(explainStartFailure(error));
   process.exit(1);
