@@ -1,5 +1,77 @@
-const en = {};
+const en = {
+  title: 'Overview',
+  loading: 'Adding up your figures…',
+  currency: 'Currency',
+  owed: 'Owed to you',
+  overdue: 'Overdue',
+  nothingOverdue: 'Nothing overdue',
+  quotes: 'Quotes',
+  awaiting_answer: 'Awaiting an answer',
+  expiring: 'About to expire',
+  to_invoice: 'Accepted, not invoiced',
+  invoiceCount_one: '{{count}} invoice',
+  invoiceCount_other: '{{count}} invoices',
+  quoteCount_one: '{{count}} quote',
+  quoteCount_other: '{{count}} quotes',
+  received: 'Money received',
+  month: 'This month',
+  quarter: 'This quarter',
+  year: 'This year',
+  chart: {
+    title: 'Last 12 months',
+    previous: 'Previous month',
+    next: 'Next month',
+  },
+  shortcuts: {
+    quote: 'New quote',
+    invoice: 'New invoice',
+    export: 'Export',
+  },
+  stale: 'These figures couldn’t be refreshed, and may be out of date.',
+  offline: {
+    title: 'Overview needs a connection',
+    message: 'It adds up all your documents, not only those on this device.',
+  },
+  invoiceCount_zero: 'No invoice',
+  quoteCount_zero: 'No quote',
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  title: 'Aperçu',
+  loading: 'Calcul de vos chiffres…',
+  currency: 'Devise',
+  owed: 'À encaisser',
+  overdue: 'En retard',
+  nothingOverdue: 'Aucun retard',
+  quotes: 'Devis',
+  awaiting_answer: 'En attente de réponse',
+  expiring: 'Bientôt expirés',
+  to_invoice: 'Acceptés, à facturer',
+  invoiceCount_one: '{{count}} facture',
+  invoiceCount_other: '{{count}} factures',
+  quoteCount_one: '{{count}} devis',
+  quoteCount_other: '{{count}} devis',
+  received: 'Encaissements',
+  month: 'Ce mois-ci',
+  quarter: 'Ce trimestre',
+  year: 'Cette année',
+  chart: {
+    title: '12 derniers mois',
+    previous: 'Mois précédent',
+    next: 'Mois suivant',
+  },
+  shortcuts: {
+    quote: 'Nouveau devis',
+    invoice: 'Nouvelle facture',
+    export: 'Exporter',
+  },
+  stale: 'Ces chiffres n’ont pas pu être actualisés et datent peut-être.',
+  offline: {
+    title: 'L’aperçu demande une connexion',
+    message: 'Il additionne tous vos documents, pas seulement ceux de cet appareil.',
+  },
+  invoiceCount_zero: 'Aucune facture',
+  quoteCount_zero: 'Aucun devis',
+};
 
 export const overview = { en, fr };

@@ -1,0 +1,1 @@
+export { SelectionScreen as default } from '@/components/documents/SelectionScreen';

@@ -1,0 +1,46 @@
+import { computeTotals, lineTotalCents, lineVatBp, type BillingDocument } from '@saybill/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TotalsPanel } from '@/components/documents/TotalsPanel';
+import { Card, Column, Divider, Row, Section, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+
+export function LinesSection({ document }: { document: BillingDocument }): ReactElement {
+  const { t } = useTranslation(['detail', 'documents']);
+  const format = useFormat();
+  const { lines, currency } = document;
+  const totals = computeTotals(document);
+  const hasSeveralRates = totals.job_rates.length > 1;
+
+  return (
+    <Section title={t('sections.lines')}>
+      <Card>
+        {lines.length === 0 && <Text color="secondary">{t('noLines')}</Text>}
+        {lines.map((line) => (
+          <Column key={line.id} gap="none" accessible testID="document-line">
+            <Text variant="strong">{line.description}</Text>
+            <Row align="baseline">
+              <Text variant="caption" color="secondary" style={styles.working}>
+                {`${format.quantity(line.quantity, line.unit)} × ${format.money(line.unit_price_cents, currency)}`}
+                {hasSeveralRates &&
+                  ` · ${t('documents:totals.vatAt', { rate: format.percent(lineVatBp(line, document)) })}`}
+              </Text>
+              <Text tabular>{format.money(lineTotalCents(line), currency)}</Text>
+            </Row>
+          </Column>
+        ))}
+        <Divider />
+        <TotalsPanel
+          totals={totals}
+          currency={currency}
+          discount={document.discount}
+          deductions={document.deductions}
+          vatRegime={document.vat_regime}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ working: { flex: 1 } });

@@ -1,0 +1,152 @@
+import {
+  centsLeft,
+  partCents,
+  positiveCentsField,
+  type BillingDocument,
+  type Portion,
+} from '@saybill/shared';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AmountRow } from '@/components/documents/AmountRow';
+import { openDocument } from '@/components/documents/links';
+import {
+  FormAmount,
+  FormSegments,
+  FormText,
+  typedAmount,
+  typedPercent,
+  useZodForm,
+} from '@/components/form';
+import { Button, Column, Notice, Sheet, Text } from '@/components/ui';
+import { useDocumentAction } from '@/hooks/useDocuments';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
+
+const MODES = { deposit: ['percent', 'amount'], credit: ['all', 'amount', 'percent'] } as const;
+const USUAL_DEPOSIT_PERCENT = '30';
+
+/** Only the field of the chosen mode is read. No portion stands for all that is left. */
+function portionForm(
+  currency: string,
+): z.ZodType<{ portion?: Portion }, { mode: string; percent?: string; amount?: string }> {
+  return z
+    .discriminatedUnion('mode', [
+      z.object({ mode: z.literal('all') }),
+      z.object({
+        mode: z.literal('percent'),
+        percent: typedPercent.refine(Boolean, 'must_be_positive'),
+      }),
+      z.object({ mode: z.literal('amount'), amount: typedAmount(currency, positiveCentsField) }),
+    ])
+    .transform((typed) => {
+      if (typed.mode === 'all') return {};
+      return {
+        portion:
+          typed.mode === 'percent' ? { percent_bp: typed.percent } : { amount_cents: typed.amount },
+      };
+    });
+}
+
+interface PortionSheetProps {
+  /** A quote, for a deposit, or an invoice, for a credit note. */
+  source: BillingDocument;
+  onClose: () => void;
+}
+
+export function PortionSheet({ source, onClose }: PortionSheetProps): ReactElement {
+  const { t } = useTranslation('detail');
+  const format = useFormat();
+  const errorText = useErrorText();
+  const isOnline = useOnline();
+  const part = source.type === 'quote' ? 'deposit' : 'credit';
+  const schema = portionForm(source.currency);
+  const { control, handleSubmit, setError } = useZodForm(schema, {
+    mode: MODES[part][0],
+    percent: part === 'deposit' ? USUAL_DEPOSIT_PERCENT : '',
+    amount: '',
+  });
+  const creation = useDocumentAction<Portion | undefined>((api, portion) =>
+    part === 'deposit' && portion
+      ? api.documents.deposit(source.id, portion)
+      : api.documents.creditNote(source.id, portion),
+  );
+
+  const typed = useWatch({ control });
+  const { data: asked } = schema.safeParse(typed);
+  const left = centsLeft(source);
+  const money = (cents: number): string => format.money(cents, source.currency);
+
+  const create = handleSubmit(({ portion }) => {
+    if (partCents(source, portion) > left) {
+      setError(typed.mode === 'percent' ? 'percent' : 'amount', {
+        type: 'server',
+        message: t('portion.tooLarge', { amount: money(left) }),
+      });
+      return;
+    }
+    creation.mutate(portion, {
+      onSuccess: (draft) => {
+        onClose();
+        openDocument(draft.id);
+      },
+    });
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t(`portion.${part}.title`)}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t(`portion.${part}.submit`)}
+          loading={creation.isPending}
+          disabled={!isOnline || left === 0}
+          onPress={create}
+        />
+      }
+    >
+      {left === 0 && <Notice tone="warning" message={t(`portion.${part}.nothingLeft`)} />}
+      {creation.error && <Notice tone="danger" message={errorText(creation.error)} />}
+      <FormSegments
+        control={control}
+        name="mode"
+        label={t('portion.mode')}
+        options={MODES[part].map((value) => ({ value, label: t(`portion.${value}`) }))}
+      />
+      {typed.mode === 'percent' && (
+        <FormText
+          control={control}
+          name="percent"
+          kind="decimal"
+          suffix="%"
+          label={t(`portion.${part}.percentLabel`)}
+          selectTextOnFocus
+        />
+      )}
+      {typed.mode === 'amount' && (
+        <FormAmount
+          control={control}
+          name="amount"
+          currency={source.currency}
+          label={t('portion.amountLabel')}
+        />
+      )}
+      <Column gap="sm">
+        <AmountRow label={t(`portion.${part}.left`)} amount={money(left)} />
+        <AmountRow
+          closing
+          testID="portion"
+          label={t(`portion.${part}.result`)}
+          amount={asked ? money(partCents(source, asked.portion)) : '–'}
+        />
+        <Text variant="caption" color="secondary">
+          {t(`portion.${part}.note`)}
+        </Text>
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { standingOn, type DocumentSummary, type Standing } from '@saybill/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
+import type { Tone } from '@/theme';
+
+const TONES: Record<Standing, Tone> = {
+  draft: 'neutral',
+  undelivered: 'warning',
+  sent: 'accent',
+  accepted: 'success',
+  converted: 'success',
+  declined: 'danger',
+  expired: 'warning',
+  part_paid: 'warning',
+  overdue: 'danger',
+  paid: 'success',
+  credited: 'neutral',
+};
+
+export function useStatusLook(document: DocumentSummary): { label: string; tone: Tone } {
+  const { t } = useTranslation('documents');
+  const standing = standingOn(document, useToday());
+  // The context lets French agree with the noun: un devis envoyé, une facture envoyée.
+  return { label: t(`standing.${standing}`, { context: document.type }), tone: TONES[standing] };
+}
+
+export function StatusChip({ document }: { document: DocumentSummary }): ReactElement {
+  return <Chip {...useStatusLook(document)} />;
+}

@@ -1,0 +1,73 @@
+import type { Receipts } from '@saybill/shared';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { makeStyles, size, space } from '@/theme';
+
+const PLOT_HEIGHT = 120;
+
+interface MonthBarsProps {
+  months: Receipts[];
+  currency: string;
+  selected: number;
+  onSelect: (index: number) => void;
+}
+
+/** To a screen reader this is a list of months, each with its amount. */
+export function MonthBars({ months, currency, selected, onSelect }: MonthBarsProps): ReactElement {
+  const { t } = useTranslation('overview');
+  const format = useFormat();
+  const styles = useStyles();
+  const monthPattern = useWindowDimensions().width < size.column ? 'LLLLL' : 'LLL';
+  const highest = Math.max(1, ...months.map((month) => month.cents));
+
+  return (
+    <View role="list" aria-label={t('chart.title')} style={styles.chart}>
+      {months.map(({ from, cents }, index) => (
+        <Pressable
+          key={from}
+          role="listitem"
+          aria-label={`${format.day(from, 'LLLL yyyy')}, ${format.money(cents, currency)}`}
+          tabIndex={-1}
+          onPress={() => onSelect(index)}
+          style={styles.month}
+        >
+          <View style={[styles.track, index === selected && styles.selectedTrack]}>
+            <View
+              style={[
+                styles.bar,
+                index !== selected && styles.faded,
+                { height: (PLOT_HEIGHT * Math.max(cents, 0)) / highest },
+              ]}
+            />
+          </View>
+          <Text
+            variant="tiny"
+            color={index === selected ? 'accent' : 'secondary'}
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {format.day(from, monthPattern)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  chart: { flexDirection: 'row' },
+  month: { flex: 1, gap: space.sm, paddingHorizontal: '0.8%' },
+  track: {
+    height: PLOT_HEIGHT,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: space.xs,
+    backgroundColor: colors.page,
+  },
+  selectedTrack: { backgroundColor: colors.accentTint },
+  bar: { borderRadius: space.xs, backgroundColor: colors.accent },
+  faded: { opacity: 0.55 },
+}));

@@ -1,0 +1,102 @@
+import {
+  amountToInput,
+  PAYMENT_METHODS,
+  paymentInputSchema,
+  type BillingDocument,
+  type PaymentInput,
+} from '@saybill/shared';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormAmount, FormChoice, FormDate, typedAmount, useZodForm } from '@/components/form';
+import { Button, Notice, Sheet, toast } from '@/components/ui';
+import { useDocumentAction } from '@/hooks/useDocuments';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
+import { useToday } from '@/hooks/useToday';
+import { useLanguage } from '@/i18n';
+
+interface PaymentSheetProps {
+  invoice: BillingDocument;
+  onClose: () => void;
+}
+
+export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElement {
+  const { t } = useTranslation('payments');
+  const errorText = useErrorText();
+  const language = useLanguage();
+  const isOnline = useOnline();
+  const today = useToday();
+  const { currency, balance_cents } = invoice;
+  const balance = useFormat().money(balance_cents, currency);
+  // One id for the whole sheet: saving again after a lost reply records no second payment.
+  const [id] = useState(randomUUID);
+  const record = useDocumentAction<PaymentInput>((api, payment) =>
+    api.payments.record(invoice.id, payment),
+  );
+  const { control, handleSubmit, setError } = useZodForm(
+    paymentInputSchema.extend({
+      amount_cents: typedAmount(currency, paymentInputSchema.shape.amount_cents),
+    }),
+    {
+      amount_cents: amountToInput(balance_cents, currency, language),
+      paid_on: today,
+      method: 'transfer',
+    },
+  );
+
+  const save = handleSubmit((payment) => {
+    if (payment.amount_cents > balance_cents) {
+      setError('amount_cents', {
+        type: 'server',
+        message: t('form.overpayment', { amount: balance }),
+      });
+    } else if (payment.paid_on > today) {
+      setError('paid_on', { type: 'server', message: t('form.future') });
+    } else {
+      record.mutate(
+        { ...payment, id },
+        {
+          onSuccess: () => {
+            onClose();
+            toast.success(t('form.saved'));
+          },
+        },
+      );
+    }
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t('form.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('form.submit')}
+          loading={record.isPending}
+          disabled={!isOnline}
+          onPress={save}
+        />
+      }
+    >
+      {record.error && <Notice tone="danger" message={errorText(record.error)} />}
+      <FormAmount
+        control={control}
+        name="amount_cents"
+        currency={currency}
+        label={t('form.amount')}
+        hint={t('form.amountHint', { amount: balance })}
+        selectTextOnFocus
+      />
+      <FormDate control={control} name="paid_on" label={t('form.date')} max={today} />
+      <FormChoice
+        control={control}
+        name="method"
+        label={t('form.method')}
+        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
+      />
+    </Sheet>
+  );
+}
