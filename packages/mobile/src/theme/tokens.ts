@@ -17,6 +17,7 @@ export const size = {
 export const shadow = {
   card: '0 1px 2px rgba(15, 23, 42, 0.1), 0 4px 12px rgba(15, 23, 42, 0.08)',
   raised: '0 6px 20px rgba(15, 23, 42, 0.3)',
+  bar: '0 -2px 12px rgba(15, 23, 42, 0.08)',
 } as const;
 
 /** Android picks a bundled weight by family name alone, so no style sets `fontWeight`. */

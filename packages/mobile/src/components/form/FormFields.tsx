@@ -19,6 +19,7 @@ import {
   type SwitchFieldProps,
   type TextFieldProps,
 } from '@/components/ui';
+import { useDebounced } from '@/hooks/useDebounced';
 
 type Bound<Props, Typed extends FieldValues, Parsed> = Omit<Props, 'value' | 'onChange'> & {
   control: Control<Typed, unknown, Parsed>;
@@ -30,22 +31,34 @@ function shownError(error: FieldError | undefined): string | undefined {
   return error && (error.type === 'server' ? error.message : toFieldErrorCode(error.message));
 }
 
+interface FormTextProps extends TextFieldProps {
+  /** Gives a warning for the text. It is asked once typing pauses, not for every half-typed value. */
+  doubt?: (typed: string) => string | false;
+}
+
+const TYPING_PAUSE_MS = 700;
+
 export function FormText<Typed extends FieldValues, Parsed>({
   control,
   name,
+  doubt,
   ...props
-}: Bound<TextFieldProps, Typed, Parsed>): ReactElement {
+}: Bound<FormTextProps, Typed, Parsed>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const text: string = value ?? '';
+  const settled = useDebounced(doubt && text, TYPING_PAUSE_MS);
+  const warning = (settled && doubt?.(settled) && doubt(text)) || props.warning;
   return (
     <TextField
       {...props}
       ref={ref}
-      value={value ?? ''}
+      value={text}
       onChangeText={onChange}
       onBlur={onBlur}
+      warning={warning}
       error={shownError(fieldState.error) ?? props.error}
     />
   );

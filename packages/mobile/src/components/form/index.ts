@@ -1,3 +1,4 @@
 export * from './FormFields';
 export * from './typedNumbers';
 export * from './useZodForm';
+export * from './useSubmit';

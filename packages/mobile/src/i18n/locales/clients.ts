@@ -1,5 +1,121 @@
-const en = {};
+const en = {
+  search: 'Search clients',
+  loading: 'Loading your clients…',
+  active: 'Active',
+  archived: 'Archived',
+  add: 'Add client',
+  import: 'Import from CSV',
+  noContact: 'No e-mail yet',
+  empty: {
+    title: 'No clients yet',
+    message: 'Add a client here, or create one while drafting a quote or an invoice.',
+  },
+  noneArchived: {
+    title: 'No archived clients',
+    message: 'A client who has documents is archived here instead of being deleted.',
+  },
+  client: 'Client',
+  newClient: 'New client',
+  edit: 'Edit client',
+  saved: 'Client saved',
+  kinds: { private: 'Private', business: 'Business' },
+  fields: {
+    kind: 'Type of client',
+    name: 'Name',
+    email: 'E-mail',
+    emailHint: 'Where their quotes and invoices are sent.',
+    phone: 'Phone',
+    address: 'Postal address',
+    country: 'Country',
+    language: 'Document language',
+    languageHint: 'For their PDFs and e-mails.',
+    likeMine: 'Same as my business',
+  },
+  legal: { title: 'Legal details', summary: 'Country, VAT number, registration, language' },
+  writeTo: 'Write to {{email}}',
+  call: 'Call {{phone}}',
+  cannotOpen: 'No app on this device can open this.',
+  newDocument: 'New document',
+  noDocuments: {
+    title: 'No documents yet',
+    message: 'This client’s quotes and invoices will show here.',
+  },
+  removal: {
+    action: 'Delete client',
+    title: 'Delete {{name}}?',
+    message: 'This can’t be undone.',
+    done: 'Client deleted',
+  },
+  archive: {
+    title: '{{name}} can’t be deleted',
+    message:
+      'Documents refer to this client. Archive them instead: they leave your lists, and their documents stay as they are.',
+    action: 'Archive',
+    done: 'Client archived',
+    notice: 'This client is archived, and isn’t offered for new documents.',
+    restore: 'Restore',
+    restored: 'Client restored',
+  },
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  search: 'Rechercher un client',
+  loading: 'Chargement de vos clients…',
+  active: 'Actifs',
+  archived: 'Archivés',
+  add: 'Ajouter un client',
+  import: 'Importer un fichier CSV',
+  noContact: 'Pas encore d’e-mail',
+  empty: {
+    title: 'Aucun client pour l’instant',
+    message: 'Ajoutez un client ici, ou créez-le en préparant un devis ou une facture.',
+  },
+  noneArchived: {
+    title: 'Aucun client archivé',
+    message: 'Un client qui a des documents est archivé ici au lieu d’être supprimé.',
+  },
+  client: 'Client',
+  newClient: 'Nouveau client',
+  edit: 'Modifier le client',
+  saved: 'Client enregistré',
+  kinds: { private: 'Particulier', business: 'Professionnel' },
+  fields: {
+    kind: 'Type de client',
+    name: 'Nom',
+    email: 'E-mail',
+    emailHint: 'L’adresse qui reçoit ses devis et factures.',
+    phone: 'Téléphone',
+    address: 'Adresse postale',
+    country: 'Pays',
+    language: 'Langue des documents',
+    languageHint: 'Pour ses PDF et ses e-mails.',
+    likeMine: 'Comme mon entreprise',
+  },
+  legal: { title: 'Informations légales', summary: 'Pays, TVA, immatriculation, langue' },
+  writeTo: 'Écrire à {{email}}',
+  call: 'Appeler le {{phone}}',
+  cannotOpen: 'Aucune application de cet appareil ne peut l’ouvrir.',
+  newDocument: 'Nouveau document',
+  noDocuments: {
+    title: 'Aucun document',
+    message: 'Les devis et factures de ce client apparaîtront ici.',
+  },
+  removal: {
+    action: 'Supprimer le client',
+    title: 'Supprimer {{name}}\u00a0?',
+    message: 'Cette action est définitive.',
+    done: 'Client supprimé',
+  },
+  archive: {
+    title: 'Impossible de supprimer {{name}}',
+    message:
+      'Des documents sont liés à ce client. Archivez-le plutôt\u00a0: il quitte vos listes, et ses documents restent intacts.',
+    action: 'Archiver',
+    done: 'Client archivé',
+    notice: 'Ce client est archivé et n’est plus proposé pour les nouveaux documents.',
+    restore: 'Restaurer',
+    restored: 'Client restauré',
+  },
+};
 
 export const clients = { en, fr };

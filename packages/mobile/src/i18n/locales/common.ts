@@ -21,7 +21,25 @@ const en = {
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
   optional: 'Optional',
+  taxId: {
+    label: 'Tax ID (VAT number)',
+    doubt: 'This VAT number doesn’t look right. Check it for a typo.',
+  },
+  registration: {
+    label: 'Registration number',
+    hint: 'The company number, or the SIREN or SIRET in France.',
+    doubt: 'This SIREN or SIRET doesn’t look right. Check it for a typo.',
+  },
+  needsConnection: 'Changing this needs a connection.',
+  noMatch: { title: 'No results', message: 'Nothing matches “{{search}}”. Check the spelling.' },
   loading: 'Loading…',
+  tabs: {
+    index: 'Documents',
+    overview: 'Overview',
+    clients: 'Clients',
+    services: 'Services',
+    account: 'Account',
+  },
   somethingWrong: 'Something went wrong',
   crashed: 'Your saved work is safe. Try again, or restart the app.',
   notFound: {
@@ -111,7 +129,25 @@ const fr: typeof en = {
   clearField: 'Effacer {{label}}',
   clearSearch: 'Effacer la recherche',
   optional: 'Facultatif',
+  taxId: { label: 'Numéro de TVA', doubt: 'Ce numéro de TVA semble erroné. Vérifiez la saisie.' },
+  registration: {
+    label: 'Numéro d’immatriculation',
+    hint: 'Le SIREN ou le SIRET en France.',
+    doubt: 'Ce SIREN ou SIRET semble erroné. Vérifiez la saisie.',
+  },
+  needsConnection: 'Cette modification demande une connexion.',
+  noMatch: {
+    title: 'Aucun résultat',
+    message: 'Rien ne correspond à «\u00a0{{search}}\u00a0». Vérifiez l’orthographe.',
+  },
   loading: 'Chargement…',
+  tabs: {
+    index: 'Documents',
+    overview: 'Synthèse',
+    clients: 'Clients',
+    services: 'Prestations',
+    account: 'Compte',
+  },
   somethingWrong: 'Une erreur est survenue',
   crashed: 'Votre travail enregistré est intact. Réessayez ou relancez l’application.',
   notFound: {

@@ -1,7 +1,9 @@
+export { account } from './account';
 export { auth } from './auth';
 export { clients } from './clients';
 export { common } from './common';
 export { compose } from './compose';
+export { detail } from './detail';
 export { documents } from './documents';
 export { editor } from './editor';
 export { errors } from './errors';

@@ -1,0 +1,1 @@
+export { DefaultsScreen as default } from '@/components/profile/DefaultsScreen';

@@ -1,0 +1,1 @@
+export { ClientFormScreen as default } from '@/components/clients/ClientFormScreen';

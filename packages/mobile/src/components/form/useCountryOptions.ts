@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import type { Option } from '@/components/ui';
+import { useLanguage } from '@/i18n';
+import { countryOptions } from '@/lib/countries';
+
+/** Every country by name, after an option for none. */
+export function useCountryOptions(noneLabel: string): Option<string>[] {
+  const language = useLanguage();
+  return useMemo(
+    () => [{ value: '', label: noneLabel }, ...countryOptions(language)],
+    [language, noneLabel],
+  );
+}

@@ -1,0 +1,46 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useSession } from '@/hooks/useSession';
+import { useFollowLanguageChoice } from '@/i18n';
+import { usePreferences } from '@/stores/preferences.store';
+import { fontAssets } from '@/theme/fonts';
+
+function useIsLookLoaded(): boolean {
+  const [hasFonts, fontError] = useFonts(fontAssets);
+  // The icon font is large, so it is fetched early but not waited for.
+  useFonts(Ionicons.font);
+  const [hasPreferences, setHasPreferences] = useState(false);
+  useEffect(() => {
+    void Promise.resolve(usePreferences.persist.rehydrate()).finally(() => setHasPreferences(true));
+  }, []);
+  return hasPreferences && (hasFonts || fontError !== null);
+}
+
+/** Keeps the splash up until all is ready, then offers only the screens that the session allows. */
+export function RootNavigator(): ReactElement | null {
+  const { status } = useSession();
+  const isReady = useIsLookLoaded() && status !== 'loading';
+  useFollowLanguageChoice();
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={status === 'signed_in'}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'needs_setup'}>
+        <Stack.Screen name="setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signed_out'}>
+        <Stack.Screen name="(auth)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Card, Column, Row, Text } from '@/components/ui';
+import { space } from '@/theme';
+
+interface RecordCardProps {
+  id: string;
+  title: string;
+  subtitle: string;
+  amount?: string;
+  leading?: ReactNode;
+  onPress: () => void;
+}
+
+/** The row of a client or a service. */
+export function RecordCard({
+  id,
+  title,
+  subtitle,
+  amount,
+  leading,
+  onPress,
+}: RecordCardProps): ReactElement {
+  return (
+    <Card
+      label={[title, amount, subtitle].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <Row>
+        {leading}
+        <Column gap="none" fill>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </Column>
+        {amount ? (
+          <Text variant="heading" tabular>
+            {amount}
+          </Text>
+        ) : null}
+      </Row>
+      <SyncBadge id={id} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.sm, marginBottom: space.md } });
