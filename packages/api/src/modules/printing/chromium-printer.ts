@@ -1,3 +1,4 @@
+import { Logger } from '@nestjs/common';
 import { Chromium, findChromium } from './chromium.ts';
 import { PrinterBusyError, type PdfPrinter } from './pdf-printer.ts';
 
@@ -27,7 +28,10 @@ export class ChromiumPrinter implements PdfPrinter {
   }
 
   async warmUp(): Promise<void> {
-    await this.print('<!doctype html><p>Saybill</p>');
+    // Phones print for themselves, so the server is still of use without Chromium.
+    await this.print('<!doctype html><p>Saybill</p>').catch((error: unknown) => {
+      if (!this.isClosed) Logger.error(`Chromium did not start. ${String(error)}`, 'Printing');
+    });
   }
 
   async close(): Promise<void> {

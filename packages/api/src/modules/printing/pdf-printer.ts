@@ -2,7 +2,7 @@
 export abstract class PdfPrinter {
   abstract print(html: string): Promise<Uint8Array>;
 
-  /** Gets ready ahead of the first job, so that no user waits for a start-up. */
+  /** Gets ready ahead of the first job, so that no user waits for a start-up. Never rejects. */
   abstract warmUp(): Promise<void>;
 
   abstract close(): Promise<void>;
