@@ -17,11 +17,11 @@ import {
   FormText,
   typedAmount,
   typedPercent,
+  useSubmit,
   useZodForm,
 } from '@/components/form';
 import { Button, Column, Notice, Sheet, Text } from '@/components/ui';
 import { useDocumentAction } from '@/hooks/useDocuments';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 
@@ -59,15 +59,15 @@ interface PortionSheetProps {
 export function PortionSheet({ source, onClose }: PortionSheetProps): ReactElement {
   const { t } = useTranslation('detail');
   const format = useFormat();
-  const errorText = useErrorText();
   const isOnline = useOnline();
   const part = source.type === 'quote' ? 'deposit' : 'credit';
   const schema = portionForm(source.currency);
-  const { control, handleSubmit, setError } = useZodForm(schema, {
+  const form = useZodForm(schema, {
     mode: MODES[part][0],
     percent: part === 'deposit' ? USUAL_DEPOSIT_PERCENT : '',
     amount: '',
   });
+  const { control, setError, formState } = form;
   const creation = useDocumentAction<Portion | undefined>((api, portion) =>
     part === 'deposit' && portion
       ? api.documents.deposit(source.id, portion)
@@ -79,7 +79,7 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
   const left = centsLeft(source);
   const money = (cents: number): string => format.money(cents, source.currency);
 
-  const create = handleSubmit(({ portion }) => {
+  const { submit, failure } = useSubmit(form, async ({ portion }) => {
     if (partCents(source, portion) > left) {
       setError(typed.mode === 'percent' ? 'percent' : 'amount', {
         type: 'server',
@@ -87,12 +87,9 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
       });
       return;
     }
-    creation.mutate(portion, {
-      onSuccess: (draft) => {
-        onClose();
-        openDocument(draft.id);
-      },
-    });
+    const draft = await creation.mutateAsync(portion);
+    onClose();
+    openDocument(draft.id);
   });
 
   return (
@@ -103,14 +100,14 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
       footer={
         <Button
           label={t(`portion.${part}.submit`)}
-          loading={creation.isPending}
+          loading={formState.isSubmitting}
           disabled={!isOnline || left === 0}
-          onPress={create}
+          onPress={submit}
         />
       }
     >
       {left === 0 && <Notice tone="warning" message={t(`portion.${part}.nothingLeft`)} />}
-      {creation.error && <Notice tone="danger" message={errorText(creation.error)} />}
+      {failure ? <Notice tone="danger" message={failure} /> : null}
       <FormSegments
         control={control}
         name="mode"

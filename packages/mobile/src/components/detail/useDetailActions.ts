@@ -1,5 +1,5 @@
 import type { BillingDocument } from '@saybill/shared';
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Shortcut } from '@/components/documents/Shortcuts';
 import { toast } from '@/components/ui';
@@ -24,14 +24,17 @@ export function useDetailActions(
   const errorText = useErrorText();
   const isOnline = useOnline();
   const handlers = useActionHandlers(document, openSheet);
-  const {
-    mutate: run,
-    isPending,
-    variables: running,
-  } = useMutation({
-    mutationFn: async (action: DetailAction) => await handlers[action](),
-    onError: (error) => toast.error(errorText(error)),
-  });
+  const [running, setRunning] = useState<DetailAction | null>(null);
+
+  async function run(action: DetailAction): Promise<void> {
+    setRunning(action);
+    try {
+      await handlers[action]();
+    } catch (error) {
+      toast.error(errorText(error));
+    }
+    setRunning(null);
+  }
 
   function button(action: DetailAction): Shortcut {
     const { icon, tone, worksOffline } = ACTION_LOOKS[action];
@@ -39,8 +42,8 @@ export function useDetailActions(
       icon,
       tone,
       label: t(`actions.${action}`),
-      loading: isPending && running === action,
-      disabled: isPending || !(isOnline || worksOffline),
+      loading: running === action,
+      disabled: running !== null || !(isOnline || worksOffline),
       onPress: () => run(action),
     };
   }

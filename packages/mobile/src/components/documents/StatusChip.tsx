@@ -23,7 +23,8 @@ export function useStatusLook(document: DocumentSummary): { label: string; tone:
   const { t } = useTranslation('documents');
   const standing = standingOn(document, useToday());
   // The context lets French agree with the noun: un devis envoyé, une facture envoyée.
-  return { label: t(`standing.${standing}`, { context: document.type }), tone: TONES[standing] };
+  const context = document.type === 'invoice' ? 'invoice' : undefined;
+  return { label: t(`standing.${standing}`, { context }), tone: TONES[standing] };
 }
 
 export function StatusChip({ document }: { document: DocumentSummary }): ReactElement {

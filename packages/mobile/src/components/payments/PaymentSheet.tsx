@@ -8,10 +8,16 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormAmount, FormChoice, FormDate, typedAmount, useZodForm } from '@/components/form';
+import {
+  FormAmount,
+  FormChoice,
+  FormDate,
+  typedAmount,
+  useSubmit,
+  useZodForm,
+} from '@/components/form';
 import { Button, Notice, Sheet, toast } from '@/components/ui';
 import { useDocumentAction } from '@/hooks/useDocuments';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useToday } from '@/hooks/useToday';
@@ -24,7 +30,6 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation('payments');
-  const errorText = useErrorText();
   const language = useLanguage();
   const isOnline = useOnline();
   const today = useToday();
@@ -35,7 +40,7 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
   const record = useDocumentAction<PaymentInput>((api, payment) =>
     api.payments.record(invoice.id, payment),
   );
-  const { control, handleSubmit, setError } = useZodForm(
+  const form = useZodForm(
     paymentInputSchema.extend({
       amount_cents: typedAmount(currency, paymentInputSchema.shape.amount_cents),
     }),
@@ -45,8 +50,9 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
       method: 'transfer',
     },
   );
+  const { control, setError, formState } = form;
 
-  const save = handleSubmit((payment) => {
+  const { submit, failure } = useSubmit(form, async (payment) => {
     if (payment.amount_cents > balance_cents) {
       setError('amount_cents', {
         type: 'server',
@@ -55,15 +61,9 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
     } else if (payment.paid_on > today) {
       setError('paid_on', { type: 'server', message: t('form.future') });
     } else {
-      record.mutate(
-        { ...payment, id },
-        {
-          onSuccess: () => {
-            onClose();
-            toast.success(t('form.saved'));
-          },
-        },
-      );
+      await record.mutateAsync({ ...payment, id });
+      onClose();
+      toast.success(t('form.saved'));
     }
   });
 
@@ -75,13 +75,13 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
       footer={
         <Button
           label={t('form.submit')}
-          loading={record.isPending}
+          loading={formState.isSubmitting}
           disabled={!isOnline}
-          onPress={save}
+          onPress={submit}
         />
       }
     >
-      {record.error && <Notice tone="danger" message={errorText(record.error)} />}
+      {failure ? <Notice tone="danger" message={failure} /> : null}
       <FormAmount
         control={control}
         name="amount_cents"
