@@ -12,6 +12,8 @@ import {
 } from './fields.ts';
 import { FLAG_FIELDS, flagsField } from './flags.ts';
 
+export const MAX_DUE_IN_DAYS = 3650;
+
 const percentField = z.number().min(0).max(100);
 /** The fields that `flags` names. */
 const uncertainField = z.array(z.enum(FLAG_FIELDS)).max(FLAG_FIELDS.length);
@@ -38,7 +40,7 @@ export const aiDraftSchema = z.object({
   vat_rate: percentField,
   notes: nullableText(LIMITS.maxNotesChars),
   validity_days: validityDaysField.nullable(),
-  due_in_days: z.int().min(0).nullable(),
+  due_in_days: z.int().min(0).max(MAX_DUE_IN_DAYS).nullable(),
   /** Every flagged field, those of the lines included. */
   uncertain: uncertainField,
   /** The flags that belong to no single line. */

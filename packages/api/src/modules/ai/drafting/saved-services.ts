@@ -1,0 +1,80 @@
+import { searchKey, type Unit } from '@saybill/shared';
+import type { Reading } from '../reading/reading.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
+import type { SavedService } from './account.ts';
+
+const MAX_SHOWN = 8;
+const MAX_SHOWN_CHARS = 80;
+
+export interface MentionedService {
+  service: SavedService;
+  keys: string[];
+  /** How much of its name is in the text, up to 1. */
+  share: number;
+}
+
+/** The services whose name has a word in the text, the most fully named first. */
+export function mentionedServices(
+  reading: Reading,
+  services: readonly SavedService[],
+): MentionedService[] {
+  const said = [...new Set(reading.words.map((word) => word.key))];
+  return services
+    .map((service) => {
+      const keys = keysOf(service.name);
+      // "Day rate" has no telling word.
+      const share =
+        keys.length === 0
+          ? Number(reading.folded.includes(searchKey(service.name)))
+          : keys.filter((key) => hasKin(key, said)).length / keys.length;
+      return { service, keys, share };
+    })
+    .filter(({ share }) => share > 0)
+    .sort((a, b) => b.share - a.share || b.keys.length - a.keys.length);
+}
+
+/** A few names, so that the model calls the work what the user saved it as. It sees no price. */
+export function listForModel(mentioned: readonly MentionedService[]): string {
+  const names = mentioned
+    .slice(0, MAX_SHOWN)
+    .map(({ service }) => service.name.replace(/\s+/g, ' ').slice(0, MAX_SHOWN_CHARS));
+  return names.length > 0 ? `Saved names: ${names.join('; ')}\n` : '';
+}
+
+export interface ServiceMatch {
+  service: SavedService;
+  /** False when the user said only part of its name, or may mean other work. */
+  isCertain: boolean;
+}
+
+/** The saved service whose whole name is in a line's description. */
+export function serviceFor(
+  description: string,
+  saidUnit: Unit | undefined,
+  mentioned: readonly MentionedService[],
+): ServiceMatch | null {
+  const described = keysOf(description);
+  const [best, second] = mentioned
+    .filter(({ service }) => !saidUnit || saidUnit === 'unit' || saidUnit === service.unit)
+    .filter(({ service, keys }) =>
+      keys.length === 0
+        ? searchKey(service.name) === searchKey(description)
+        : keys.every((key) => hasKin(key, described)),
+    )
+    .map((match) => ({
+      ...match,
+      isExact: searchKey(match.service.name) === searchKey(description),
+    }))
+    .sort((a, b) => Number(b.isExact) - Number(a.isExact) || b.keys.length - a.keys.length);
+  if (!best) return null;
+
+  // "Pipe 15 mm" and "Pipe 22 mm" have the same words.
+  const hasTwin = second?.keys.length === best.keys.length;
+  const mayDifferInSize = !best.isExact && /\d/.test(best.service.name);
+  const addsNothing = described.every((key) => hasKin(key, best.keys));
+  const isSameWork = addsNothing || saidUnit === best.service.unit;
+  return {
+    service: best.service,
+    isCertain: best.share === 1 && isSameWork && !hasTwin && !mayDifferInSize,
+  };
+}

@@ -1,0 +1,106 @@
+import { canBePrice, canBeQuantity, shownValue, type Figure } from '../reading/figures.ts';
+import type { Reading } from '../reading/reading.ts';
+import { covering, nearest, overlap, type Span } from '../reading/spans.ts';
+import { hasKin, keysOf, type Word } from '../reading/words.ts';
+import type { AnsweredLine } from './draft-question.ts';
+
+/** A line of the model's answer, tied to the places in the text that it came from. */
+export interface Trace<Line extends AnsweredLine = AnsweredLine> {
+  line: Line;
+  quantity?: Figure;
+  price?: Figure;
+  /** A word of the description, where the user said it. */
+  anchor?: Word;
+  /** From the first to the last of those three. */
+  core?: Span;
+  /** The line's share of the text: its core and the words around it. */
+  passage?: Span;
+}
+
+/** Where one item may end and the next begin, surest first. */
+const BREAKS = [/\n/, /[;.!?] /, /, | \+ /, / (?:and|then|plus|et|puis|ensuite) /];
+
+/** Where a description's words occur, leaving out those that other lines have too if it can. */
+function mentions(reading: Reading, keys: string[], othersKeys: string[]): Word[] {
+  const all = reading.words.filter((word) => hasKin(word.key, keys));
+  const own = all.filter((word) => !hasKin(word.key, othersKeys));
+  return own.length > 0 ? own : all;
+}
+
+function breakBetween(folded: string, first: Trace, start: number, end: number): number {
+  const between = folded.slice(start, end);
+  const found = BREAKS.map((mark) => between.search(mark)).find((index) => index >= 0);
+  if (found !== undefined) return start + found;
+  return first.price?.reach === start ? start : Math.max(start, end);
+}
+
+function shareOutText({ folded }: Reading, traces: readonly Trace[]): void {
+  const placed = traces
+    .flatMap((trace) => (trace.core ? [{ trace, core: trace.core }] : []))
+    .sort((a, b) => a.core.start - b.core.start);
+  let start = 0;
+  for (const [index, { trace, core }] of placed.entries()) {
+    const next = placed[index + 1]?.core;
+    const end = next ? breakBetween(folded, trace, core.end, next.start) : folded.length;
+    const rowStart = folded.lastIndexOf('\n', core.start) + 1;
+    const rowEnd = `${folded}\n`.indexOf('\n', core.end);
+    trace.passage = covering([
+      core,
+      { start: Math.max(start, rowStart), end: Math.min(end, rowEnd) },
+    ]);
+    start = end;
+  }
+}
+
+/**
+ * The model answers 1 both for "one day" and for no quantity at all, and small ones often do for
+ * "4 days at 200 a day". A measure in the line's own words that its price is per settles it.
+ */
+function completeQuantity(trace: Trace, free: readonly Figure[]): void {
+  const { line, passage, price } = trace;
+  if (line.quantity !== 1 || !passage) return;
+  const own = free.filter((figure) => canBeQuantity(figure) && overlap(figure, passage));
+  const priced = own.filter((figure) => figure.unit && figure.unit === price?.per);
+  trace.quantity = priced.length === 1 ? priced[0] : own.find((figure) => figure.value === 1);
+}
+
+export function usedFigures(traces: readonly Trace[]): Figure[] {
+  return traces.flatMap(({ quantity, price }) => [quantity ?? [], price ?? []].flat());
+}
+
+/** Finds each line's words and figures in the text. What isn't there stays undefined. */
+export function traceLines<Line extends AnsweredLine>(
+  reading: Reading,
+  lines: readonly Line[],
+): Trace<Line>[] {
+  const taken = new Set<Figure>();
+  function take(
+    value: number,
+    fits: (figure: Figure) => boolean,
+    near: Span[],
+  ): Figure | undefined {
+    const equal = reading.figures.filter((figure) => fits(figure) && shownValue(figure) === value);
+    const free = equal.filter((figure) => !taken.has(figure));
+    const figure = nearest(free.length > 0 ? free : equal, near);
+    if (figure) taken.add(figure);
+    return figure;
+  }
+
+  const keys = lines.map((line) => keysOf(line.work));
+  const traces = lines.map((line, index): Trace<Line> => {
+    const words = mentions(reading, keys[index] ?? [], keys.toSpliced(index, 1).flat());
+    const price = take(line.price, canBePrice, words);
+    const priceSpan = price ? [{ start: price.start, end: price.reach }] : [];
+    const quantity =
+      line.quantity === 1 ? undefined : take(line.quantity, canBeQuantity, price ? [price] : words);
+    const figures = quantity ? [...priceSpan, quantity] : priceSpan;
+    const anchor = nearest(words, figures);
+    const parts = anchor ? [...figures, anchor] : figures;
+    return { line, quantity, price, anchor, core: parts.length > 0 ? covering(parts) : undefined };
+  });
+
+  shareOutText(reading, traces);
+  const free = reading.figures.filter((figure) => !taken.has(figure));
+  for (const trace of traces) completeQuantity(trace, free);
+  return traces;
+}

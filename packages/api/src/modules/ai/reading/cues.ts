@@ -1,0 +1,87 @@
+import { pattern } from './spans.ts';
+
+// The words around a number that say what kind of figure it is. All match folded text: a pattern
+// ending in $ is tried on what comes before the number, and one starting with ^ on what follows.
+
+const VAT = String.raw`v\.?a\.?t\b\.?|t\.?v\.?a\b\.?|gst\b|(?:sales )?tax\b`;
+const MONTH = pattern`jan(?:uary|vier|v)?|feb(?:ruary)?|fev(?:rier)?|march|mars|apr(?:il)?|avr(?:il)?
+  |may|mai|june?|juin|july?|juil(?:let)?|aug(?:ust)?|aout|sept?(?:ember|embre)?|oct(?:ober|obre)?
+  |nov(?:ember|embre)?|dec(?:ember|embre)?`;
+
+export const PERCENT = /^ ?(?:%|per ?cent\b|pour ?cents?\b(?! euros))/;
+export const VAT_BEFORE = pattern`\b${VAT}
+  (?:[ :=(@,]|\b(?:rate|is|at|of|to|the|be|should|reduced|included|on top|a|de|c'est|est|au|taux
+  |reduite?|comprise|incluse)\b)*$`;
+export const VAT_AFTER = pattern`^ ?(?:de |of )?${VAT}`;
+export const MENTIONS_VAT = pattern`\b(?:${VAT}|ttc\b|ht\b)`;
+export const NO_VAT = pattern`\b(?:(?:no|sans|pas de|exoneree? de|franchise (?:en base )?de
+  |(?:pas|non) (?:assujettie?|soumise?) a(?: la)?|exempt from|(?:don't|do not) (?:charge|add)
+  |not registered for|(?:remove|drop|take off) the|(?:enleve|retire|supprime)[rz]? la) ${VAT}
+  |not ${VAT}[ -]registered|zero[ -]rated
+  |${VAT}[ -](?:exempt|free|not applicable|non applicable|does(?: not|n't) apply))`;
+export const WITH_VAT = pattern`(?<![a-z])(?:ttc\b|toutes taxes
+  |(?:inc|incl|including|includes?|inclusive of|dont)\b\.?[^.,;\n]{0,25}?\b${VAT}
+  |${VAT}[^.,;\n]{0,25}?\b(?:included|inclusive|incl?|comprise|incluse)\b)`;
+export const WITHOUT_VAT = pattern`(?<![a-z])(?:ht\b|hors (?:taxes?|tva)
+  |(?:ex|excl|excluding|before|plus)\b\.? ?(?:la )?(?:[\d.,]+ ?% )?${VAT}|${VAT} (?:on top|en sus))
+  |\+ ?(?:[\d.,]+ ?% )?${VAT}`;
+export const EVERY_PRICE =
+  /\b(?:all|both|prices|everything|prix|tarifs|montants|tout|tous|deux)\b[^\d\n]{0,20}$/;
+
+const WITHIN = String.raw`(?:[ :]|\b(?:is|it|in|within|for|of|to|date|a|de|est|sous|dans|pendant)\b)*$`;
+export const DUE_BEFORE = pattern`\b(?:due|payable|payment|pay|paid|terms|net|echeance|paiement
+  |reglement|regler|payer)${WITHIN}`;
+export const DUE_AFTER = /^ (?:to pay|pour (?:payer|regler)|(?:payment )?terms|net\b|fin de mois)/;
+export const DUE_AT_ONCE = pattern`\b(?:due|payable|payment|paiement|reglement)
+  [ ](?:(?:up)?on receipt|immediately|today|(?:a|des) reception|comptant|immediat)\b`;
+export const VALID_BEFORE = pattern`\b(?:valid|validity|good|holds|stands|expires?|valable|valide
+  |validite)${WITHIN}`;
+
+/** Dates, times of day, phone numbers and postcodes, as they are typed. */
+export const NOT_AN_AMOUNT = pattern`(?<![\d.,])\b(?:\d{4}-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]\d{2,4}
+  |(?![13]/[24]\b)[0-3]?\d/[0-3]?\d|0\d(?:[ .-]?\d){8,9}|\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d
+  |\d\d? ?h(?:\d\d)? ?(?:a|-) ?\d\d? ?h(?:\d\d)?|[a-z]{1,2}\d[a-z\d]? \d(?!hr)[a-z]{2}
+  |\d+(?:st|nd|rd|th|er|ere|eme))\b|\+\d\d(?:[ .-]?\d){8,11}`;
+export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|ref|reference|order|po|commande|art
+  |article|apt|appt|siret|siren|version)|n°|#)[ .:#-]*$`;
+export const DAY_BEFORE = pattern`\b(?:${MONTH}|le|(?:mon|tues|wednes|thurs|fri|satur|sun)day the) $`;
+export const LABEL_AFTER = pattern`^(?:[ -]?(?:mm|cm|millimet(?:re|er)s?|centimet(?:re|er)s?|k?w|kva
+  |(?:kilo)?watts?|v|volts?|amps?|amperes?|btu|inch(?:es)?|pouces|foot|[gmt][bo](?<!to)|px|dpi
+  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater)|a|ma|d| ${MONTH}
+  |,?(?: bis| ter)? (?:rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?))
+  (?![a-z'])`;
+/** Tried on the text as typed, since only its capitals tell "14 Alder Row" from "14 plants a row". */
+export const STREET_AFTER = pattern`^[a-z]?,? (?:[A-Z][\w']+ ){1,2}(?:[Ss]treet|St|[Rr]oad|Rd|[Ll]ane
+  |[Aa]venue|Ave|Close|Row|Drive|Way|Court|Crescent|Gardens|Terrace|Place|Grove|Square|Hill|Mews)\b`;
+/** A size in "a 200 L cylinder", but a quantity in "200 L of oil". */
+export const BULK_SIZE = pattern`^[ -]?(?:l|lit(?:re|er)s?|kg|kilos?|ft|feet)\b
+  (?!'| ?(?:of |de |d'|at |a |@|x))`;
+
+export const ADJUSTMENT_BEFORE = pattern`(?:\b(?:discount|deposit|minus|less|rebate|already paid
+  |remise|reduction|rabais|ristourne|acompte|moins|deja (?:paye|verse|regle))(?: of| de|:)? |(?:^| )-)$`;
+export const ADJUSTMENT_AFTER = pattern`^ (?:off|discount|deposit|up ?front|already paid
+  |de (?:remise|reduction|rabais)(?! en)|d'acompte|deja (?:paye|verse|regle)s?)\b`;
+
+export const AT_BEFORE = /(?:\b(?:at|a)|@|(?<![a-z])x|\*) ?$/;
+export const TAX_NOTE = pattern`^ ?(?:ht|ttc|hors taxes?|(?:plus|\+|ex|inc) ?${VAT})`;
+export const PER = /^(?: ?\/ ?| (?:per|par|an?|the|every|de la|du|le|la) | (?:de )?l['  ])/;
+export const EACH_AFTER = pattern`^ ?(?:each|ea|apiece|a (?:piece|pop|head|time|go)|pp|(?:la )?piece
+  |pce|chacune?|chaque|l'une?)\b`;
+export const HOURLY_AFTER = /^ ?p\/?h\b/;
+const IS = String.raw`(?:[ :=]|\b(?:is|of|to|at|de|est|a|c'est)\b)*$`;
+export const HOURLY_BEFORE = pattern`\b(?:hourly(?: rate)?|(?:taux|tarif) horaire)${IS}`;
+export const DAILY_BEFORE = pattern`\b(?:(?:day|daily) rate|tjm|(?:taux|tarif) jour(?:nalier)?)${IS}`;
+export const WHOLE_BEFORE = pattern`\b(?:(?:fixed|flat)(?: fee| price| rate)|lump sum|total
+  |comes to|forfait(?:aire)?|le tout(?: pour)?|a flat)${IS}`;
+export const WHOLE_AFTER = pattern`^ (?:(?:as a )?(?:flat|fixed)|(?:in )?total|all[ -]in|altogether
+  |(?:for )?the (?:lot|job|whole|pair|set)|for (?:both|all|everything)|(?:au |en )?forfait|en tout
+  |au total|(?:pour )?(?:le tout|l'ensemble|le lot)|tout compris)\b`;
+
+export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather|oops
+  |make (?:it|that)|scratch that|correction|instead|non|pardon|attends?|attendez|en fait|plutot
+  |enfin|je veux dire|je corrige|oups)\b`;
+export const CORRECTION_FILLER =
+  /\b(?:say|said|call|let's|put|agreed|mets?|mettez|disons|dire|dit|va|etait)\b/;
+export const WITHDRAWAL = pattern`\b(?:scrap|scratch|forget|cancel|drop|skip|remove|delete|take (?:off|out)
+  |leave (?:off|out)|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
+  |(?:enleve|retire|oublie|annule|supprime|vire|efface)[rz]?|laissez? tomber|(?:compte|mets) pas)\b`;

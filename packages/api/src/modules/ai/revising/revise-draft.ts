@@ -1,0 +1,188 @@
+import {
+  LIMITS,
+  type AiLine,
+  type AiRevision,
+  type Flag,
+  type FlagField,
+  type ReviseRequest,
+} from '@saybill/shared';
+import type { Account } from '../drafting/account.ts';
+import { checkClientEmail, checkClientName } from '../drafting/client.ts';
+import { doubtsAboutOmissions } from '../drafting/doubts.ts';
+import { flag, flaggedFields, replaceFlags } from '../drafting/flags.ts';
+import { buildLine, saidUnit, type LineContext } from '../drafting/lines.ts';
+import { mentionedServices } from '../drafting/saved-services.ts';
+import { checkCurrency, checkPeriod } from '../drafting/terms.ts';
+import { traceLines, type Trace } from '../drafting/traces.ts';
+import { saidRates, toBasisPoints } from '../drafting/vat.ts';
+import type { LanguageModel } from '../models/language-model.ts';
+import { WITHDRAWAL } from '../reading/cues.ts';
+import { quote, readText, type Reading } from '../reading/reading.ts';
+import { changeFigures, rename, withFlags } from './change-line.ts';
+import { revisionQuestion, type Edit } from './revision-question.ts';
+import { lineLabelled, meantLine, namedLines } from './targets.ts';
+
+type RevisedLine = AiRevision['lines'][number];
+
+const ON_A_LINE = /^(?: (?:de )?(?:vat|tva))? (?:on|for|sur|pour) [^,;.\n]+/;
+
+/** "10 % VAT on the tiles" is those lines' own rate. Any other rate is the document's. */
+function reviseVat(
+  reading: Reading,
+  lines: RevisedLine[],
+): { lines: RevisedLine[]; rate: number | null; flags: Flag[] } {
+  const rates = saidRates(reading).map((figure) => {
+    const end =
+      figure.reach + (ON_A_LINE.exec(reading.folded.slice(figure.reach))?.[0].length ?? 0);
+    const flags = [flag('vat_rate', 'unclear', quote(reading, { start: figure.start, end }))];
+    const named = namedLines(reading, lines, { start: figure.reach, end });
+    return {
+      figure,
+      rate: toBasisPoints(figure.value) / 100,
+      named,
+      flags,
+      isScoped: end > figure.reach,
+    };
+  });
+  const [general, another] = rates.filter(({ named }) => named.length === 0);
+  const isClear = !another && !general?.isScoped && !general?.figure.isAmbiguous;
+  return {
+    rate: general?.rate ?? null,
+    flags: general && !isClear ? general.flags : [],
+    lines: lines.map((line) => {
+      const own = rates.find(({ named }) => named.includes(line));
+      if (!own) return line;
+      return withFlags(
+        { ...line, vat_rate: own.rate },
+        ['vat_rate'],
+        own.named.length > 1 ? own.flags : [],
+      );
+    }),
+  };
+}
+
+/** A removed line can't carry a flag, so one goes only if the request names it and says to. */
+function isAskedToGo(line: AiLine, lines: readonly AiLine[], reading: Reading): boolean {
+  const asks =
+    WITHDRAWAL.test(reading.folded) ||
+    /\b(?:no|not|without|off|out|pas|plus de|sans)\b/.test(reading.folded);
+  return asks && namedLines(reading, lines).includes(line);
+}
+
+function reviseLines(
+  lines: RevisedLine[],
+  edits: readonly Edit[],
+  traces: readonly Trace<Edit>[],
+  context: LineContext,
+): RevisedLine[] {
+  const { reading } = context;
+  const kept = lines.flatMap((original) => {
+    const isOwn = (edit: Edit): boolean =>
+      edit.action !== 'add' && lineLabelled(edit.work, lines) === original;
+    const ownEdit = (action: Edit['action']): Edit | undefined =>
+      edits.find((edit) => edit.action === action && isOwn(edit));
+    if (ownEdit('remove') && isAskedToGo(original, lines, reading)) return [];
+
+    const name = ownEdit('rename')?.name;
+    let line = name ? rename(original, name, reading) : original;
+    for (const trace of traces.filter((one) => isOwn(one.line))) {
+      const isMeant = meantLine(reading, lines, trace.passage, saidUnit(trace)) === original;
+      line = changeFigures(line, trace, isMeant, context);
+    }
+    return [line];
+  });
+  const added = traces
+    .filter((trace) => trace.line.action === 'add' && trace.core)
+    .map((trace) => ({ ...buildLine(trace, context), origin: null }));
+  return [...kept, ...added];
+}
+
+/** Small models repeat the figures that a line already has. Those are no change. */
+function withoutRepeatedFigures(edit: Edit, lines: readonly AiLine[], reading: Reading): Edit {
+  if (edit.action === 'add') return { ...edit, quantity: edit.quantity || 1 };
+  const line = lineLabelled(edit.work, lines);
+  const unlessKept = (value: number, old?: number): number =>
+    !line || (value === old && !reading.figures.some((figure) => figure.value === value))
+      ? 0
+      : value;
+  return {
+    ...edit,
+    quantity: unlessKept(edit.quantity, line?.quantity),
+    price: unlessKept(edit.price, line?.unit_price),
+  };
+}
+
+/** Applies a spoken or typed change. The model lists edits, so it can't disturb the rest. */
+export async function reviseDraft(
+  { text, type, draft, ...request }: ReviseRequest,
+  account: Account,
+  model: LanguageModel,
+  signal: AbortSignal,
+): Promise<AiRevision> {
+  const reading = readText(text);
+  const services = mentionedServices(reading, account.services);
+  const answer = await model.answer(revisionQuestion(reading, draft.lines, services), signal);
+  const edits = answer.edits
+    .slice(0, LIMITS.maxLines)
+    .map((edit) =>
+      withoutRepeatedFigures({ work: '', quantity: 0, price: 0, ...edit }, draft.lines, reading),
+    );
+  const hasFigures = ({ action }: Edit): boolean =>
+    !['remove', 'rename', 'client'].includes(action);
+  const traces = traceLines(reading, edits.filter(hasFigures)).filter(
+    ({ line, price }) => line.quantity !== 0 || line.price !== 0 || price,
+  );
+
+  const currency = request.currency ?? account.profile.currency;
+  const vat = reviseVat(
+    reading,
+    draft.lines.map((line, origin) => ({ ...line, origin })),
+  );
+  const vat_rate = vat.rate ?? draft.vat_rate;
+  const chargesVat = account.profile.vat_regime === 'standard';
+  const context = {
+    reading,
+    traces,
+    services,
+    currency,
+    documentVatBp: toBasisPoints(vat_rate),
+    chargesVat,
+  };
+  const lines = reviseLines(vat.lines, edits, traces, context);
+  const overflow = lines.splice(LIMITS.maxLines);
+
+  const saidName = edits.find((edit) => edit.action === 'client')?.name ?? null;
+  const name = checkClientName(saidName, reading, account.clients);
+  const email = checkClientEmail(reading);
+  const period = checkPeriod(reading, type);
+  const changes: [FlagField, unknown][] = [
+    ['client_name', name.value],
+    ['client_email', email.value ?? name.value],
+    ['vat_rate', vat.rate],
+    [type === 'quote' ? 'validity_days' : 'due_date', period.days],
+  ];
+  const flags = replaceFlags(
+    draft.flags,
+    changes.filter(([, value]) => value !== null).map(([field]) => field),
+    [
+      ...[name, email, vat, period].flatMap((checked) => checked.flags),
+      ...checkCurrency(reading, currency),
+      ...doubtsAboutOmissions(reading, traces),
+      ...overflow.map((line) => flag('lines', 'unclear', line.description)),
+    ],
+  );
+
+  return {
+    // Another client doesn't inherit the last one's address.
+    client: name.value
+      ? { name: name.value, email: email.value }
+      : { name: draft.client.name, email: email.value ?? draft.client.email },
+    lines,
+    vat_rate,
+    notes: draft.notes,
+    validity_days: (type === 'quote' ? period.days : null) ?? draft.validity_days,
+    due_in_days: (type === 'invoice' ? period.days : null) ?? draft.due_in_days,
+    uncertain: flaggedFields({ flags }, ...lines),
+    flags,
+  };
+}
