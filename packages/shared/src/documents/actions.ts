@@ -7,6 +7,7 @@ import {
   type DocumentType,
   type Relation,
 } from '../schemas/document.ts';
+import { relatedAs } from './related.ts';
 import { isEditable, isOwed, statusOn } from './status.ts';
 
 export type ActionSubject = Pick<
@@ -34,7 +35,7 @@ interface ActionRule {
 const DELIVERED = DOCUMENT_STATUSES.filter((status) => status !== 'draft');
 
 const has = (document: ActionSubject, relation: Relation): boolean =>
-  document.related.some((other) => other.relation === relation);
+  relatedAs(relation, document) !== undefined;
 
 const isUnconverted = (quote: ActionSubject): boolean => quote.final_invoice_id === null;
 const isUninvoiced = (quote: ActionSubject): boolean =>

@@ -17,6 +17,14 @@ export function statusOn(
   return status === 'sent' && valid_until !== null && valid_until < today ? 'expired' : status;
 }
 
+/** An invoice that was only cancelled by credit notes is not paid: it stays sent. */
+export function invoiceStatus(
+  invoice: Pick<DocumentSummary, 'total_cents' | 'paid_cents' | 'credited_cents'>,
+): 'sent' | 'paid' {
+  const { total_cents, paid_cents, credited_cents } = invoice;
+  return paid_cents > 0 && paid_cents + credited_cents >= total_cents ? 'paid' : 'sent';
+}
+
 export function isEditable(document: Pick<DocumentSummary, 'status' | 'number'>): boolean {
   return document.status === 'draft' && document.number === null;
 }

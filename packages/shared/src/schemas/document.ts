@@ -73,6 +73,11 @@ export const portionSchema = z.union([
 ]);
 export type Portion = z.infer<typeof portionSchema>;
 
+/** No body, or an empty one, asks for all that is left to credit. */
+export const creditRequestSchema = z
+  .union([...portionSchema.options, z.strictObject({}).transform(() => undefined)])
+  .optional();
+
 export const rateTotalSchema = z.object({
   vat_bp: basisPointsField,
   net_cents: z.int(),

@@ -1,0 +1,102 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idField,
+  searchKey,
+  timestampField,
+  type BillingDocument,
+  type DocumentQuery,
+  type DocumentSummary,
+  type Page,
+} from '@saybill/shared';
+import { EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { ApiError, containing, readCursor, toPage, type Owner } from '../../common/index.ts';
+import { jsonArray, MATCHES, SUMMARY_COLUMNS, WHOLE_COLUMNS } from './document-sql.ts';
+
+type Viewer = Pick<Owner, 'id' | 'today'>;
+type Bind = (value: unknown) => string;
+
+// PostgreSQL has no year 0.
+const cursorKey = z.tuple([timestampField.refine((at) => !at.startsWith('0000')), idField]);
+
+function inPeriod(day: string, { from, to }: DocumentQuery, bind: Bind): string {
+  return `${day} BETWEEN ${bind(from ?? '-infinity')} AND ${bind(to ?? 'infinity')}`;
+}
+
+function conditionsOf(query: DocumentQuery, bind: Bind): string[] {
+  const conditions = ['d.owner_id = $1'];
+  for (const column of ['type', 'client_id', 'currency'] as const) {
+    if (query[column]) conditions.push(`d.${column} = ${bind(query[column])}`);
+  }
+
+  if (query.status === 'received') {
+    conditions.push(`d.paid_cents > 0 AND d.id IN (
+      SELECT document_id FROM payments WHERE owner_id = $1 AND ${inPeriod('paid_on', query, bind)})`);
+  } else {
+    if (query.status) conditions.push(MATCHES[query.status]);
+    if (query.from ?? query.to) conditions.push(inPeriod('d.issue_date', query, bind));
+  }
+
+  if (query.q) {
+    // A numbered document is found under the client's name of then and of now.
+    const text = bind(containing(searchKey(query.q)));
+    conditions.push(`(d.search_key LIKE ${text} OR d.client_id IN (
+      SELECT id FROM clients WHERE owner_id = $1 AND search_key LIKE ${text}))`);
+  }
+
+  const after = readCursor(query.cursor, cursorKey);
+  if (after) conditions.push(`(d.created_at, d.id) < (${after.map(bind).join()})`);
+  return conditions;
+}
+
+@Injectable()
+export class DocumentReader {
+  constructor(private readonly manager: EntityManager) {}
+
+  async get(owner: Viewer, id: string): Promise<BillingDocument> {
+    const [document] = await this.select<BillingDocument>(
+      `SELECT ${WHOLE_COLUMNS} FROM documents d WHERE d.owner_id = $1 AND d.id = $3`,
+      [owner.id, owner.today, id],
+    );
+    if (!document) throw ApiError.notFound('document');
+    return document;
+  }
+
+  list(owner: Viewer, query: DocumentQuery): Promise<Page<DocumentSummary>> {
+    return this.page(SUMMARY_COLUMNS, owner, query);
+  }
+
+  listWhole(owner: Viewer, query: DocumentQuery): Promise<Page<BillingDocument>> {
+    return this.page(WHOLE_COLUMNS, owner, query);
+  }
+
+  private async page<Item extends DocumentSummary>(
+    columns: string,
+    owner: Viewer,
+    query: DocumentQuery,
+  ): Promise<Page<Item>> {
+    const parameters: unknown[] = [owner.id, owner.today];
+    const bind: Bind = (value) => `$${parameters.push(value)}`;
+    const items = await this.select<Item>(
+      `SELECT ${columns} FROM (
+         SELECT * FROM documents d WHERE ${conditionsOf(query, bind).join(' AND ')}
+         ORDER BY d.created_at DESC, d.id DESC LIMIT ${bind(query.limit + 1)}
+       ) d ORDER BY d.created_at DESC, d.id DESC`,
+      parameters,
+    );
+    return toPage(
+      items,
+      query.limit,
+      (item) => [item.created_at, item.id],
+      (item) => item,
+    );
+  }
+
+  private async select<Item>(sql: string, parameters: unknown[]): Promise<Item[]> {
+    const [{ items }]: [{ items: Item[] }] = await this.manager.query(
+      `SELECT ${jsonArray(sql)} AS items`,
+      parameters,
+    );
+    return items;
+  }
+}

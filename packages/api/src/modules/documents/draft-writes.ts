@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  computeTotals,
+  draftProblems,
+  isEditable,
+  type BillingDocument,
+  type DocumentSettings,
+  type LineInput,
+  type Priced,
+} from '@saybill/shared';
+import { ApiError } from '../../common/index.ts';
+import type { Books } from './books.ts';
+import { deductionsOf } from './deposits.ts';
+import { DocumentEntity } from './document.entity.ts';
+
+type Amounts = Pick<
+  DocumentEntity,
+  'vat_breakdown' | 'subtotal_cents' | 'vat_cents' | 'total_cents'
+>;
+
+export type DraftContent = DocumentSettings &
+  Pick<DocumentEntity, 'type' | 'valid_until'> &
+  Partial<Pick<DocumentEntity, 'deductions' | 'pinned_vat'>> & { lines: LineInput[] };
+
+export type DraftLinks = Partial<
+  Pick<DocumentEntity, 'is_deposit' | 'source_quote_id' | 'credited_invoice_id' | 'replaces_id'>
+>;
+
+function checkedAmounts(draft: Priced & DocumentSettings): Amounts {
+  const totals = computeTotals(draft);
+  const problems = draftProblems(draft, totals);
+  if (Object.keys(problems).length > 0) throw ApiError.invalid(problems);
+  const { vat_breakdown, subtotal_cents, vat_cents, total_cents } = totals;
+  return { vat_breakdown, subtotal_cents, vat_cents, total_cents };
+}
+
+/** One statement whatever their count. A service that is gone, or not the owner's, becomes null. */
+async function insertLines(books: Books, documentId: string, lines: LineInput[]): Promise<void> {
+  const usedIds = new Set<string>();
+  const rows = lines.map((line, position) => {
+    const id = line.id && !usedIds.has(line.id) ? line.id : randomUUID();
+    usedIds.add(id);
+    return { ...line, id, position };
+  });
+  await books.manager.query(
+    `INSERT INTO document_lines (owner_id, document_id, position, id, description, quantity, unit,
+       unit_price_cents, vat_bp, ai_flagged, flags, source_text, service_id)
+     SELECT $1, $2, position, id, description, quantity, unit,
+       unit_price_cents, vat_bp, ai_flagged, flags, source_text,
+       (SELECT id FROM services WHERE owner_id = $1 AND id = line.service_id FOR KEY SHARE)
+     FROM json_populate_recordset(NULL::document_lines, $3) line`,
+    [books.ownerId, documentId, JSON.stringify(rows)],
+  );
+}
+
+export async function insertDraft(
+  books: Books,
+  draft: DraftContent & DraftLinks,
+  id: string = randomUUID(),
+): Promise<BillingDocument> {
+  const { lines, ...columns } = draft;
+  await books.manager.insert(DocumentEntity, {
+    ...columns,
+    ...checkedAmounts(draft),
+    id,
+    owner_id: books.ownerId,
+    created_at: books.now,
+    updated_at: books.now,
+  });
+  await insertLines(books, id, lines);
+  const document = await books.get(id);
+  await books.touchRelated(document);
+  return document;
+}
+
+export async function replaceDraft(
+  books: Books,
+  stored: BillingDocument,
+  draft: DraftContent,
+): Promise<void> {
+  const { lines, ...columns } = draft;
+  await books.revise(stored, { ...columns, ...checkedAmounts(draft) });
+  await books.manager.query('DELETE FROM document_lines WHERE owner_id = $1 AND document_id = $2', [
+    books.ownerId,
+    stored.id,
+  ]);
+  await insertLines(books, stored.id, lines);
+}
+
+/** Keeps a final invoice in step with its deposits for as long as it has no number. */
+export async function refreshDeductions(books: Books, id: string): Promise<void> {
+  const invoice = await books.get(id);
+  if (!isEditable(invoice) || invoice.is_deposit || invoice.source_quote_id === null) return;
+  const deductions = await deductionsOf(books, invoice.source_quote_id);
+  if (isDeepStrictEqual(deductions, invoice.deductions)) return;
+  await books.revise(invoice, { deductions, ...checkedAmounts({ ...invoice, deductions }) });
+}

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import type { BillingDocument, Portion } from '@saybill/shared';
+import type { Owner } from '../../common/index.ts';
+import { BooksService } from '../documents/books.service.ts';
+import type { Books } from '../documents/books.ts';
+import { copyOf } from '../documents/copies.ts';
+import { insertDraft } from '../documents/draft-writes.ts';
+import { conflict, requireAllowed } from '../documents/refusals.ts';
+import { insertFinalInvoice } from './final-invoice.ts';
+import { partOf } from './part-drafts.ts';
+
+async function quoteFor(
+  action: 'convert' | 'deposit',
+  books: Books,
+  id: string,
+): Promise<BillingDocument> {
+  const quote = await books.get(id);
+  if (quote.final_invoice_id !== null) throw conflict('already_converted', quote);
+  requireAllowed(action, quote, books.today);
+  return quote;
+}
+
+@Injectable()
+export class QuoteInvoicingService {
+  constructor(private readonly books: BooksService) {}
+
+  deposit(owner: Owner, id: string, portion: Portion): Promise<BillingDocument> {
+    return this.books.open(owner, async (books) => {
+      const quote = await quoteFor('deposit', books, id);
+      const deposit = await partOf(books, quote, portion);
+      return insertDraft(books, { ...deposit, is_deposit: true, source_quote_id: id });
+    });
+  }
+
+  convert(owner: Owner, id: string): Promise<BillingDocument> {
+    return this.books.open(owner, async (books) => {
+      const quote = await quoteFor('convert', books, id);
+      // Such a deposit can't be deleted, and once the final invoice exists it couldn't be sent.
+      const hasUndeliveredDeposit = quote.related.some(
+        ({ relation, status, number }) =>
+          relation === 'deposit' && status === 'draft' && number !== null,
+      );
+      if (hasUndeliveredDeposit) throw conflict('deposit_pending', quote);
+      return insertFinalInvoice(books, id, copyOf(books, quote, { type: 'invoice' }));
+    });
+  }
+}
