@@ -44,6 +44,6 @@ export function createApiClient(settings: HttpSettings): ApiClient {
     sending: sendingApi(http),
     series: seriesApi(http),
     services: recordsApi(http, '/services'),
-    transfer: transferApi(http),
+    transfer: transferApi(http, settings),
   };
 }

@@ -58,7 +58,7 @@ function isInPeriod(document: BillingDocument, { status, from, to }: Filters['do
 const RULES: { [Kind in RecordKind]: ListRules<Kind> } = {
   client: {
     matches: (client, { archived = false }) => client.archived === archived,
-    searchedText: (client) => [client.name, client.email],
+    searchedText: (client) => [client.name],
     isBefore: (client, other) => nameKey(client) < nameKey(other),
   },
   service: {

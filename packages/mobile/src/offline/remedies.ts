@@ -1,5 +1,6 @@
 import { isChangeOf, UNKNOWN_REVISION, type Change } from './outbox/entries';
 import { conflictOf } from './pending-view';
+import type { Inputs, RecordKind } from './record-kinds';
 import type { SyncedRecords } from './synced-records';
 
 /** What the user can do about a refused change. `fix` opens the record's form. */
@@ -30,6 +31,11 @@ export function remediesFor(change: Change): Remedy[] {
   return change.record.type === 'credit_note' ? remedies : ['keep_as_new', ...remedies];
 }
 
+function withoutLineIds(input: Inputs[RecordKind]): Inputs[RecordKind] {
+  if (!('lines' in input)) return input;
+  return { ...input, lines: input.lines.map((line) => ({ ...line, id: undefined })) };
+}
+
 /** Returns the id of the record that the change is now about. */
 export async function applyRemedy(
   records: SyncedRecords,
@@ -47,9 +53,6 @@ export async function applyRemedy(
     case 'retry':
       await outbox.replace(change, change);
       break;
-    case 'restore':
-      await outbox.replace(change, { ...change, base: null });
-      break;
     case 'overwrite':
     case 'delete_anyway': {
       // Based on the copy that the user was shown: a still newer one is a conflict again.
@@ -63,11 +66,12 @@ export async function applyRemedy(
         await records.save('client', { ...change.record, archived: true });
       }
       break;
+    case 'restore':
     case 'keep_as_new':
-      if (isChangeOf('document', change) && change.input) {
-        const lines = change.input.lines.map((line) => ({ ...line, id: undefined }));
-        const draft = records.prepare('document', { ...change.input, lines });
-        return (await outbox.replace(change, draft)).record.id;
+      // Under a new id: the old one would start its revisions again, and a stale edit could match.
+      if (change.input) {
+        const fresh = records.prepare(change.kind, withoutLineIds(change.input));
+        return (await outbox.replace(change, fresh)).record.id;
       }
   }
   return id;

@@ -150,6 +150,6 @@ export function memoryRoutes(api: MemoryApi) {
       facturX: () => bytes('%PDF-factur-x'),
     },
     ai: { draft: () => api.draft, transcribe: () => ({ text: api.transcript }) },
-    account: { export: () => bytes('PK'), remove: () => undefined },
+    account: { remove: () => undefined },
   };
 }

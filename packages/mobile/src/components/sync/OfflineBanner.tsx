@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
+import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { useRefusedCount, useUnsyncedCount } from '@/hooks/useOutbox';
 import { column, space, useTheme, type Tone } from '@/theme';
@@ -38,7 +38,7 @@ function Strip({ tone, icon, title, detail }: StripProps): ReactElement {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
   return (
     <View role="status" aria-live="polite" style={{ backgroundColor }}>
-      <Row gap="none" justify="center" wrap style={styles.strip}>
+      <View style={[styles.strip, styles.wrapping]}>
         <Icon name={icon} size={18} color={tone} />
         <Text variant="label" color={tone}>
           {title}
@@ -48,7 +48,7 @@ function Strip({ tone, icon, title, detail }: StripProps): ReactElement {
             {detail}
           </Text>
         ) : null}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -62,7 +62,7 @@ export function ConnectionStrip(): ReactElement | null {
   const count = useUnsyncedCount() - refused;
 
   if (!isOnline) {
-    const detail = count > 0 ? t('waiting', { count }) : t('savedHere');
+    const detail = count > 0 ? t('waiting', { count }) : t('keepWorking');
     return <Strip tone="warning" icon="cloud-offline" title={t('offline')} detail={detail} />;
   }
   if (!justReconnected) return null;
@@ -80,13 +80,13 @@ function RefusalStrip(): ReactElement | null {
   const label = t('banner.refused', { count });
   return (
     <Touchable label={label} onPress={reviewChanges} style={{ backgroundColor }}>
-      <Row gap="none" justify="center" style={styles.strip}>
+      <View style={styles.strip}>
         <Icon name="alert-circle" size={18} color="danger" />
         <Text variant="label" color="danger" style={styles.label}>
           {label}
         </Text>
         <Icon name="chevron-forward" size={16} color="danger" />
-      </Row>
+      </View>
     </Touchable>
   );
 }
@@ -101,6 +101,15 @@ export function OfflineBanner(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { ...column, columnGap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  strip: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  wrapping: { flexWrap: 'wrap' },
   label: { flexShrink: 1 },
 });

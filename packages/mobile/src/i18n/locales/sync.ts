@@ -1,7 +1,7 @@
 const en = {
   banner: {
     offline: 'Offline',
-    savedHere: 'Changes are saved on this device',
+    keepWorking: 'You can keep working',
     waiting_one: '{{count}} change will sync later',
     waiting_other: '{{count}} changes will sync later',
     backOnline: 'Back online',
@@ -101,7 +101,7 @@ const en = {
 const fr: typeof en = {
   banner: {
     offline: 'Hors ligne',
-    savedHere: 'Tout est enregistré sur cet appareil',
+    keepWorking: 'Vous pouvez continuer',
     waiting_one: '{{count}} modification en attente',
     waiting_other: '{{count}} modifications en attente',
     backOnline: 'De nouveau en ligne',
