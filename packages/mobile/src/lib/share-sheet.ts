@@ -13,21 +13,24 @@ const IOS_TYPES: Record<SharedFile['mimeType'], string> = {
 // Android rejects a second sheet while one is open.
 let openSheet: Promise<void> | null = null;
 
-async function open({ name, mimeType, bytes }: SharedFile, profileId: string): Promise<void> {
-  // The sheet takes its name from the file. It stays afterwards, as the other app may read it late.
-  const file = new File(accountFolder(profileId, 'temporary'), name);
-  try {
-    file.create({ overwrite: true });
-    file.write(new Uint8Array(bytes));
-  } catch (cause) {
-    throw new ApiError('storage_full', { cause });
-  }
-  await shareAsync(file.uri, { mimeType, UTI: IOS_TYPES[mimeType], dialogTitle: name });
+/** Phone only. The sheet takes its name from the file, which must stay: apps may read it late. */
+export function shareStoredFile(file: File, mimeType: SharedFile['mimeType']): Promise<void> {
+  const options = { mimeType, UTI: IOS_TYPES[mimeType], dialogTitle: file.name };
+  openSheet ??= shareAsync(file.uri, options).finally(() => {
+    openSheet = null;
+  });
+  return openSheet;
 }
 
 export function createShareSheet(profileId: string): ShareSheet {
-  return (file) =>
-    (openSheet ??= open(file, profileId).finally(() => {
-      openSheet = null;
-    }));
+  return async ({ name, mimeType, bytes }) => {
+    const file = new File(accountFolder(profileId, 'temporary'), name);
+    try {
+      file.create({ overwrite: true });
+      file.write(new Uint8Array(bytes));
+    } catch (cause) {
+      throw new ApiError('storage_full', { cause });
+    }
+    await shareStoredFile(file, mimeType);
+  };
 }

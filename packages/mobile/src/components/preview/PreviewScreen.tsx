@@ -2,10 +2,10 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ErrorState, LoadingState, Row, Screen } from '@/components/ui';
+import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
+import { Button, Row, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/useDocuments';
 import { useDraftInProgress } from '@/hooks/useDraftInProgress';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useOnline } from '@/hooks/useOnline';
 import { useAddressed, usePdfs } from '@/hooks/usePdfs';
 import { PreviewPages } from './PreviewPages';
@@ -13,7 +13,6 @@ import { PreviewPages } from './PreviewPages';
 /** Shows a saved document given its id, and otherwise the editor's draft without saving it. */
 export function PreviewScreen(): ReactElement {
   const { t } = useTranslation('send');
-  const errorText = useErrorText();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const draft = useDraftInProgress();
   const saved = useDocument(id);
@@ -24,14 +23,10 @@ export function PreviewScreen(): ReactElement {
 
   if (!id && !draft) return <Redirect href="/" />;
   const subject = parties.data;
-  if (!subject) {
-    const { error, refetch } = saved.error ? saved : parties;
+  if (!subject)
     return (
-      <Screen title={t('preview.title')}>
-        {error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <LoadingState />}
-      </Screen>
+      <MissingRecordScreen title={t('preview.title')} result={saved.error ? saved : parties} />
     );
-  }
 
   const canGetPdf = isOnline || pdfs.printsOffline;
   const toggleZoom = (): void => setZoomed((zoomed) => !zoomed);
