@@ -31,9 +31,7 @@ function speechModelOf(settings: Settings): SpeechModel | null {
 }
 
 /** The real systems that the settings name. None is contacted before its first use. */
-export function systemsNamedIn(
-  settings: Settings,
-): OutsideSystems & { pdfPrinter: ChromiumPrinter } {
+export function systemsNamedIn(settings: Settings): OutsideSystems {
   return {
     mailer: new SmtpMailer(settings),
     languageModel: languageModelOf(settings),

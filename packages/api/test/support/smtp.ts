@@ -6,10 +6,17 @@ import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 /**
  * `refuse` turns down the recipient, and `refuse-message` the message once it has arrived.
  * `stall` and `hang-up` take the whole message and give no answer, so the sender can't know.
- * `stall-early` and `hang-up-early` do so before any of the message is sent.
+ * `stall-early` and `hang-up-early` do so before the message, and `hang-up-midway` during it.
  */
 export type SmtpBehaviour =
-  'accept' | 'refuse' | 'refuse-message' | 'stall' | 'stall-early' | 'hang-up' | 'hang-up-early';
+  | 'accept'
+  | 'refuse'
+  | 'refuse-message'
+  | 'stall'
+  | 'stall-early'
+  | 'hang-up'
+  | 'hang-up-early'
+  | 'hang-up-midway';
 
 export type ReceivedMail = ParsedMail & { recipients: string[] };
 export type TestSmtp = Awaited<ReturnType<typeof startSmtp>>;
@@ -35,6 +42,9 @@ export async function startSmtp(options: SMTPServerOptions = {}) {
       else if (behaviour !== 'stall-early') answer(behaviour === 'refuse' ? refusal(550) : null);
     },
     onData(stream, session, answer) {
+      if (chosen.get(session) === 'hang-up-midway') {
+        return void stream.once('data', () => sockets.get(session.remotePort)?.destroy());
+      }
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((parsed) => {
         const mail = { ...parsed, recipients };

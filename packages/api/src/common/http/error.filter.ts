@@ -47,7 +47,8 @@ export class ErrorFilter implements ExceptionFilter {
     const response = host.switchToHttp().getResponse<Response>();
     const request_id = String(response.getHeader(REQUEST_ID_HEADER));
     const { status, code, message, details } = toApiError(error);
-    if (status >= 500 && !(error instanceof ApiError)) {
+    const callerHungUp = errorCodeOf(error) === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (status >= 500 && !(error instanceof ApiError) && !callerHungUp) {
       this.logger.error(`${request_id} ${describeForLog(error)}`);
     }
     if (response.headersSent) {

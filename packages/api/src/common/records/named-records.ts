@@ -46,6 +46,10 @@ export abstract class NamedRecords<Row extends NamedRecordEntity, Input extends 
     return toPage(await query.getMany(), limit, (row) => [row.sort_key, row.id], show);
   }
 
+  all(ownerId: string, manager?: EntityManager): Promise<Row[]> {
+    return this.select({ owner_id: ownerId }, manager).getMany();
+  }
+
   async get(ownerId: string, id: string): Promise<Shown<Row>> {
     const row = await this.select({ owner_id: ownerId, id }).getOne();
     if (!row) throw ApiError.notFound(this.noun);

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import type { Profile, ProfileInput } from '@saybill/shared';
+import { yearOf, type DocumentType, type Profile, type ProfileInput } from '@saybill/shared';
 import { DataSource, type EntityManager } from 'typeorm';
 import { ApiError, Clock, type Owner } from '../../common/index.ts';
+import { SeriesEntity } from '../numbering/series.entity.ts';
 import { ProfileEntity } from './profile.entity.ts';
 
 type Counts = Pick<Profile, 'quote_seq' | 'invoice_seq' | 'credit_note_seq'>;
@@ -43,7 +44,17 @@ export class ProfileService {
     return this.get(owner);
   }
 
-  private async counts(_owner: Owner): Promise<Counts> {
-    return { quote_seq: 0, invoice_seq: 0, credit_note_seq: 0 };
+  private async counts({ id, today }: Owner): Promise<Counts> {
+    const series = await this.database.manager.findBy(SeriesEntity, {
+      owner_id: id,
+      year: yearOf(today),
+    });
+    const lastOf = (type: DocumentType): number =>
+      series.find((one) => one.type === type)?.last_number ?? 0;
+    return {
+      quote_seq: lastOf('quote'),
+      invoice_seq: lastOf('invoice'),
+      credit_note_seq: lastOf('credit_note'),
+    };
   }
 }

@@ -1,0 +1,65 @@
+import type { Language } from '@saybill/shared';
+
+const en = {
+  number: 'Number',
+  type: 'Type',
+  date: 'Date',
+  dueDate: 'Due date',
+  client: 'Client',
+  clientVatNumber: 'Client VAT number',
+  status: 'Status',
+  currency: 'Currency',
+  net: 'Total excl. VAT',
+  vat: 'VAT',
+  total: 'Total incl. VAT',
+  netAt: 'Net',
+  paid: 'Paid',
+  due: 'Still due',
+  credits: 'Credited invoice',
+  noVat: 'Reason for no VAT',
+  invoice: 'Invoice',
+  amount: 'Amount',
+  method: 'Method',
+  types: { invoice: 'Invoice', deposit: 'Deposit invoice', credit_note: 'Credit note' },
+  entries: { payment: 'Payment', reversal: 'Reversal' },
+  statuses: { draft: 'Not delivered yet', sent: 'Sent', paid: 'Paid' },
+  regimes: { small_business: 'Small-business exemption', reverse_charge: 'Reverse charge' },
+  methods: { transfer: 'Transfer', card: 'Card', cash: 'Cash', cheque: 'Cheque', other: 'Other' },
+};
+
+export type ExportWording = typeof en;
+
+const fr: ExportWording = {
+  number: 'Numéro',
+  type: 'Type',
+  date: 'Date',
+  dueDate: 'Échéance',
+  client: 'Client',
+  clientVatNumber: 'N° de TVA du client',
+  status: 'Statut',
+  currency: 'Devise',
+  net: 'Total HT',
+  vat: 'TVA',
+  total: 'Total TTC',
+  netAt: 'Base HT',
+  paid: 'Réglé',
+  due: 'Reste dû',
+  credits: 'Facture d’origine',
+  noVat: 'Motif d’absence de TVA',
+  invoice: 'Facture',
+  amount: 'Montant',
+  method: 'Mode de règlement',
+  types: { invoice: 'Facture', deposit: 'Facture d’acompte', credit_note: 'Avoir' },
+  entries: { payment: 'Règlement', reversal: 'Annulation' },
+  statuses: { draft: 'Envoi en attente', sent: 'Envoyé', paid: 'Payé' },
+  regimes: { small_business: 'Franchise en base', reverse_charge: 'Autoliquidation' },
+  methods: {
+    transfer: 'Virement',
+    card: 'Carte',
+    cash: 'Espèces',
+    cheque: 'Chèque',
+    other: 'Autre',
+  },
+};
+
+export const EXPORT_WORDING: Record<Language, ExportWording> = { en, fr };
