@@ -1,0 +1,55 @@
+import { MAX_IMPORT_COLUMNS } from '@saybill/shared';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { refusal } from './refusal.ts';
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it: empty rows count, and a line break in a cell doesn't. */
+  number: number;
+  cells: string[];
+  hasBrokenQuotes: boolean;
+}
+
+/** What Excel saves in English and French. Unrestricted, chardet takes some French lists for Czech. */
+const EXCEL_ENCODING = /^(ASCII|UTF-8|UTF-16.E|ISO-8859-1|windows-1252)$/;
+/** How accents from any other code page come out: "H‚lŠne", "HŽl?ne". */
+const GARBLED = /\ufffd|\p{Ll}[ŽŠ]|\p{L}[ŽŠ‚ˆ‰¯³¹¿]\p{Ll}|[À-ÿ]{4}/u;
+/** A PDF, a web page, a contact card, JSON, or a binary file such as a workbook. */
+const NOT_CSV = /^\s*(%PDF|<[?!a-z]|BEGIN:VCARD|[[{]\s*["{])|\0/i;
+
+export function decode(file: Buffer): string {
+  const encoding = chardet.analyse(file).find(({ name }) => EXCEL_ENCODING.test(name))?.name;
+  if (!encoding) throw refusal('not_csv');
+  const text = iconv.decode(file, encoding);
+  if (NOT_CSV.test(text) || (!encoding.startsWith('UTF') && GARBLED.test(text)))
+    throw refusal('not_csv');
+  return text.normalize().replace(/\r+\n?/g, '\n');
+}
+
+/** Undoes the two ways in which exports keep a spreadsheet from reading text as a number or formula. */
+function plainText(cell: string): string {
+  return cell
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'(?=[=+\-@\d])/, '');
+}
+
+/** The first rows that hold anything. */
+export function readRows(text: string, delimiter: string, limit: number): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step: ({ data, errors }, parser) => {
+      number += 1;
+      const filled = data.findLastIndex((cell) => cell.trim() !== '') + 1;
+      if (filled > MAX_IMPORT_COLUMNS) throw refusal('too_many_columns', number);
+      if (filled === 0) return;
+      const cells = data.slice(0, MAX_IMPORT_COLUMNS).map(plainText);
+      if (rows.push({ number, cells, hasBrokenQuotes: errors.length > 0 }) >= limit) parser.abort();
+    },
+  });
+  return rows;
+}
