@@ -27,6 +27,8 @@ const DOCUMENTS = `
       CASE WHEN type = 'invoice' AND status <> 'draft'
         THEN total_cents - paid_cents - credited_cents ELSE 0 END
     ) STORED,
+    first_paid_on date,
+    last_paid_on date,
     source_quote_id uuid,
     final_invoice_id uuid,
     credited_invoice_id uuid,
@@ -85,7 +87,8 @@ const DOCUMENTS = `
   CREATE INDEX ON documents (credited_invoice_id) WHERE credited_invoice_id IS NOT NULL;
 
   -- One index per list filter, each in list order, so that a page reads only its own rows.
-  CREATE INDEX ON documents (owner_id, created_at, id);
+  -- Days come last, where the index can test them without visiting the table.
+  CREATE INDEX ON documents (owner_id, created_at, id, issue_date);
   CREATE INDEX ON documents (owner_id, type, created_at, id);
   CREATE INDEX ON documents (owner_id, status, created_at, id);
   CREATE INDEX ON documents (owner_id, type, status, created_at, id);
@@ -95,6 +98,8 @@ const DOCUMENTS = `
   CREATE INDEX documents_sent ON documents (owner_id, valid_until) WHERE status = 'sent';
   CREATE INDEX documents_owed ON documents (owner_id, created_at, id, due_date)
     WHERE balance_cents > 0;
+  CREATE INDEX documents_received
+    ON documents (owner_id, created_at, id, first_paid_on, last_paid_on) WHERE paid_cents > 0;
   CREATE INDEX documents_to_invoice ON documents (owner_id, created_at, id)
     WHERE status = 'accepted' AND final_invoice_id IS NULL;
 `;

@@ -19,8 +19,13 @@ type Bind = (value: unknown) => string;
 // PostgreSQL has no year 0.
 const cursorKey = z.tuple([timestampField.refine((at) => !at.startsWith('0000')), idField]);
 
-function inPeriod(day: string, { from, to }: DocumentQuery, bind: Bind): string {
-  return `${day} BETWEEN ${bind(from ?? '-infinity')} AND ${bind(to ?? 'infinity')}`;
+function inPeriod(query: DocumentQuery, bind: Bind): string {
+  const [from, to] = [bind(query.from ?? '-infinity'), bind(query.to ?? 'infinity')];
+  if (query.status !== 'received') return `d.issue_date BETWEEN ${from} AND ${to}`;
+  // A reversal is dated like the payment that it undoes, so the two add up to nothing.
+  return `d.paid_cents > 0 AND d.first_paid_on <= ${to} AND d.last_paid_on >= ${from} AND 0 < (
+    SELECT sum(amount_cents) FROM payments
+    WHERE document_id = d.id AND paid_on BETWEEN ${from} AND ${to})`;
 }
 
 function conditionsOf(query: DocumentQuery, bind: Bind): string[] {
@@ -28,14 +33,8 @@ function conditionsOf(query: DocumentQuery, bind: Bind): string[] {
   for (const column of ['type', 'client_id', 'currency'] as const) {
     if (query[column]) conditions.push(`d.${column} = ${bind(query[column])}`);
   }
-
-  if (query.status === 'received') {
-    conditions.push(`d.paid_cents > 0 AND d.id IN (
-      SELECT document_id FROM payments WHERE owner_id = $1 AND ${inPeriod('paid_on', query, bind)})`);
-  } else {
-    if (query.status) conditions.push(MATCHES[query.status]);
-    if (query.from ?? query.to) conditions.push(inPeriod('d.issue_date', query, bind));
-  }
+  if (query.status && query.status !== 'received') conditions.push(MATCHES[query.status]);
+  if (query.status === 'received' || query.from || query.to) conditions.push(inPeriod(query, bind));
 
   if (query.q) {
     // A numbered document is found under the client's name of then and of now.

@@ -60,6 +60,10 @@ export class DocumentEntity {
   @Column('jsonb') deductions!: Deduction[];
   @Column('jsonb') pinned_vat!: RateTotal[];
 
+  // The span of its payments, which lets an index find what was paid in a period.
+  @Column('date', { nullable: true }) first_paid_on!: Day | null;
+  @Column('date', { nullable: true }) last_paid_on!: Day | null;
+
   @Column('uuid', { nullable: true }) source_quote_id!: string | null;
   @Column('uuid', { nullable: true }) final_invoice_id!: string | null;
   @Column('uuid', { nullable: true }) credited_invoice_id!: string | null;

@@ -6,18 +6,16 @@ import { PaymentEntity } from './payment.entity.ts';
 type Entry = Pick<Payment, 'paid_on' | 'amount_cents' | 'method'> &
   Partial<Pick<Payment, 'id' | 'reverses_id'>>;
 
-/** Adds to what was paid or credited, and lets the invoice's status follow its balance. */
-export async function rebalance(
+// An invoice's status follows its balance, so these two are the only ways that the balance moves.
+
+export async function addCredit(
   books: Books,
   invoice: BillingDocument,
-  { paid = 0, credited = 0 },
+  cents: number,
 ): Promise<void> {
-  const amounts = {
-    paid_cents: invoice.paid_cents + paid,
-    credited_cents: invoice.credited_cents + credited,
-  };
-  const status = invoiceStatus({ ...invoice, ...amounts });
-  await books.moveTo(status, invoice, { channel: paid === 0 ? null : 'manual' }, amounts);
+  const changes = { credited_cents: invoice.credited_cents + cents };
+  const status = invoiceStatus({ ...invoice, ...changes });
+  await books.moveTo(status, invoice, { channel: null }, changes);
 }
 
 export async function addPayment(
@@ -33,5 +31,27 @@ export async function addPayment(
     currency: invoice.currency,
     created_at: books.now,
   });
-  await rebalance(books, invoice, { paid: entry.amount_cents });
+  const days = [...invoice.payments, entry].map(({ paid_on }) => paid_on).sort();
+  const changes = {
+    paid_cents: invoice.paid_cents + entry.amount_cents,
+    first_paid_on: days[0],
+    last_paid_on: days.at(-1),
+  };
+  const status = invoiceStatus({ ...invoice, ...changes });
+  await books.moveTo(status, invoice, { channel: 'manual' }, changes);
+}
+
+/** The reversal is dated like its payment, so that the two cancel out within any period. */
+export function reversePayment(
+  books: Books,
+  invoice: BillingDocument,
+  payment: Payment,
+): Promise<void> {
+  const { id, paid_on, amount_cents, method } = payment;
+  return addPayment(books, invoice, {
+    paid_on,
+    amount_cents: -amount_cents,
+    method,
+    reverses_id: id,
+  });
 }

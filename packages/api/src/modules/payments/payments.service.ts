@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { BillingDocument, PaymentInput } from '@saybill/shared';
+import { isReversible, type BillingDocument, type PaymentInput } from '@saybill/shared';
 import { ApiError, type Owner } from '../../common/index.ts';
 import { BooksService } from '../documents/books.service.ts';
 import { conflict, requireAllowed } from '../documents/refusals.ts';
-import { addPayment } from './balance.ts';
+import { addPayment, reversePayment } from './balance.ts';
 
 @Injectable()
 export class PaymentsService {
@@ -25,15 +25,8 @@ export class PaymentsService {
     return this.books.change(owner, id, async (books, invoice) => {
       const mistake = invoice.payments.find((payment) => payment.id === paymentId);
       if (!mistake) throw ApiError.notFound('payment');
-      const isReversed = invoice.payments.some((payment) => payment.reverses_id === paymentId);
-      if (isReversed || mistake.reverses_id !== null) throw conflict('already_reversed', invoice);
-      await addPayment(books, invoice, {
-        // The money never came, so the two entries must cancel out within any period.
-        paid_on: mistake.paid_on,
-        amount_cents: -mistake.amount_cents,
-        method: mistake.method,
-        reverses_id: paymentId,
-      });
+      if (!isReversible(mistake, invoice.payments)) throw conflict('already_reversed', invoice);
+      await reversePayment(books, invoice, mistake);
     });
   }
 }

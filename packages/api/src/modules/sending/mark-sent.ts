@@ -1,21 +1,25 @@
 import { relatedAs, type BillingDocument } from '@saybill/shared';
 import type { Books } from '../documents/books.ts';
 import { refreshDeductions } from '../documents/draft-writes.ts';
-import { rebalance } from '../payments/balance.ts';
+import { addCredit } from '../payments/balance.ts';
+import { carryPaymentsOver } from '../payments/carry-over.ts';
 
 type Delivery = { channel: 'email'; recipient: string } | { channel: 'share' };
 
-/** A credit note takes effect here, and not before. */
+/** A credit note, or the replacement of a corrected invoice, takes effect here and not before. */
 export async function markSent(
   books: Books,
   document: BillingDocument,
   delivery: Delivery,
 ): Promise<void> {
   await books.moveTo('sent', document, delivery);
-  if (document.credited_invoice_id === null) return;
 
+  const original = relatedAs('replaces', document);
+  if (original) await carryPaymentsOver(books, original.id, document.id);
+
+  if (document.credited_invoice_id === null) return;
   const invoice = await books.get(document.credited_invoice_id);
-  await rebalance(books, invoice, { credited: document.total_cents });
+  await addCredit(books, invoice, document.total_cents);
   const finalInvoice = relatedAs('final_invoice', invoice);
   if (finalInvoice) await refreshDeductions(books, finalInvoice.id);
 }

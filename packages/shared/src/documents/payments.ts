@@ -1,0 +1,6 @@
+import type { Payment } from '../schemas/payment.ts';
+
+/** Whether this entry still counts: it is not a reversal, and has none. */
+export function isReversible(entry: Payment, payments: readonly Payment[]): boolean {
+  return entry.reverses_id === null && !payments.some((other) => other.reverses_id === entry.id);
+}
