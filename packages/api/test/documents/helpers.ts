@@ -29,6 +29,12 @@ export async function readyToSend(user: TestAccount, draft, request = {}) {
   return user.put(at(draft, `/pdf?revision=${revision}`), aPdf(number));
 }
 
+/** The quickest way to Sent, for tests that need many documents. */
+export async function share(user: TestAccount, draft) {
+  await user.put(at(draft, '/pdf'), aPdf());
+  return user.post(at(draft, '/send'), { channel: 'share' });
+}
+
 export const acceptedQuote = async (user: TestAccount, fields: DraftFields = {}) =>
   user.setStatus(await user.createSent(fields), 'accepted');
 
