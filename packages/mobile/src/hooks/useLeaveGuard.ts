@@ -1,9 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { confirm } from '@/stores/dialog.store';
+import { confirmDiscard } from '@/lib/confirm-discard';
 
 interface LeaveGuard {
   /** Navigates without the question, as after a save. */
@@ -12,19 +11,12 @@ interface LeaveGuard {
 
 /** Asks before Back, a swipe or closing the browser tab throws away unsaved work. */
 export function useLeaveGuard(hasUnsavedWork: boolean, onDiscard?: () => void): LeaveGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
   usePreventRemove(hasUnsavedWork, ({ data }) => {
     if (mayLeave.current) return navigation.dispatch(data.action);
-    void confirm({
-      title: t('unsaved.title'),
-      message: t('unsaved.message'),
-      confirmLabel: t('actions.discard'),
-      cancelLabel: t('unsaved.stay'),
-      destructive: true,
-    }).then((agreed) => {
+    void confirmDiscard().then((agreed) => {
       if (!agreed) return;
       onDiscard?.();
       navigation.dispatch(data.action);

@@ -13,6 +13,11 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: () => undefined },
+}));
 
 // FlashList's own set-up swaps in a component that it doesn't export, so only sizes are faked.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

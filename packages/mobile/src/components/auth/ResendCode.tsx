@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, toast } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Text, toast } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useRequestCode } from '@/hooks/useRequestCode';
 import { useSecondsUntil } from '@/hooks/useSecondsUntil';
+import { space } from '@/theme';
 
 interface ResendCodeProps {
   email: string;
@@ -27,17 +29,32 @@ export function ResendCode({ email, firstAllowedAt, onSent }: ResendCodeProps): 
     });
   }
 
+  if (seconds > 0) {
+    return (
+      <Text
+        variant="label"
+        color="secondary"
+        align="center"
+        tabular
+        role="timer"
+        style={styles.countdown}
+      >
+        {t('resendIn', { seconds })}
+      </Text>
+    );
+  }
   return (
     <>
       {request.error && <Notice tone="danger" message={errorText(request.error)} />}
       <Button
         compact
         variant="ghost"
-        label={seconds > 0 ? t('resendIn', { seconds }) : t('resend')}
-        disabled={seconds > 0}
+        label={t('resend')}
         loading={request.isPending}
         onPress={resend}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: space.md } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SyncBadge } from '@/components/sync/SyncBadge';
+import { SyncBadge, useSyncLabel } from '@/components/sync/SyncBadge';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { space } from '@/theme';
 
@@ -22,9 +22,10 @@ export function RecordCard({
   leading,
   onPress,
 }: RecordCardProps): ReactElement {
+  const syncLabel = useSyncLabel(id);
   return (
     <Card
-      label={[title, amount, subtitle].filter(Boolean).join(', ')}
+      label={[title, amount, subtitle, syncLabel].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.card}
     >

@@ -21,7 +21,7 @@ export function Column({
   ...props
 }: FlowProps): ReactElement {
   const flow: FlexStyle = {
-    gap: gap === 'none' ? 0 : space[gap],
+    gap: gap === 'none' ? undefined : space[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,

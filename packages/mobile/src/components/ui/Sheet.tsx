@@ -1,15 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirmDiscard } from '@/lib/confirm-discard';
 import { column, makeStyles, radius, space } from '@/theme';
 import { IconButton } from './IconButton';
+import { SheetSurface } from './SheetSurface';
 import { Text } from './Text';
 
 interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Asks before the user closes the sheet. */
+  hasUnsavedWork?: boolean;
   /** False for a list: the sheet is then tall, and its content pads itself. */
   scroll?: boolean;
   footer?: ReactNode;
@@ -23,6 +27,7 @@ export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
 function OpenSheet({
   title,
   onClose,
+  hasUnsavedWork,
   scroll = true,
   footer,
   children,
@@ -31,27 +36,45 @@ function OpenSheet({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
+  function dismiss(): void {
+    if (hasUnsavedWork) void confirmDiscard().then((agreed) => agreed && onClose());
+    else onClose();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon="close" label={t('actions.close')} onPress={dismiss} />
+    </View>
+  );
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
         style={[styles.scrim, { paddingTop: top + space.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: bottom }]}>
-          <View style={styles.header}>
-            <Text variant="section" role="heading" aria-level={2} style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          </View>
+        {/* Not a Pressable, which a browser would give the dialog's first focus. */}
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <SheetSurface
+          header={header}
+          onDismiss={dismiss}
+          style={[styles.sheet, !scroll && styles.fill, { paddingBottom: bottom }]}
+        >
           {scroll ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
@@ -60,7 +83,7 @@ function OpenSheet({
             <View style={styles.fill}>{children}</View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </SheetSurface>
       </KeyboardAvoidingView>
     </Modal>
   );
