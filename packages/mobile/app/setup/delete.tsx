@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '@/components/account/DeleteAccountScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('DeleteAccountScreen');

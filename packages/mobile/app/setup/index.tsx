@@ -1,1 +1,3 @@
-export { SetupScreen as default } from '@/components/profile/SetupScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('SetupScreen');

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/account/AccountScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('AccountScreen');

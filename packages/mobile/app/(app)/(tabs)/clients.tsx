@@ -1,1 +1,3 @@
-export { ClientsScreen as default } from '@/components/clients/ClientsScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ClientsScreen');

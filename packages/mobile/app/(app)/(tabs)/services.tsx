@@ -1,1 +1,3 @@
-export { ServicesScreen as default } from '@/components/services/ServicesScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ServicesScreen');

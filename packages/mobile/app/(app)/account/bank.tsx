@@ -1,1 +1,3 @@
-export { BankScreen as default } from '@/components/profile/BankScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('BankScreen');

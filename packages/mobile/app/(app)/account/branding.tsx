@@ -1,1 +1,3 @@
-export { BrandingScreen as default } from '@/components/profile/BrandingScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('BrandingScreen');

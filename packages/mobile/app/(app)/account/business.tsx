@@ -1,1 +1,3 @@
-export { BusinessScreen as default } from '@/components/profile/BusinessScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('BusinessScreen');

@@ -1,1 +1,3 @@
-export { DefaultsScreen as default } from '@/components/profile/DefaultsScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('DefaultsScreen');

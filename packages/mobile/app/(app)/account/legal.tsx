@@ -1,1 +1,3 @@
-export { LegalScreen as default } from '@/components/profile/LegalScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('LegalScreen');

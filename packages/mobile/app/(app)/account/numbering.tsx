@@ -1,1 +1,3 @@
-export { NumberingScreen as default } from '@/components/profile/NumberingScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('NumberingScreen');

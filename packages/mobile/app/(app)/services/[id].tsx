@@ -1,1 +1,3 @@
-export { ServiceFormScreen as default } from '@/components/services/ServiceFormScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ServiceFormScreen');

@@ -1,1 +1,3 @@
-export { ClientFormScreen as default } from '@/components/clients/ClientFormScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ClientFormScreen');

@@ -1,1 +1,3 @@
-export { ClientScreen as default } from '@/components/clients/ClientScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ClientScreen');

@@ -1,0 +1,25 @@
+// Every screen that the app doesn't open on. A browser fetches them as one file, after the first.
+export { AccountScreen } from '@/components/account/AccountScreen';
+export { DeleteAccountScreen } from '@/components/account/DeleteAccountScreen';
+export { ClientFormScreen } from '@/components/clients/ClientFormScreen';
+export { ClientScreen } from '@/components/clients/ClientScreen';
+export { ClientsScreen } from '@/components/clients/ClientsScreen';
+export { NewDocumentScreen } from '@/components/compose/NewDocumentScreen';
+export { DetailScreen } from '@/components/detail/DetailScreen';
+export { SelectionScreen } from '@/components/documents/SelectionScreen';
+export { EditorScreen } from '@/components/editor/EditorScreen';
+export { OverviewScreen } from '@/components/overview/OverviewScreen';
+export { PreviewScreen } from '@/components/preview/PreviewScreen';
+export { BankScreen } from '@/components/profile/BankScreen';
+export { BrandingScreen } from '@/components/profile/BrandingScreen';
+export { BusinessScreen } from '@/components/profile/BusinessScreen';
+export { DefaultsScreen } from '@/components/profile/DefaultsScreen';
+export { LegalScreen } from '@/components/profile/LegalScreen';
+export { NumberingScreen } from '@/components/profile/NumberingScreen';
+export { SetupScreen } from '@/components/profile/SetupScreen';
+export { SendScreen } from '@/components/send/SendScreen';
+export { ServiceFormScreen } from '@/components/services/ServiceFormScreen';
+export { ServicesScreen } from '@/components/services/ServicesScreen';
+export { ChangesScreen } from '@/components/sync/ChangesScreen';
+export { ExportScreen } from '@/components/transfer/ExportScreen';
+export { ImportScreen } from '@/components/transfer/ImportScreen';
