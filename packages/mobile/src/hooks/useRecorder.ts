@@ -43,6 +43,8 @@ interface Take {
   isWanted: boolean;
   elapsedMs: number;
   peakDb?: number;
+  /** The file being written. A browser has none until the end. */
+  uri?: string | null;
 }
 
 const SILENT_METER: Meter = { elapsedMs: 0, levels: [] };
@@ -80,9 +82,10 @@ export function useRecorder(onOutcome: (outcome: RecorderOutcome) => void): Reco
   }
 
   function finish(outcome?: RecorderOutcome): void {
+    void releaseMicrophone();
     if (take.current.phase === 'idle') return;
     enter('idle');
-    void releaseMicrophone();
+    if (outcome?.kind !== 'speech' && take.current.uri) deleteRecording(take.current.uri);
     if (outcome) onOutcome(outcome);
   }
 
@@ -105,6 +108,7 @@ export function useRecorder(onOutcome: (outcome: RecorderOutcome) => void): Reco
       if (!take.current.isWanted) return finish();
       // Without options, iOS would record over the previous file.
       await recorder.prepareToRecordAsync(OPTIONS);
+      take.current.uri = recorder.uri;
       // The browser's recorder never cancels this timer, so there the meter alone keeps the limit.
       recorder.record(Platform.OS === 'web' ? {} : { forDuration: LIMITS.maxRecordingSeconds });
       enter('recording');
@@ -118,9 +122,10 @@ export function useRecorder(onOutcome: (outcome: RecorderOutcome) => void): Reco
   // Takes end here whether the user, the time limit or the system stopped them.
   const onStatus = useEffectEvent((status: RecordingStatus) => {
     if (!status.isFinished || !['recording', 'stopping'].includes(take.current.phase)) return;
-    const outcome = outcomeOf(status, take.current);
-    if (outcome.kind !== 'speech' && status.url) deleteRecording(status.url);
-    finish(outcome);
+    // After an error in mid-take, Android stays prepared until it is told to stop.
+    if (status.hasError) stop();
+    take.current.uri = status.url ?? take.current.uri;
+    finish(outcomeOf(status, take.current));
   });
 
   const onMeterTick = useEffectEvent(() => {
@@ -136,6 +141,10 @@ export function useRecorder(onOutcome: (outcome: RecorderOutcome) => void): Reco
   });
 
   const interrupt = useEffectEvent(stop);
+  const abandon = useEffectEvent(() => {
+    stop();
+    finish();
+  });
 
   useEffect(() => {
     const subscription = recorder.addListener('recordingStatusUpdate', (status) =>
@@ -158,14 +167,7 @@ export function useRecorder(onOutcome: (outcome: RecorderOutcome) => void): Reco
   }, [phase]);
 
   // A layout effect is cleaned up before expo-audio releases the recorder.
-  useLayoutEffect(
-    () => () => {
-      if (take.current.phase === 'idle') return;
-      interrupt();
-      void releaseMicrophone();
-    },
-    [],
-  );
+  useLayoutEffect(() => () => abandon(), []);
 
   return { phase, meter, start, stop };
 }

@@ -18,6 +18,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUnfinished, useUnfinishedStore } from '@/hooks/useUnfinished';
 import { haptics } from '@/lib/haptics';
 import { PromptFields } from './PromptFields';
+import { SayingTips } from './SayingTips';
 import { usePrompt, type Words } from './usePrompt';
 
 const wordsSchema = draftRequestSchema.pick({ text: true });
@@ -125,6 +126,7 @@ function DescriptionForm(): ReactElement {
         }}
         fallback={{ label: t('editManually'), onPress: startBlank }}
       />
+      {ai.stage === null && <SayingTips type={type} />}
     </Screen>
   );
 }

@@ -36,6 +36,7 @@ export function ClientPicker({
     const mark = client.id === current.id ? 'checkmark-circle' : isAlike(client) && 'sparkles';
     return (
       <ListRow
+        flush
         title={client.name}
         subtitle={client.email ?? client.address}
         leading={<Avatar name={client.name} />}

@@ -18,14 +18,19 @@ import { Editor } from './Editor';
 /** `id` names a saved draft. `draft` is the key of an unsaved one, which `type` starts blank. */
 type EditorParams = { id?: string; draft?: string; type?: string; client_id?: string };
 
+/** Edits outlive their record as a new draft, but a credit note can only be made from an invoice. */
+function canStandAlone(unsaved: Draft | undefined): boolean {
+  return unsaved !== undefined && unsaved.type !== 'credit_note';
+}
+
 function opening(
   params: EditorParams,
   document: BillingDocument | undefined,
   unsaved: Draft | undefined,
   context: DraftContext,
 ): DraftOpening | null {
-  if (unsaved) {
-    const stored = document && isEditable(document) ? document : undefined;
+  const stored = document && isEditable(document) ? document : undefined;
+  if (unsaved && (stored || canStandAlone(unsaved))) {
     return {
       draft: unsaved.saved && !stored ? asNewDraft(unsaved) : unsaved,
       untouched: null,
@@ -89,14 +94,12 @@ function OpenedEditor({
   );
 }
 
-export function EditorScreen(): ReactElement {
+function EditorLoader({ params }: { params: EditorParams }): ReactElement {
   const { t } = useTranslation('editor');
   const errorText = useErrorText();
-  // Saving a new draft changes the address, which must not open it afresh.
-  const [params] = useState(useLocalSearchParams<EditorParams>());
   const { data, isLoading, error, refetch } = useDocument(params.id);
   const isLoaded = useUnfinished((state) => state.isLoaded);
-  const hasEdits = useUnfinished((state) => params.id !== undefined && params.id in state.drafts);
+  const hasEdits = useUnfinished((state) => canStandAlone(state.drafts[params.id ?? '']));
   const failure = hasEdits && hasCode(error, 'not_found') ? null : error;
 
   // Once open, the editor stays so whatever becomes of the record.
@@ -109,4 +112,12 @@ export function EditorScreen(): ReactElement {
       {failure ? <ErrorState message={errorText(failure)} onRetry={refetch} /> : <LoadingState />}
     </Screen>
   );
+}
+
+export function EditorScreen(): ReactElement {
+  const live = useLocalSearchParams<EditorParams>();
+  const [{ id, params }, setOpened] = useState({ id: live.id, params: live });
+  // A first id is the one that saving gave this draft. Any later one is another draft.
+  if (live.id && live.id !== id) setOpened({ id: live.id, params: id ? live : params });
+  return <EditorLoader key={params.id} params={params} />;
 }

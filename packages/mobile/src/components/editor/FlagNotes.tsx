@@ -12,6 +12,7 @@ function FlagNote({ flag, lineId }: { flag: Flag; lineId?: string }): ReactEleme
   const styles = useStyles();
   const edit = useDraft((state) => state.edit);
   const currency = useDraft((state) => state.draft.currency);
+  const reason = flag.field === 'lines' && flag.reason === 'unclear' ? 'left_out' : flag.reason;
   const subject = t(`flags.subjects.${flag.field}`);
 
   return (
@@ -21,7 +22,7 @@ function FlagNote({ flag, lineId }: { flag: Flag; lineId?: string }): ReactEleme
           {t('flags.check', { subject })}
         </Text>
         <Text variant="caption" color="warning">
-          {t(`flags.reasons.${flag.reason}`, { currency })}
+          {t(`flags.reasons.${reason}`, { currency })}
           {flag.words ? ` ${t('flags.said', { words: flag.words })}` : ''}
         </Text>
       </Column>

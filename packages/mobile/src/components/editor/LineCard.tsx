@@ -20,13 +20,13 @@ interface LineCardProps {
   onRemove: (id: string) => void;
 }
 
-function LineToolbar({
+const LineToolbar = memo(function LineToolbar({
   id,
   number,
   isLast,
   onRemove,
-  onClose,
-}: LineCardProps & { onClose: () => void }): ReactElement {
+  setOpen,
+}: LineCardProps & { setOpen: (isOpen: boolean) => void }): ReactElement {
   const { t } = useTranslation('editor');
   const store = useDraftStore();
   const isFirst = number === 1;
@@ -43,7 +43,7 @@ function LineToolbar({
       <Touchable
         label={t('lines.close', { number })}
         aria-expanded
-        onPress={onClose}
+        onPress={() => setOpen(false)}
         style={styles.title}
       >
         <Row gap="xs">
@@ -74,7 +74,7 @@ function LineToolbar({
       />
     </Row>
   );
-}
+});
 
 /** A lone, new, flagged or faulty line opens by itself. The others wait for a tap. */
 export const LineCard = memo(function LineCard(props: LineCardProps): ReactElement | null {
@@ -92,10 +92,10 @@ export const LineCard = memo(function LineCard(props: LineCardProps): ReactEleme
   if (!view) return null;
 
   return (
-    <Anchor name={id} testID="line">
+    <Anchor name={id} testID="line" style={styles.line}>
       {isOpen ? (
         <Card>
-          <LineToolbar {...props} onClose={() => setOpen(false)} />
+          <LineToolbar {...props} setOpen={setOpen} />
           <LineFields view={view} autoFocus={isNew && view.line.description === ''} />
         </Card>
       ) : (
@@ -106,6 +106,7 @@ export const LineCard = memo(function LineCard(props: LineCardProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
+  line: { marginBottom: space.md },
   toolbar: { marginTop: -space.md, marginBottom: -space.md, marginRight: -space.sm },
   title: { flex: 1 },
 });

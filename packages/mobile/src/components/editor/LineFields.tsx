@@ -1,9 +1,9 @@
-import { UNITS } from '@saybill/shared';
-import { useState, type ReactElement } from 'react';
+import { UNITS, type Unit } from '@saybill/shared';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, ChoiceField, Row, Text, type TextFieldProps } from '@/components/ui';
-import { editLine, type LinePatch } from '@/draft/edit-draft';
+import { editLine } from '@/draft/edit-draft';
 import { useDraft } from '@/hooks/useDraft';
 import { space } from '@/theme';
 import { DraftTextField } from './DraftTextField';
@@ -13,6 +13,38 @@ import { SourceWords } from './SourceWords';
 import type { LineView } from './useLineView';
 
 type TypedField = 'description' | 'quantity' | 'unit_price' | 'vat_rate';
+type LineTextProps = TextFieldProps & { lineId: string; field: TypedField };
+
+const LineText = memo(function LineText({ lineId, field, ...props }: LineTextProps): ReactElement {
+  const edit = useDraft((state) => state.edit);
+  return (
+    <DraftTextField
+      {...props}
+      onChangeText={(text) => edit((draft) => editLine(draft, lineId, { [field]: text }))}
+    />
+  );
+});
+
+const LineUnit = memo(function LineUnit({
+  lineId,
+  ...props
+}: {
+  lineId: string;
+  value: Unit;
+  warning?: string;
+}): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const edit = useDraft((state) => state.edit);
+  return (
+    <ChoiceField
+      {...props}
+      label={t('fields.unit')}
+      options={UNITS.map((value) => ({ value, label: t(`common:units.${value}`) }))}
+      onChange={(unit) => edit((draft) => editLine(draft, lineId, { unit }))}
+      style={styles.unit}
+    />
+  );
+});
 
 export function LineFields({
   view,
@@ -21,22 +53,22 @@ export function LineFields({
   view: LineView;
   autoFocus: boolean;
 }): ReactElement {
-  const { t } = useTranslation(['editor', 'common']);
-  const edit = useDraft((state) => state.edit);
+  const { t } = useTranslation('editor');
   const { line, input, errors, withVat, total } = view;
-  const change = (patch: LinePatch): void => edit((draft) => editLine(draft, line.id, patch));
   const warningOn = (field: string): string | undefined =>
     input.flags.some((flag) => flag.field === field) ? t('flags.mark') : undefined;
 
+  // Once shown, the field stays, or it would vanish while its text is being replaced.
   const [rateField, setRateField] = useState<'hidden' | 'shown' | 'asked'>('hidden');
   if (rateField === 'hidden' && (line.vat_rate !== '' || warningOn('vat_rate')))
     setRateField('shown');
 
-  function bind(field: TypedField): TextFieldProps {
+  function bind(field: TypedField): LineTextProps {
     return {
+      lineId: line.id,
+      field,
       label: t(`fields.${field}`),
       value: line[field],
-      onChangeText: (text) => change({ [field]: text }),
       error: errors[field],
       warning: warningOn(field),
     };
@@ -45,26 +77,19 @@ export function LineFields({
   return (
     <>
       {line.source_text !== null && <SourceWords words={line.source_text} />}
-      <DraftTextField
+      <LineText
         {...bind('description')}
         multiline
         autoFocus={autoFocus}
         inputStyle={styles.description}
       />
       <Row gap="sm" align="flex-start" wrap>
-        <DraftTextField {...bind('quantity')} kind="decimal" style={styles.quantity} />
-        <ChoiceField
-          label={t('fields.unit')}
-          options={UNITS.map((value) => ({ value, label: t(`common:units.${value}`) }))}
-          value={line.unit}
-          onChange={(unit) => change({ unit })}
-          warning={warningOn('unit')}
-          style={styles.unit}
-        />
-        <DraftTextField {...bind('unit_price')} kind="decimal" style={styles.price} />
+        <LineText {...bind('quantity')} kind="decimal" style={styles.quantity} />
+        <LineUnit lineId={line.id} value={line.unit} warning={warningOn('unit')} />
+        <LineText {...bind('unit_price')} kind="decimal" style={styles.price} />
       </Row>
       {withVat && rateField !== 'hidden' && (
-        <DraftTextField
+        <LineText
           {...bind('vat_rate')}
           label={t('lines.ownRate')}
           placeholder={t('lines.documentRate')}
@@ -74,11 +99,11 @@ export function LineFields({
         />
       )}
       <FlagNotes flags={input.flags} lineId={line.id} />
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="caption" color="secondary">
           {t('lines.total')}
         </Text>
-        <Text variant="heading" tabular testID="line-total">
+        <Text variant="heading" tabular>
           {total ?? '—'}
         </Text>
       </Row>

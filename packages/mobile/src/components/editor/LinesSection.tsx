@@ -1,7 +1,7 @@
 import { LIMITS, type Service } from '@saybill/shared';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, Notice, Row, Section } from '@/components/ui';
 import { isBlank, placeOfFlag, type DraftLine } from '@/draft/draft';
@@ -12,6 +12,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { useLanguage } from '@/i18n';
 import { haptics } from '@/lib/haptics';
 import { selectReading } from '@/stores/draft.store';
+import { space } from '@/theme';
 import { Anchor } from './Anchor';
 import { FlagNotes } from './FlagNotes';
 import { LineCard } from './LineCard';
@@ -108,7 +109,7 @@ export function LinesSection(): ReactElement {
     <Anchor name="lines">
       <Section title={t('lines.title')}>
         <LinesNotices />
-        {cards}
+        <View style={styles.list}>{cards}</View>
         {isFull && <Notice message={t('validation:too_many_lines')} />}
         <Row gap="sm" wrap>
           <Button {...adding} icon="add" label={t('lines.add')} onPress={addBlank} />
@@ -125,4 +126,11 @@ export function LinesSection(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ add: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  list: {
+    marginBottom: -space.md,
+    // A browser would lay out every item of a flex column again at each keystroke.
+    ...Platform.select<object>({ web: { display: 'block' } }),
+  },
+  add: { flexGrow: 1 },
+});

@@ -73,16 +73,18 @@ function OptionFields(): ReactElement {
       <Setting name="supply_date">
         <DateField {...supplyDate} optional onClear={() => supplyDate.onChange(null)} />
       </Setting>
-      <ChoiceField
-        label={supplyKind.label}
-        optional
-        value={supplyKind.value ?? 'unsaid'}
-        onChange={(kind) => supplyKind.onChange(kind === 'unsaid' ? null : kind)}
-        options={(['unsaid', ...SUPPLY_KINDS] as const).map((value) => ({
-          value,
-          label: t(`options.supplyKinds.${value}`),
-        }))}
-      />
+      <Setting name="supply_kind">
+        <ChoiceField
+          label={supplyKind.label}
+          optional
+          value={supplyKind.value ?? 'unsaid'}
+          onChange={(kind) => supplyKind.onChange(kind === 'unsaid' ? null : kind)}
+          options={(['unsaid', ...SUPPLY_KINDS] as const).map((value) => ({
+            value,
+            label: t(`options.supplyKinds.${value}`),
+          }))}
+        />
+      </Setting>
       <TextSetting name="work_site" multiline optional placeholder={t('options.workSiteHint')} />
       <TextSetting name="order_number" kind="identifier" optional />
     </>
@@ -97,8 +99,8 @@ export function MoreOptions(): ReactElement {
   const inUse = useDraft(
     useShallow(({ draft }) => OPTIONS.filter((option) => isInUse(option, draft, currency))),
   );
-  const hasError = useDraft((state) =>
-    OPTIONS.some((option) => option in selectReading(state).errors),
+  const isNeeded = useDraft((state) =>
+    OPTIONS.some((option) => option === state.spotlight || option in selectReading(state).errors),
   );
   const names = inUse.map((option) =>
     option === 'vat_regime' ? t(`common:vatRegimes.${regime}`) : t(`fields.${option}`),
@@ -110,7 +112,7 @@ export function MoreOptions(): ReactElement {
       summary={
         names.length > 0 ? t('options.inUse', { names: names.join(' · ') }) : t('options.summary')
       }
-      forceOpen={hasError}
+      forceOpen={isNeeded}
     >
       <OptionFields />
     </Disclosure>

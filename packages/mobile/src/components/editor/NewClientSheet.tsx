@@ -2,11 +2,10 @@ import { clientInputSchema, type Client } from '@saybill/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormText, useZodForm } from '@/components/form';
+import { FormText, useSubmit, useZodForm } from '@/components/form';
 import { Button, Notice, Sheet } from '@/components/ui';
 import { useSaveClient } from '@/hooks/useClients';
 import { useDraft } from '@/hooks/useDraft';
-import { useErrorText } from '@/hooks/useErrorText';
 
 const contactSchema = clientInputSchema.pick({ name: true, email: true, address: true });
 export type TypedContact = z.input<typeof contactSchema>;
@@ -20,10 +19,10 @@ interface NewClientSheetProps {
 
 export function NewClientSheet({ initial, onCreated, onClose }: NewClientSheetProps): ReactElement {
   const { t } = useTranslation('editor');
-  const errorText = useErrorText();
-  const { control, handleSubmit, getValues } = useZodForm(contactSchema, initial);
-  const { mutate, isPending, error } = useSaveClient();
-  const submit = handleSubmit((contact) => mutate(contact, { onSuccess: onCreated }));
+  const form = useZodForm(contactSchema, initial);
+  const { control, getValues } = form;
+  const { mutateAsync, isPending } = useSaveClient();
+  const { submit, failure } = useSubmit(form, (contact) => mutateAsync(contact).then(onCreated));
   const flags = useDraft((state) => state.draft.flags);
   const warningOn = (field: string): string | undefined =>
     flags.some((flag) => flag.field === field) ? t('flags.mark') : undefined;
@@ -52,7 +51,7 @@ export function NewClientSheet({ initial, onCreated, onClose }: NewClientSheetPr
         optional
       />
       <FormText control={control} name="address" label={t('client.address')} multiline optional />
-      {error && <Notice tone="danger" message={errorText(error)} />}
+      {failure && <Notice tone="danger" message={failure} />}
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ErrorState, LoadingState, SearchField, Sheet } from '@/components/ui';
-import { useErrorText } from '@/hooks/useErrorText';
+import { RecordListView } from '@/components/records/RecordListView';
+import { EmptyState, SearchField, Sheet } from '@/components/ui';
 import type { RecordList } from '@/hooks/useRecordList';
 import { space } from '@/theme';
 
@@ -25,34 +24,22 @@ export function PickerSheet<Row extends { id: string }>({
   empty,
   ...sheet
 }: PickerSheetProps<Row>): ReactElement {
-  const { t } = useTranslation('editor');
-  const errorText = useErrorText();
-
-  function whyEmpty(): ReactElement {
-    if (list.isLoading) return <LoadingState />;
-    if (list.error) return <ErrorState message={errorText(list.error)} onRetry={list.refresh} />;
-    if (search.value.trim() === '') return empty;
-    return <EmptyState icon="search" title={t('noMatch')} message={t('noMatchHint')} />;
-  }
-
+  const { t } = useTranslation(['editor', 'common']);
+  const noMatch = <EmptyState icon="search" title={t('noMatch')} message={t('noMatchHint')} />;
   return (
     <Sheet {...sheet} visible scroll={false}>
       <View style={styles.search}>
         <SearchField {...search} />
       </View>
-      <FlashList
-        data={list.items}
-        keyExtractor={(row) => row.id}
+      <RecordListView
+        list={list}
         renderItem={({ item }) => renderRow(item)}
-        ListEmptyComponent={whyEmpty()}
-        onEndReached={list.loadMore}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        filterKey={search.value}
+        empty={search.value.trim() === '' ? empty : noMatch}
+        loadingLabel={t('common:loading')}
       />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-});
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg } });

@@ -41,6 +41,7 @@ export function RemovedLine({
 
 const useStyles = makeStyles(({ colors }) => ({
   place: {
+    marginBottom: space.md,
     paddingLeft: space.lg,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -25,6 +25,7 @@ export function ServicePicker({ onPick, onClose }: ServicePickerProps): ReactEle
       service.vat_bp !== null && t('lines.atRate', { rate: format.percent(service.vat_bp) });
     return (
       <ListRow
+        flush
         icon="add"
         title={service.name}
         subtitle={rate ? `${unit} · ${rate}` : unit}

@@ -26,7 +26,7 @@ export function TotalsBar(): ReactElement {
       onPress={() => show('totals')}
       style={styles.bar}
     >
-      <Row gap="none" align="flex-end" wrap style={styles.figures}>
+      <Row gap="none" align="flex-end" wrap>
         <Column gap="none">
           <Text variant="tiny" color="secondary">
             {t('totals.net')}
@@ -58,7 +58,6 @@ export function TotalsBar(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { marginTop: -space.xs, marginBottom: -2 },
-  figures: { columnGap: space.lg },
-  part: { paddingTop: space.xs, paddingBottom: 2 },
-  gross: { flexGrow: 1 },
+  part: { paddingTop: space.xs, paddingRight: space.md, paddingBottom: 2 },
+  gross: { flexGrow: 1, marginLeft: -space.xs },
 });

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TotalsPanel } from '@/components/documents/TotalsPanel';
 import { Card, Notice, Section } from '@/components/ui';
+import type { DraftReading } from '@/draft/read-draft';
 import { useDraft } from '@/hooks/useDraft';
 import { selectReading } from '@/stores/draft.store';
 import { Anchor } from './Anchor';
 
-function LiveTotals(): ReactElement {
+const Breakdown = memo(function Breakdown({ reading }: { reading: DraftReading }): ReactElement {
   const { t } = useTranslation('editor');
-  const { totals, input, isCounted } = useDraft(selectReading);
+  const { totals, input, isCounted } = reading;
   const currency = useDraft((state) => state.draft.currency);
   const deductions = useDraft((state) => state.stored?.deductions);
   return (
@@ -23,6 +24,11 @@ function LiveTotals(): ReactElement {
       {!isCounted && <Notice tone="warning" message={t('totals.partial')} />}
     </>
   );
+});
+
+function LiveTotals(): ReactElement {
+  // The totals bar answers a keystroke first; this follows when the screen has been drawn.
+  return <Breakdown reading={useDeferredValue(useDraft(selectReading))} />;
 }
 
 export function TotalsSection(): ReactElement {

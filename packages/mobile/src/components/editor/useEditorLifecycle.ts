@@ -1,5 +1,5 @@
 import { isEditable, type BillingDocument } from '@saybill/shared';
-import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { draftFromDocument } from '@/draft/open-draft';
 import { useDocument } from '@/hooks/useDocuments';
@@ -71,6 +71,14 @@ export function useEditorLifecycle(draftKey: string): (savedId: string) => void 
   useEffect(() => {
     if (id) navigation.setParams({ id, draft: undefined, type: undefined, client_id: undefined });
   }, [navigation, id]);
+
+  // Send links here to a detail that the document lacks.
+  const { field } = useLocalSearchParams<{ field?: string }>();
+  useEffect(() => {
+    if (!field) return;
+    store.getState().show(field);
+    navigation.setParams({ field: undefined });
+  }, [navigation, store, field]);
 
   const { leave } = useLeaveGuard(useDraft(selectIsUnsaved), () => keepDraft(key, null));
   return (savedId) => leave(() => showDocument(savedId));

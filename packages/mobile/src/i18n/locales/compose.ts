@@ -16,6 +16,13 @@ const en = {
   editManually: 'Open the editor',
   restored: 'Here is the description that you hadn’t finished.',
   startOver: 'Start over',
+  tips: {
+    title: 'You can also say',
+    vat: '“VAT at 10\u00a0%”, or “120 including VAT”',
+    quote: '“Valid for two weeks”',
+    invoice: '“Due in 7 days”',
+    service: 'A saved service’s name, to get its price',
+  },
   progress: {
     asking: 'Reading your words and checking each figure',
     retrying: 'The first try failed. Trying once more',
@@ -65,13 +72,20 @@ const fr: typeof en = {
     'Ce texte dépasse de {{count}} caractère la limite de {{max}}. Rien n’a été coupé\u00a0: raccourcissez-le.',
   tooLong_other:
     'Ce texte dépasse de {{count}} caractères la limite de {{max}}. Rien n’a été coupé\u00a0: raccourcissez-le.',
-  generate: 'Générer le brouillon',
+  generate: 'Générer',
   startBlank: 'Partir de zéro',
   working: 'Préparation du brouillon',
   failed: 'Impossible de créer un brouillon, saisissez-le à la main',
   editManually: 'Ouvrir l’éditeur',
   restored: 'Voici la description que vous n’aviez pas terminée.',
   startOver: 'Recommencer',
+  tips: {
+    title: 'Vous pouvez aussi dire',
+    vat: '«\u00a0TVA à 10\u00a0%\u00a0», ou «\u00a0120 TTC\u00a0»',
+    quote: '«\u00a0Valable deux semaines\u00a0»',
+    invoice: '«\u00a0Payable sous 7 jours\u00a0»',
+    service: 'Le nom d’une prestation, pour reprendre son prix',
+  },
   progress: {
     asking: 'Lecture de vos mots et contrôle de chaque chiffre',
     retrying: 'Le premier essai a échoué. Nouvel essai',

@@ -148,6 +148,7 @@ export const en = {
       not_said: 'It isn’t in what you said.',
       unclear: 'It could be read in more than one way.',
       no_price: 'You gave none, and no saved service has one.',
+      left_out: 'Something is on no line.',
       unused_price: 'One amount is on no line.',
       other_currency: 'This document is in {{currency}}, and nothing was converted.',
       rounded: 'Rounding moves the total a little.',

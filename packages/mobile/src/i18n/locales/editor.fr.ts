@@ -157,6 +157,7 @@ export const fr: typeof en = {
       not_said: 'Cela ne figure pas dans vos mots.',
       unclear: 'Plusieurs lectures sont possibles.',
       no_price: 'Ni vos mots ni vos prestations n’en donnent.',
+      left_out: 'Un élément ne figure sur aucune ligne.',
       unused_price: 'Un montant ne figure sur aucune ligne.',
       other_currency: 'Ce document est en {{currency}}, et rien n’a été converti.',
       rounded: 'L’arrondi décale un peu le total.',
