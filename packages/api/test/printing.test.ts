@@ -122,7 +122,7 @@ describe('the printed page', () => {
 
     // A character and its radical share one glyph, which reads back as either.
     expect(text.normalize('NFKC')).toMatch(/Łucja Żak.*Ольга Ветрова.*[青⻘]木工房/);
-    const [arabic, nextWord] = [/[نور]{3}/, /Studio/].map((word) =>
+    const [arabic, nextWord] = [/\p{Script=Arabic}/u, /Studio/].map((word) =>
       pieces.find((piece) => word.test(piece.text)),
     );
     expect(arabic.x).toBeGreaterThan(nextWord.x);

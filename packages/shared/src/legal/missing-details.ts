@@ -45,6 +45,7 @@ export type DetailHolder = 'seller' | 'buyer' | 'document';
 export interface MissingDetail {
   detail: LegalDetail;
   holder: DetailHolder;
+  field: string;
   /** Only reverse charge without both VAT numbers stops a document from being sent. */
   blocks: boolean;
 }
@@ -56,6 +57,6 @@ export function missingDetails(printable: Printable): MissingDetail[] {
     const record: Record<string, unknown> | null = printable[holder];
     const isNeeded = NEEDED_WHEN[detail].some((row) => row.every((holds) => holds(printable)));
     if (!isNeeded || record?.[field]) return [];
-    return [{ detail, holder, blocks: field === 'tax_id' && reversesCharge(printable) }];
+    return [{ detail, holder, field, blocks: field === 'tax_id' && reversesCharge(printable) }];
   });
 }

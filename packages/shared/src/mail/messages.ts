@@ -42,7 +42,7 @@ const WORDING: Record<Language, MailWording> = {
     overdue: (document, amount, day) =>
       `This is a friendly reminder that ${amount} is still to be paid on ${document}, which was due on ${day}.`,
     ifPaid: 'A copy is attached. If you have paid in the meantime, please ignore this message.',
-    questions: 'If you have any questions, just reply to this e-mail.',
+    questions: 'If you have any questions, just reply to this message.',
     closing: 'Kind regards,',
   },
   fr: {

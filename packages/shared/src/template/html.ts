@@ -9,11 +9,16 @@ export class Markup {
 
 export type Content = Markup | string | null | undefined | false | readonly Content[];
 
+// They come with pasted text, and would print as boxes.
+const CONTROL_CHARACTERS = /(?![\t\n\r])\p{Cc}/gu;
+
 function toSource(content: Content): string {
   if (!content) return '';
   if (content instanceof Markup) return content.source;
   if (typeof content !== 'string') return content.map(toSource).join('');
-  return content.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return content
+    .replace(CONTROL_CHARACTERS, ' ')
+    .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 export function html(parts: TemplateStringsArray, ...contents: Content[]): Markup {

@@ -81,7 +81,7 @@ const fr: Labels = {
   issueDate: 'Date d’émission',
   validUntil: 'Valable jusqu’au',
   dueDate: 'Échéance',
-  supplyDate: 'Date de réalisation',
+  supplyDate: 'Date de la prestation',
   supplyKind: 'Nature de l’opération',
   supplyKinds: {
     services: 'Prestation de services',
@@ -89,7 +89,7 @@ const fr: Labels = {
     both: 'Livraison de biens et prestation de services',
   },
   orderNumber: 'N° de commande',
-  workSite: 'Lieu d’intervention',
+  workSite: 'Adresse du chantier',
   references: {
     quote: 'Devis',
     credited_invoice: 'Avoir sur la facture',
