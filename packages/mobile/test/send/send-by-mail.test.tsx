@@ -124,7 +124,7 @@ describe('before numbering', () => {
   it.each([
     [/^Your SIREN/, /^\/account\/legal$/],
     [/^The client’s address/, /^\/clients\/.*\/edit/],
-    [/^The supply date/, /^\/documents\/edit\?id=/],
+    [/^The date of supply/, /^\/documents\/edit\?id=/],
   ])('links the missing %s to its form', async (detail, form) => {
     const { path } = await open('send', { document: { type: 'invoice' } });
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();

@@ -9,8 +9,8 @@ import {
 } from 'react';
 import { shadow } from '@/theme/tokens';
 
-/** Pixels per point: sharp when zoomed in, so zooming draws nothing again. */
-const SCALE = 3;
+/** Pixels per point, at which a page takes 18 MB. */
+const MAX_SCALE = 3;
 
 interface PdfPageProps {
   page: PDFPageProxy;
@@ -18,24 +18,30 @@ interface PdfPageProps {
   onError: () => Promise<void>;
 }
 
-/** A page takes 18 MB once drawn, so it is drawn only while it is near the screen. */
+/** Drawn at the screen's own resolution, and to spare memory, only while it is near the screen. */
 export function PdfPage({ page, viewport, onError }: PdfPageProps): ReactElement {
   const sheet = useRef<HTMLDivElement>(null);
   const canvas = useRef<HTMLCanvasElement>(null);
   const [isNear, setNear] = useState(page.pageNumber === 1);
   const [text, setText] = useState('');
-  const { width, height } = page.getViewport({ scale: SCALE });
+  const [pixelsAcross, setPixelsAcross] = useState(0);
+  const { width, height } = page.getViewport({ scale: 1 });
+  const scale = isNear ? Math.min(pixelsAcross / width, MAX_SCALE) : 0;
   const fail = useEffectEvent((error: Error) => {
     if (error.name !== 'RenderingCancelledException') void onError();
   });
 
   useEffect(() => {
-    const observer = new IntersectionObserver(
+    const nearness = new IntersectionObserver(
       (entries) => setNear(entries.at(-1)?.isIntersecting ?? false),
       { root: viewport.current, rootMargin: '50%' },
     );
-    if (sheet.current) observer.observe(sheet.current);
-    return () => observer.disconnect();
+    const size = new ResizeObserver(([entry]) =>
+      setPixelsAcross((entry?.contentRect.width ?? 0) * devicePixelRatio),
+    );
+    const observers = [nearness, size];
+    for (const observer of observers) if (sheet.current) observer.observe(sheet.current);
+    return () => observers.forEach((observer) => observer.disconnect());
   }, [viewport]);
 
   useEffect(() => {
@@ -50,12 +56,12 @@ export function PdfPage({ page, viewport, onError }: PdfPageProps): ReactElement
   }, [page]);
 
   useEffect(() => {
-    const canvasContext = isNear && canvas.current?.getContext('2d');
+    const canvasContext = scale > 0 && canvas.current?.getContext('2d');
     if (!canvasContext) return;
-    const drawing = page.render({ canvasContext, viewport: page.getViewport({ scale: SCALE }) });
+    const drawing = page.render({ canvasContext, viewport: page.getViewport({ scale }) });
     drawing.promise.catch((error: Error) => fail(error));
     return () => drawing.cancel();
-  }, [page, isNear]);
+  }, [page, scale]);
 
   return (
     <div
@@ -71,8 +77,8 @@ export function PdfPage({ page, viewport, onError }: PdfPageProps): ReactElement
       {/* Screen readers read what a canvas holds. */}
       <canvas
         ref={canvas}
-        width={isNear ? width : 1}
-        height={isNear ? height : 1}
+        width={Math.round(width * scale)}
+        height={Math.round(height * scale)}
         style={{ position: 'absolute', width: '100%', height: '100%' }}
       >
         {text}

@@ -12,14 +12,15 @@ import { Card, Column, Disclosure, ListRow, Notice } from '@/components/ui';
 import type { Addressed } from '@/pdf/document-pdfs';
 import { space } from '@/theme';
 
-function openEditor({ id }: BillingDocument): void {
-  router.dismissTo({ pathname: '/documents/edit', params: { id } });
+/** Goes back to the editor if it is underneath, and otherwise opens it in this screen's place. */
+function openEditor({ id }: BillingDocument, field?: string): void {
+  router.dismissTo({ pathname: '/documents/edit', params: { id, ...(field && { field }) } });
 }
 
-function openFormFor({ detail, holder }: MissingDetail, document: BillingDocument): void {
-  if (holder === 'document' || document.client_id === null) openEditor(document);
+function openFormFor({ holder, field }: MissingDetail, document: BillingDocument): void {
+  if (holder === 'document' || document.client_id === null) openEditor(document, field);
   else if (holder === 'buyer') router.push(`/clients/${document.client_id}/edit?legal=1`);
-  else router.push(detail === 'seller.tax_id' ? '/account/business' : '/account/legal');
+  else router.push(field === 'tax_id' ? '/account/business' : '/account/legal');
 }
 
 /** What stops a draft from being sent, each with the way to put it right. */

@@ -108,6 +108,9 @@ export function SendForm({ subject, action, initialChannel }: SendFormProps): Re
               actions={channel === 'email' ? [retry, shareInstead] : [retry]}
             />
           )}
+          {!isOnline && channel === 'email' && (
+            <Notice message={t('mail.needsConnection')} actions={[shareInstead]} />
+          )}
           {failure && <SyncNotice id={document.id} />}
           {action === 'send' && !isUnnumbered && (
             <Notice

@@ -31,6 +31,7 @@ const en = {
     message: 'Message',
     noAddress: 'This client has no e-mail address yet. Enter one, or share the PDF instead.',
     keepAddress: 'Save this address for next time',
+    needsConnection: 'E-mail needs a connection.',
     numberToCome: 'The document’s number is added when you send.',
   },
   sharing: {
@@ -127,7 +128,7 @@ const en = {
       },
       document: {
         vat_reason: 'Why there is no VAT',
-        supply_date: 'The supply date',
+        supply_date: 'The date of supply',
         supply_kind: 'Goods, services or both',
         work_site: 'The work site',
       },
@@ -168,6 +169,7 @@ const fr: typeof en = {
     message: 'Message',
     noAddress: 'Ce client n’a pas encore d’adresse e-mail. Saisissez-en une, ou partagez le PDF.',
     keepAddress: 'Garder cette adresse pour ce client',
+    needsConnection: 'L’envoi par e-mail demande une connexion.',
     numberToCome: 'Le numéro du document est ajouté à l’envoi.',
   },
   sharing: {
@@ -220,7 +222,7 @@ const fr: typeof en = {
     title: 'Est-il bien parti\u00a0?',
     message:
       'Saybill ne voit pas ce qui se passe dans les autres applis. Avez-vous envoyé {{number}} à votre client\u00a0?',
-    yes: 'Oui, marquer comme envoyé',
+    yes: 'Oui, il est envoyé',
     no: 'Pas encore',
   },
   undelivered: {
@@ -266,9 +268,9 @@ const fr: typeof en = {
       },
       document: {
         vat_reason: 'Le motif d’exonération de TVA',
-        supply_date: 'La date de réalisation',
+        supply_date: 'La date de la prestation',
         supply_kind: 'Biens, services ou les deux',
-        work_site: 'Le lieu d’intervention',
+        work_site: 'L’adresse du chantier',
       },
     },
   },
