@@ -47,3 +47,14 @@ export async function dropDatabase(name: string): Promise<void> {
   const sql = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`;
   await queryOnce(databaseUrl('postgres'), sql);
 }
+
+export async function createDevDatabaseIfMissing(): Promise<void> {
+  const url = devDatabaseUrl();
+  try {
+    await queryOnce(url, 'SELECT 1');
+  } catch (error) {
+    const isMissing = error instanceof pg.DatabaseError && error.code === '3D000';
+    if (!isMissing) throw error;
+    await createDatabase(decodeURIComponent(new URL(url).pathname.slice(1)));
+  }
+}
