@@ -48,5 +48,5 @@ export async function fullAccount(server: TestServer, mark: string) {
     invoice: invoice.id,
     payment: payments[0].id,
   };
-  return { api, ids, invoice, code: server.smtp.codeFor(api.email) };
+  return { api, ids, invoice, mark, code: server.smtp.codeFor(api.email) };
 }
