@@ -38,7 +38,7 @@ describe('services', () => {
     ['a separator hint', `sep=;\r\n${FRENCH}`],
     [
       'a title, empty rows and a total',
-      `Tarifs, 2026;;;\n;;;\n${FRENCH.replaceAll('\r\n', '\n\n')}Total;;1295,50;\n;;;`,
+      `Tarifs, 2026;;;\n;;;\n${FRENCH.replaceAll('\r\n', '\n\n')}-----\nTotal;;1295,50;\n;;;`,
     ],
     [
       'other case, order and columns',

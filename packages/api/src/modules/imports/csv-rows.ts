@@ -46,7 +46,8 @@ export function readRows(text: string, delimiter: string, limit: number): CsvRow
       number += 1;
       const filled = data.findLastIndex((cell) => cell.trim() !== '') + 1;
       if (filled > MAX_IMPORT_COLUMNS) throw refusal('too_many_columns', number);
-      if (filled === 0) return;
+      // Empty, or only a ruled line.
+      if (!data.some((cell) => /[\p{L}\p{N}\p{So}]/u.test(cell))) return;
       const cells = data.slice(0, MAX_IMPORT_COLUMNS).map(plainText);
       if (rows.push({ number, cells, hasBrokenQuotes: errors.length > 0 }) >= limit) parser.abort();
     },

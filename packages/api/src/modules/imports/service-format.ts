@@ -96,7 +96,7 @@ export const serviceFormat: RecordFormat<ServiceInput> = {
       const [rate] = cells('vat').map(readRate);
       const [unit = 'unit'] = cells('unit');
       const { data, error } = serviceInputSchema.safeParse({
-        name: cells('name').join(' – '),
+        name: cells('name').join(' – ').replace(/\s+/g, ' '),
         unit: UNITS.meaningOf(unit.replace(/^(per|par) /i, '')),
         unit_price_cents: price.ok ? price.value : NaN,
         vat_bp: rate && (rate.ok ? rate.value : NaN),
