@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import type { Invoice } from '@e-invoice-eu/core';
 import { documentLanguage, printedTitle, type FieldErrors } from '@saybill/shared';
 import { notesOf, toUbl } from './invoice.ts';
@@ -51,10 +52,17 @@ function keepAsText(parent: Tree, key: string, text: string): void {
   parent[key] = text.includes('&') ? { $: printable.replaceAll(']]>', ']] >') } : printable;
 }
 
+/**
+ * On first use only, as it takes some 60 MB. Its ES module build calls `require` and so fails
+ * under Node, which leaves the CommonJS one.
+ */
+function loadLibrary(): typeof import('@e-invoice-eu/core') {
+  return createRequire(import.meta.url)('@e-invoice-eu/core') as ReturnType<typeof loadLibrary>;
+}
+
 /** Turns the printed PDF into a PDF/A-3b that carries the invoice as XML. */
 export async function embedFacturX(issued: Issued, pdf: Uint8Array): Promise<Uint8Array> {
-  // It takes some 60 MB, which a server whose users never ask for the format doesn't pay.
-  const { InvoiceService } = await import('@e-invoice-eu/core');
+  const { InvoiceService } = loadLibrary();
   const { document } = issued;
   const language = documentLanguage(issued);
   const title = `${printedTitle(document, language)} ${document.number}`;
