@@ -1,1 +1,3 @@
-export { PreviewScreen as default } from '@/components/preview/PreviewScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('PreviewScreen');

@@ -1,1 +1,3 @@
-export { SendScreen as default } from '@/components/send/SendScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('SendScreen');

@@ -1,5 +1,5 @@
 import type { BillingDocument } from '@saybill/shared';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { openDocument } from '@/components/documents/links';
 import { toast } from '@/components/ui';
@@ -12,9 +12,23 @@ interface SendOutcomes {
   fail: (error: unknown) => void;
 }
 
+const STEPS_TOWARDS_SENDING = ['documents/edit', 'documents/preview', 'documents/send'];
+
+/** Closes the screens that showed the draft, and keeps the list that the user came from. */
+function endOnDetail(
+  id: string,
+  stack: readonly { name: string; params?: { id?: unknown } }[],
+): void {
+  const fromTop = [...stack].reverse();
+  const depth = fromTop.findIndex(({ name }) => !STEPS_TOWARDS_SENDING.includes(name));
+  router.dismiss(depth);
+  if (fromTop[depth]?.params?.id !== id) openDocument(id);
+}
+
 /** How sending ends. It goes on if the user leaves meanwhile, and then only a toast tells of it. */
 export function useSendOutcomes(hasUnsentWords: boolean): SendOutcomes {
   const errorText = useErrorText();
+  const navigation = useNavigation();
   const { leave } = useLeaveGuard(hasUnsentWords);
   const isOpen = useRef(true);
   useEffect(() => {
@@ -27,12 +41,7 @@ export function useSendOutcomes(hasUnsentWords: boolean): SendOutcomes {
   return {
     succeed: ({ id }, message) => {
       toast.success(message);
-      if (!isOpen.current) return;
-      leave(() => {
-        // The editor and the preview underneath show a draft that no longer exists.
-        router.dismissTo('/');
-        openDocument(id);
-      });
+      if (isOpen.current) leave(() => endOnDetail(id, navigation.getState()?.routes ?? []));
     },
     fail: (error) => (isOpen.current ? haptics.error() : toast.error(errorText(error))),
   };
