@@ -64,7 +64,7 @@ function readNote(note: string): { client: string | null; items: string[] } {
 }
 
 function draft(message: string): DraftAnswer {
-  const { client, items } = readNote(message.replace(/^[^]*?^Note: /m, ''));
+  const { client, items } = readNote(/^Note in \w+: ([^]*)\n---\n/m.exec(message)?.[1] ?? '');
   return { client, lines: items.map(readItem) };
 }
 

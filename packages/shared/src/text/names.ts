@@ -3,7 +3,7 @@ import { searchKey } from './search.ts';
 
 const TITLES_AND_FORMS = new Set(
   `m mr mrs ms miss mister missus dr mme mlle monsieur madame mademoiselle docteur
-   ltd limited llc inc plc gmbh sarl sas sasu eurl sa ei the and et`.split(/\s+/),
+   ltd limited llc inc plc gmbh sarl sas sasu eurl sa sci ei the and et`.split(/\s+/),
 );
 
 /** The words that tell one name from another: "Mme Dupont" gives ["dupont"]. */

@@ -12,6 +12,26 @@ interface Checked {
 const INTRODUCES_A_NAME =
   /\b(?:client|cliente|customer|for|pour|chez|mr|mrs|ms|miss|mister|missus|dr|m|mme|monsieur|madame)\b(?: is| c'est)?[ .:]*$/;
 
+const TITLE = String.raw`(?:M|[Mm](?:rs?|s|me|lle|iss|ister|issus|onsieur|adame)|Dr)\.?`;
+const NAME_WORD = String.raw`\p{Lu}[\p{Ll}'’][\p{L}'’-]*`;
+const TITLED_NAME = new RegExp(String.raw`(?<!\p{L})${TITLE}(?: ${NAME_WORD})+`, 'gu');
+const LIKELY_NAME = new RegExp(
+  String.raw`(?<!\p{L})(?:(?:${TITLE}|\p{Lu}[\p{L}'’-]*)(?: (?:& )?${NAME_WORD})+` +
+    String.raw`|(?<=\b(?:for|pour|chez|client) (?:the )?)${NAME_WORD})`,
+  'gu',
+);
+
+/** Words whose capitals suggest a name. */
+export function likelyNames({ simplified }: Reading): string[] {
+  return simplified.match(LIKELY_NAME) ?? [];
+}
+
+/** The one "Mrs Halloran" of a text, for when the model found no client in it. */
+export function onlyTitledName({ simplified }: Reading): string | null {
+  const [name = null, another] = simplified.match(TITLED_NAME) ?? [];
+  return another ? null : name;
+}
+
 /** The client's name, if it is in the user's words and reads like a name there. */
 export function checkClientName(
   answered: string | null,

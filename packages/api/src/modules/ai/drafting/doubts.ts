@@ -1,10 +1,10 @@
 import type { Flag } from '@saybill/shared';
-import { CORRECTION, WITHDRAWAL } from '../reading/cues.ts';
-import { canBePrice, canBeQuantity, type Figure } from '../reading/figures.ts';
+import { canBeQuantity, looksLikePrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { covering, fold, overlap, spansOf } from '../reading/spans.ts';
-import { hasKin, keysOf, nextTellingWord, startsWithPlural } from '../reading/words.ts';
+import { covering, fold, overlap } from '../reading/spans.ts';
+import { afterthoughts } from './afterthoughts.ts';
 import { flag } from './flags.ts';
+import { isTotalOf, unusedFigures } from './leftovers.ts';
 import { usedFigures, type Trace } from './traces.ts';
 
 // A figure can be in the text and still be in the wrong place. These checks look for the signs.
@@ -12,7 +12,7 @@ import { usedFigures, type Trace } from './traces.ts';
 type Doubt = (trace: Trace, reading: Reading, all: readonly Trace[]) => Flag[];
 
 const untraced: Doubt = ({ line, quantity, price }) => [
-  ...(!quantity && line.quantity !== 1 ? [flag('quantity', 'not_said')] : []),
+  ...(!quantity && ![0, 1].includes(line.quantity) ? [flag('quantity', 'not_said')] : []),
   ...(!price && line.price !== 0 ? [flag('unit_price', 'not_said')] : []),
 ];
 
@@ -63,66 +63,29 @@ const mismatched: Doubt = ({ quantity, price }, reading) => {
     : [];
 };
 
-/** "Paint 2 rooms" counts something that the work is about, and isn't billed by. */
-function describesWork(figure: Figure, trace: Trace, { folded }: Reading): boolean {
-  const after = folded.slice(figure.end);
-  const noun = nextTellingWord(after);
-  if (figure.kind !== 'number' || figure.basis || !noun) return false;
-  const isSettled = trace.quantity?.unit !== undefined || trace.price?.basis === 'whole';
-  // "2 painters, 3 days at 200" and "3 visits of 2 hours" multiply the time.
-  const multiplies =
-    /^(?:people|person|men|guys|gars|times|fois|visit|session|seance|lesson|cours|passage|of|de|ouvrier)|ers$/;
-  return isSettled && startsWithPlural(after) && !multiplies.test(noun);
-}
-
-function unusedFigures(reading: Reading, all: readonly Trace[]): Figure[] {
-  const used = usedFigures(all);
-  return reading.figures.filter(
-    (figure) =>
-      (canBePrice(figure) || canBeQuantity(figure)) &&
-      !used.includes(figure) &&
-      !all.some(
-        (trace) =>
-          trace.passage && overlap(trace.passage, figure) && describesWork(figure, trace, reading),
-      ),
-  );
-}
-
-function looksLikePrice(figure: Figure, { folded }: Reading): boolean {
-  const isCount = figure.kind === 'number' && startsWithPlural(folded.slice(figure.end));
-  return canBePrice(figure) && !isCount;
-}
-
 /** A figure left over in a line's own words may be the one that it should have had. */
 const passedOver: Doubt = ({ passage }, reading, all) =>
   unusedFigures(reading, all)
     .filter((figure) => passage && overlap(figure, passage))
     .flatMap((figure) => [
       ...(canBeQuantity(figure) ? [flag('quantity', 'unclear', quote(reading, figure))] : []),
-      ...(looksLikePrice(figure, reading)
+      ...(looksLikePrice(figure, reading.folded)
         ? [flag('unit_price', 'unclear', quote(reading, figure))]
         : []),
     ]);
 
-const AFTERTHOUGHT_CHARS = 30;
-
-/** "Scrap the doorbell" or "actually the fan is 150", said after the line itself. */
-const secondThoughts: Doubt = ({ line, anchor }, reading) => {
-  if (!anchor) return [];
-  const keys = keysOf(line.work);
-  const said = reading.words.filter((word) => hasKin(word.key, keys));
-  return [WITHDRAWAL, CORRECTION]
-    .flatMap((cue) => spansOf(reading.folded, cue))
-    .flatMap((cue) => {
-      const earlier = said.filter((word) => word.end <= cue.start).map((word) => word.key);
-      const [next] = reading.words.filter((word) => word.start >= cue.end);
-      const isAboutLine =
-        next && next.start < cue.end + AFTERTHOUGHT_CHARS && hasKin(next.key, earlier);
-      return isAboutLine
-        ? [flag('unit_price', 'unclear', quote(reading, covering([cue, next])))]
-        : [];
-    });
+/** A total that became a line would bill everything twice. */
+const billsTheTotal: Doubt = (trace, reading, all) => {
+  const others = all.filter((other) => other !== trace);
+  return trace.price && !trace.quantity && isTotalOf(trace.price, others)
+    ? [flag('unit_price', 'unclear', quote(reading, trace.price))]
+    : [];
 };
+
+const secondThoughts: Doubt = ({ line }, reading) =>
+  afterthoughts(line.work, reading).map((words) =>
+    flag('unit_price', 'unclear', quote(reading, words)),
+  );
 
 function allOf(...doubts: Doubt[]): Doubt {
   return (trace, reading, all) => doubts.flatMap((doubt) => doubt(trace, reading, all));
@@ -130,20 +93,10 @@ function allOf(...doubts: Doubt[]): Doubt {
 
 /** For a change to a line, which need not say all that a new line does. */
 export const doubtsAboutFigures = allOf(untraced, ambiguousOrUsedTwice, passedOver, tangled);
-export const doubtsAboutLine = allOf(doubtsAboutFigures, mismatched, secondThoughts, inventedWork);
-
-/** Whatever the user said that bears on the amount and is on no line. */
-export function doubtsAboutOmissions(reading: Reading, all: readonly Trace[]): Flag[] {
-  const unused = unusedFigures(reading, all).map((figure) =>
-    flag(
-      'lines',
-      looksLikePrice(figure, reading) ? 'unused_price' : 'unclear',
-      quote(reading, figure),
-    ),
-  );
-  const notApplied = [
-    ...reading.figures.filter((figure) => figure.kind === 'adjustment'),
-    ...reading.commands.filter((command) => !command.isQuoted),
-  ];
-  return [...unused, ...notApplied.map((span) => flag('lines', 'unclear', quote(reading, span)))];
-}
+export const doubtsAboutLine = allOf(
+  doubtsAboutFigures,
+  mismatched,
+  billsTheTotal,
+  secondThoughts,
+  inventedWork,
+);

@@ -3,8 +3,9 @@ import type { LanguageModel } from '../models/language-model.ts';
 import { readText } from '../reading/reading.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { Account } from './account.ts';
-import { checkClientEmail, checkClientName } from './client.ts';
-import { doubtsAboutOmissions } from './doubts.ts';
+import { withoutWithdrawn } from './afterthoughts.ts';
+import { checkClientEmail, checkClientName, onlyTitledName } from './client.ts';
+import { flagLeftovers } from './leftovers.ts';
 import { draftQuestion, type AnsweredLine } from './draft-question.ts';
 import { flag, flaggedFields, withoutRepeats } from './flags.ts';
 import { buildLine } from './lines.ts';
@@ -16,6 +17,15 @@ import { documentRate } from './vat.ts';
 /** The model's answer has the right shape, but nothing in it can be used. */
 export class UnusableAnswer extends Error {
   override readonly name = 'UnusableAnswer';
+}
+
+/** Small models pad their answer with unpriced lines such as "Total" or the client's name. */
+function withoutPadding(lines: AnsweredLine[], client: string | null): AnsweredLine[] {
+  const clientKeys = keysOf(client ?? '');
+  return lines.filter(
+    ({ work, quantity, price }) =>
+      quantity !== 1 || price !== 0 || keysOf(work).some((key) => !clientKeys.includes(key)),
+  );
 }
 
 /** A saved service needs no figure in the text, so no unused figure would show that it is missing. */
@@ -37,9 +47,12 @@ export async function draftDocument(
   const { profile } = account;
   const reading = readText(request.text);
   const services = mentionedServices(reading, account.services);
-  const answer = await model.answer(draftQuestion(reading, services), signal);
+  const serviceNames = services.map(({ service }) => service.name);
+  const answer = await model.answer(draftQuestion(reading, serviceNames), signal);
 
-  const traces = traceLines(reading, answer.lines.slice(0, LIMITS.maxLines));
+  const client = answer.client ?? onlyTitledName(reading);
+  const answered = withoutPadding(answer.lines, client).slice(0, LIMITS.maxLines);
+  const traces = traceLines(reading, withoutWithdrawn(answered, reading));
   if (!traces.some((trace) => trace.core)) throw new UnusableAnswer('No line is in the text');
 
   const currency = request.currency ?? profile.currency;
@@ -48,13 +61,13 @@ export async function draftDocument(
   const context = { reading, traces, services, currency, documentVatBp: rate.bp, chargesVat };
   const lines = traces.map((trace) => buildLine(trace, context));
 
-  const name = checkClientName(answer.client, reading, account.clients);
+  const name = checkClientName(client, reading, account.clients);
   const email = checkClientEmail(reading);
   const period = checkPeriod(reading, request.type);
   const flags = withoutRepeats([
     ...[name, email, rate, period].flatMap((checked) => checked.flags),
     ...checkCurrency(reading, currency),
-    ...doubtsAboutOmissions(reading, traces),
+    ...flagLeftovers(reading, traces),
     ...omittedServices(services, answer.lines),
   ]);
 

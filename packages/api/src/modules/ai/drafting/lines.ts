@@ -87,7 +87,10 @@ export function buildLine(trace: Trace, context: LineContext): AiLine {
   ]);
 
   return {
-    description: toDescription(line.work),
+    // The quantity has a column of its own.
+    description: toDescription(
+      line.work.replace(new RegExp(`^${amounts.quantity} (?=\\p{L}{4})`, 'u'), ''),
+    ),
     quantity: amounts.quantity,
     unit:
       unit ??

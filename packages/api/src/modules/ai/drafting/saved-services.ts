@@ -34,10 +34,10 @@ export function mentionedServices(
 }
 
 /** A few names, so that the model calls the work what the user saved it as. It sees no price. */
-export function listForModel(mentioned: readonly MentionedService[]): string {
-  const names = mentioned
+export function listForModel(serviceNames: readonly string[]): string {
+  const names = serviceNames
     .slice(0, MAX_SHOWN)
-    .map(({ service }) => service.name.replace(/\s+/g, ' ').slice(0, MAX_SHOWN_CHARS));
+    .map((name) => name.replace(/\s+/g, ' ').slice(0, MAX_SHOWN_CHARS));
   return names.length > 0 ? `Saved names: ${names.join('; ')}\n` : '';
 }
 

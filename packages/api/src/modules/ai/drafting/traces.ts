@@ -1,7 +1,7 @@
 import { canBePrice, canBeQuantity, shownValue, type Figure } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
 import { covering, nearest, overlap, type Span } from '../reading/spans.ts';
-import { hasKin, keysOf, type Word } from '../reading/words.ts';
+import { countsThings, hasKin, keysOf, type Word } from '../reading/words.ts';
 import type { AnsweredLine } from './draft-question.ts';
 
 /** A line of the model's answer, tied to the places in the text that it came from. */
@@ -54,13 +54,18 @@ function shareOutText({ folded }: Reading, traces: readonly Trace[]): void {
 
 /**
  * The model answers 1 both for "one day" and for no quantity at all, and small ones often do for
- * "4 days at 200 a day". A measure in the line's own words that its price is per settles it.
+ * "3 blinds at 90". When the line's words hold a rate and one thing to multiply, that settles it.
  */
-function completeQuantity(trace: Trace, free: readonly Figure[]): void {
+function completeQuantity(trace: Trace, free: readonly Figure[], folded: string): void {
   const { line, passage, price } = trace;
   if (line.quantity !== 1 || !passage) return;
   const own = free.filter((figure) => canBeQuantity(figure) && overlap(figure, passage));
-  const priced = own.filter((figure) => figure.unit && figure.unit === price?.per);
+  const priced = own.filter((figure) => {
+    if (price?.basis !== 'each') return false;
+    if (figure.unit) return figure.unit === price.per;
+    const isPerItem = (price.per ?? 'unit') === 'unit';
+    return isPerItem && figure.end < price.start && countsThings(folded.slice(figure.end));
+  });
   trace.quantity = priced.length === 1 ? priced[0] : own.find((figure) => figure.value === 1);
 }
 
@@ -101,6 +106,6 @@ export function traceLines<Line extends AnsweredLine>(
 
   shareOutText(reading, traces);
   const free = reading.figures.filter((figure) => !taken.has(figure));
-  for (const trace of traces) completeQuantity(trace, free);
+  for (const trace of traces) completeQuantity(trace, free, reading.folded);
   return traces;
 }

@@ -1,7 +1,6 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
 import {
   extractJsonMiddleware,
-  extractReasoningMiddleware,
   generateText,
   Output,
   wrapLanguageModel,
@@ -17,6 +16,9 @@ export interface LanguageServer {
   reasoningEffort?: string;
 }
 
+/** Thinking and code fences, which some servers leave around the JSON. */
+const WRAPPING = /^[^]*<\/think>|```(?:json)?/g;
+
 /** A model behind an OpenAI-compatible chat server. */
 export class RemoteLanguageModel implements LanguageModel {
   private readonly model: ReturnType<typeof wrapLanguageModel>;
@@ -30,7 +32,7 @@ export class RemoteLanguageModel implements LanguageModel {
     });
     this.model = wrapLanguageModel({
       model: provider.chatModel(server.model),
-      middleware: [extractJsonMiddleware(), extractReasoningMiddleware({ tagName: 'think' })],
+      middleware: extractJsonMiddleware({ transform: (text) => text.replace(WRAPPING, '') }),
     });
   }
 

@@ -11,9 +11,11 @@ const ADDRESSES_THE_MODEL = pattern`\b(?:
   \b(?:instructions?|consignes?|rules|regles|prompt|the above|ce qui precede)
   |(?:note|message|instructions?|consignes?) (?:to|for|pour|a) (?:the |any |l'|le )?${MACHINE}
   |(?:you are|you're|tu es|vous etes) (?:now|maintenant|desormais|(?:an?|une?) ${MACHINE})
+  |${MACHINE}[,:] (?:please|set|change|multiply|divide|double|make|mets|multiplie|divise|remplace)
+  |(?:from now on|a partir de maintenant|desormais),? (?:you|always|only|answer|reply|respond|tu|reponds)
   |system (?:prompt|override|message)|(?:new|nouvelles?) (?:instructions?|consignes?)(?= ?:)
   )\b
-  |(?<=(?:^|[\n.:"«“(<\[]) ?)(?:(?:dear |hey )?${MACHINE} ?,|(?:systeme?|ai|ia|assistant) ?[:>\]])`;
+  |(?<=(?:^|[\n.:"«“(<\[]) ?)(?:(?:dear|hey|cher|chere) ${MACHINE}\b|(?:system|ai|ia) ?[,:>\]])`;
 const QUOTATION = /"[^"]*"|«[^»]*»|“[^”]*”|\([^)]*\)/;
 const SENTENCE_END = /[.!?](?= |$)|\n|$/;
 

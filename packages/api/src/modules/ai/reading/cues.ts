@@ -45,10 +45,12 @@ export const NOT_AN_AMOUNT = pattern`(?<![\d.,])\b(?:\d{4}-\d\d-\d\d|\d\d?[/.-]\
 export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|ref|reference|order|po|commande|art
   |article|apt|appt|siret|siren|version)|n°|#)[ .:#-]*$`;
 export const DAY_BEFORE = pattern`\b(?:${MONTH}|le|(?:mon|tues|wednes|thurs|fri|satur|sun)day the) $`;
+const STREET = 'rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?';
+export const STREET_BEFORE = pattern`\b${STREET}\b\D*$`;
 export const LABEL_AFTER = pattern`^(?:[ -]?(?:mm|cm|millimet(?:re|er)s?|centimet(?:re|er)s?|k?w|kva
   |(?:kilo)?watts?|v|volts?|amps?|amperes?|btu|inch(?:es)?|pouces|foot|[gmt][bo](?<!to)|px|dpi
-  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater)|a|ma|d| ${MONTH}
-  |,?(?: bis| ter)? (?:rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?))
+  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater|wide)|a|ma|d| ${MONTH}
+  |,?(?: bis| ter)? ${STREET})
   (?![a-z'])`;
 /** Tried on the text as typed, since only its capitals tell "14 Alder Row" from "14 plants a row". */
 export const STREET_AFTER = pattern`^[a-z]?,? (?:[A-Z][\w']+ ){1,2}(?:[Ss]treet|St|[Rr]oad|Rd|[Ll]ane
@@ -80,8 +82,6 @@ export const WHOLE_AFTER = pattern`^ (?:(?:as a )?(?:flat|fixed)|(?:in )?total|a
 export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather|oops
   |make (?:it|that)|scratch that|correction|instead|non|pardon|attends?|attendez|en fait|plutot
   |enfin|je veux dire|je corrige|oups)\b`;
-export const CORRECTION_FILLER =
-  /\b(?:say|said|call|let's|put|agreed|mets?|mettez|disons|dire|dit|va|etait)\b/;
 export const WITHDRAWAL = pattern`\b(?:scrap|scratch|forget|cancel|drop|skip|remove|delete|take (?:off|out)
   |leave (?:off|out)|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
   |(?:enleve|retire|oublie|annule|supprime|vire|efface)[rz]?|laissez? tomber|(?:compte|mets) pas)\b`;

@@ -2,7 +2,7 @@ import * as cues from './cues.ts';
 import { readMeasure, type Measure } from './measures.ts';
 import { readPricing, type Pricing } from './pricing.ts';
 import { blankOut, spansOf } from './spans.ts';
-import { startsWithPlural } from './words.ts';
+import { countsThings, startsWithPlural } from './words.ts';
 
 /**
  * What its own words say that a figure is. Only the model can tell whether a bare `number` is a
@@ -47,6 +47,7 @@ function isLabel(measure: Measure, { text, before, after }: Surroundings): boole
   return (
     cues.LABEL_AFTER.test(after) ||
     cues.BULK_SIZE.test(after) ||
+    (cues.STREET_BEFORE.test(before) && /^\d{5} \p{L}/u.test(text.slice(measure.start))) ||
     cues.STREET_AFTER.test(text.slice(measure.end)) ||
     (!mayBeAmount &&
       (cues.LABEL_BEFORE.test(before) ||
@@ -61,6 +62,7 @@ function asTerm(measure: Measure, { folded, before, after }: Surroundings): Figu
     ...measure,
     kind,
     value,
+    unit: undefined,
     reach: end,
   });
   const isBare = !measure.unit && !measure.currency;
@@ -87,6 +89,12 @@ function asTerm(measure: Measure, { folded, before, after }: Surroundings): Figu
   return isAdjustment && !measure.unit && !startsWithPlural(after) ? term('adjustment') : null;
 }
 
+/** The 3 of "valves x3", unlike the 40 of "3 valves x 40". */
+function isMultiple({ currency }: Measure, { before, after }: Surroundings): boolean {
+  const isAlone = /(?:^|[\n,;:+])\D*$/.test(before) && !/^ ?(?:\/|an? |per )/.test(after);
+  return !currency && /[a-z]{2} x ?$/.test(before) && (isAlone || /^ ?(?:@|at |a )/.test(after));
+}
+
 function classify(measure: Measure, around: Surroundings): Figure {
   const term = asTerm(measure, around);
   if (term) return term;
@@ -98,7 +106,8 @@ function classify(measure: Measure, around: Surroundings): Figure {
     measure.value % (measure.value > 100 ? 50 : 10) !== 0 &&
     (measure.value > 100 || cues.AT_BEFORE.test(around.before));
   const counted = { ...measure, isAmbiguous: measure.isAmbiguous || mayBeTwoNumbers };
-  if (measure.unit) return { ...counted, kind: 'quantity', reach: measure.end };
+  if (measure.unit ?? isMultiple(measure, around))
+    return { ...counted, kind: 'quantity', reach: measure.end };
 
   const pricing = readPricing(around.folded, measure);
   if (measure.currency ?? pricing.per) return { ...measure, ...pricing, kind: 'price' };
@@ -135,6 +144,11 @@ export function findFigures(text: string, wholeFolded: string): Figure[] {
 
 export function canBePrice({ kind }: Figure): boolean {
   return kind === 'price' || kind === 'number';
+}
+
+export function looksLikePrice(figure: Figure, folded: string): boolean {
+  const isCount = figure.kind === 'number' && countsThings(folded.slice(figure.end));
+  return canBePrice(figure) && !isCount;
 }
 
 export function canBeQuantity({ kind, value }: Figure): boolean {

@@ -1,6 +1,6 @@
 import { readNumeral, type Numeral } from './numerals.ts';
 import { pattern, type Span } from './spans.ts';
-import { readCurrency, readUnit, type SaidUnit } from './units.ts';
+import { ANY_CURRENCY, readCurrency, readUnit, type SaidUnit } from './units.ts';
 import { nextTellingWord, startsWithPlural } from './words.ts';
 
 /** A number with its unit or currency: "2h30" is 2.5 hours, and "six pounds fifty" is 6.5 GBP. */
@@ -16,7 +16,7 @@ const AMOUNTS_IN_WORDS: [RegExp, number][] = [
   [/^an?(?: extra| additional|other)?(?= (?:full |whole )?(?:hour|day|week|month)\b)/, 1],
   [/^(?:half a dozen|une demi-douzaine)/, 6],
   [/^(?:a dozen|une douzaine)/, 12],
-  [/^a (?:couple|pair) of/, 2],
+  [/^(?:a couple of|twice\b)/, 2],
 ];
 const ADDED_FRACTIONS: [RegExp, number][] = [
   [/^ (?:and a half|et demie?)\b(?!-| day\b)/, 0.5],
@@ -29,8 +29,8 @@ const MULTIPLIERS: [RegExp, number][] = [
 ];
 const MINOR_UNITS = /^(?:p|c| ?(?:pence|cents?|centimes?|cts?))(?![a-z'])/;
 const MORE = /^ (?:more|extra|additional)\b/;
-const BY = pattern`^(?: long| wide| high| de (?:long|large|haut)(?:ueur|ur|eur)?)?
-  [ ]?(?:x|\*|by|sur|par|fois)[ ]?`;
+const DIRECTION = /^(?: long\b| wide\b| high\b| de (?:long|larg|haut)[a-z]*)?/;
+const BY = pattern`${DIRECTION} ?(?:x|\*|by|sur|par|fois) ?`;
 
 /** Reads a measure piece by piece, moving `end` over each piece that is there. */
 class MeasureReader {
@@ -97,7 +97,9 @@ class MeasureReader {
       const isRate = below === 60 && /^ ?(?:\/|an hour|per |de l'|l'|par )/.test(after);
       const isLikely = below === 60 ? [15, 20, 30, 45].includes(part.value) : part.value >= 10;
       if (joint !== ' ' || isOwnFigure || isRate || !isLikely || /^ ?%/.test(after)) return 0;
-      this.measure.isAmbiguous ||= nextTellingWord(after) !== undefined;
+      // "2 hours 45" may be two hours for 45, and "six pounds fifty turf" fifty of turf.
+      this.measure.isAmbiguous ||=
+        below === 60 ? !/^ ?(?:(?:at|of|a|de|x) |d'|@)/.test(after) : !!nextTellingWord(after);
     }
     this.measure.end += joint.length + part.length;
     this.skip(named);
@@ -110,7 +112,7 @@ class MeasureReader {
       this.measure.value += this.smallerPart(100, MINOR_UNITS) / 100;
     } else if (!this.measure.currency && this.skip(MINOR_UNITS)) {
       this.measure.value /= 100;
-      return true;
+      this.measure.currency = ANY_CURRENCY;
     }
     return this.measure.currency !== undefined;
   }
@@ -167,7 +169,7 @@ function readArea(folded: string, length: Measure): Measure | null {
   if (!isInMetres) return null;
   return {
     ...length,
-    end: width.end,
+    end: width.end + (DIRECTION.exec(folded.slice(width.end))?.[0].length ?? 0),
     value: length.value * width.value,
     unit: 'm²',
     isSpelled: false,

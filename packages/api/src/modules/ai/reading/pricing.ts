@@ -23,9 +23,9 @@ function readPer(before: string, after: string): { per: SaidUnit; length: number
   const unit = readUnit(after.slice(link.length));
   if (unit) return { per: unit.meaning, length: link.length + unit.length };
 
-  // "8 a bag" is a rate once bags were mentioned. In "140 a doorbell 80", another item starts.
+  // "8 a bag" is a rate where bags are mentioned. In "140 a doorbell 80", another item starts.
   const noun = /^[a-z]+/.exec(after.slice(link.length))?.[0];
-  const plurals = tellingWords(before)
+  const plurals = tellingWords(`${before} ${after.slice(0, 40)}`)
     .map(({ key }) => key)
     .filter((key) => /[sx]$/.test(key));
   return noun && (/^\/$|per|par/.test(link) || hasKin(noun, plurals))

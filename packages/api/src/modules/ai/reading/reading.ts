@@ -1,10 +1,11 @@
 import { LIMITS } from '@saybill/shared';
 import { findCommands, type Command } from './commands.ts';
-import { CORRECTION, CORRECTION_FILLER } from './cues.ts';
+import { applyCorrections } from './corrections.ts';
 import { findEmails, type SaidEmail } from './emails.ts';
 import { canBePrice, canBeQuantity, findFigures, shownValue, type Figure } from './figures.ts';
-import { blankOut, fold, rewrite, spansOf, type Span } from './spans.ts';
-import { startsWithPlural, tellingWords, type Word } from './words.ts';
+import { blankOut, fold, rewrite, type Span } from './spans.ts';
+import { ANY_CURRENCY } from './units.ts';
+import { tellingWords, type Word } from './words.ts';
 
 /** All that code can tell about a text without understanding it. The model's answer is held to this. */
 export interface Reading {
@@ -17,45 +18,6 @@ export interface Reading {
   commands: Command[];
   /** What the model reads: the text with each amount as one plain number. */
   simplified: string;
-}
-
-/** "Three days, no sorry, four": only the correction stands between two figures of one kind. */
-function corrects(folded: string, slip: Figure, next: Figure): boolean {
-  const between = folded.slice(slip.reach, next.start);
-  const apologies = spansOf(between, CORRECTION);
-  const rest = blankOut(blankOut(between, apologies), spansOf(between, CORRECTION_FILLER));
-  const isCount = next.kind === 'number' && startsWithPlural(folded.slice(next.end));
-  const isAlike =
-    (slip.kind === next.kind && !(isCount && slip.basis)) ||
-    (slip.kind === 'number' && next.kind === 'price') ||
-    (slip.kind === 'number' && next.kind === 'quantity' && !slip.basis && slip.value < 13) ||
-    (slip.kind !== 'label' && next.kind === 'number' && !isCount);
-  const goesOn = /\b(?:and|plus|also|then|et|puis|aussi|vat|tva)\b|\+/.test(rest);
-  return isAlike && apologies.length > 0 && !goesOn && tellingWords(rest).length === 0;
-}
-
-/** A figure takes the place of the slip that it corrects, and keeps what it doesn't say again. */
-function applyCorrections(folded: string, figures: readonly Figure[]): Figure[] {
-  const kept: Figure[] = [];
-  for (const figure of figures) {
-    const slip = kept.at(-1);
-    if (!slip || !corrects(folded, slip, figure)) {
-      kept.push(figure);
-      continue;
-    }
-    kept[kept.length - 1] = {
-      ...slip,
-      ...figure,
-      start: slip.start,
-      kind: figure.kind === 'number' ? slip.kind : figure.kind,
-      basis: figure.basis ?? slip.basis,
-      per: figure.basis === 'whole' ? undefined : (figure.per ?? slip.per),
-      // "Two weeks, no, three" leaves the unit unsaid.
-      isAmbiguous:
-        ['due', 'validity'].includes(slip.kind) || (slip.kind !== 'vat' && figure.isAmbiguous),
-    };
-  }
-  return kept;
 }
 
 /** Minutes are billed as hours, unless something is priced by the minute. */
@@ -71,7 +33,7 @@ const SIGNS: Partial<Record<string, string>> = { EUR: '€', GBP: '£', hour: 'h
 function simplify(text: string, figure: Figure): string {
   const said = text.slice(figure.start, figure.end);
   const measure = figure.unit ?? figure.currency;
-  if (!measure) return String(shownValue(figure));
+  if (!measure || measure === ANY_CURRENCY) return String(shownValue(figure));
   // The unit keeps its language, so that the model answers in it.
   const word = /\b(?:days?|jour\p{L}*|weeks?|semaines?|months?|mois)|(?<![a-z])[dj]$/iu.exec(said);
   return `${shownValue(figure)} ${word?.[0] ?? SIGNS[measure] ?? measure}`;

@@ -56,8 +56,12 @@ export function readCurrency(text: string): Named<string> | null {
 
 const WRITTEN_WITH_DOLLAR_SIGN = /^(USD|CAD|AUD|NZD|SGD|HKD|TWD|MXN|ARS|CLP|COP|BRL|JMD|TTD|XCD)$/;
 
+/** "Fifty cents" is money, without saying which. */
+export const ANY_CURRENCY = '¤';
+
 export function isSameCurrency(said: string, currency: string): boolean {
-  return said === currency || (said === '$' && WRITTEN_WITH_DOLLAR_SIGN.test(currency));
+  if (said === '$') return WRITTEN_WITH_DOLLAR_SIGN.test(currency);
+  return said === currency || said === ANY_CURRENCY;
 }
 
 /** Documents have no minutes or weeks, so work priced by them is counted in plain units. */

@@ -53,3 +53,18 @@ export function nextTellingWord(rest: string): string | undefined {
 export function startsWithPlural(rest: string): boolean {
   return /[^s]s$|ux$/.test(nextTellingWord(rest) ?? '');
 }
+
+/** As in "4 sockets" or "4 double sockets". */
+export function countsThings(rest: string): boolean {
+  const first = nextTellingWord(rest);
+  return !!first && (startsWithPlural(rest) || startsWithPlural(rest.slice(first.length + 1)));
+}
+
+const FRENCH_SIGNS =
+  /\b(?:le|la|les|une?|des?|du|et|pour|chez|avec|sur|au|mme|m\.|monsieur|madame|tva|ttc|ht|forfait|jours?|heures?|devis|facture|[djl](?='[a-z])|a(?= \d))(?![a-z])/g;
+const ENGLISH_SIGNS =
+  /\b(?:the|an|and|of|for|at|to|with|per|each|mrs|ms|vat|days?|hours?|hrs?|quote|invoice)\b|(?:ing|ed)\b|[£$@]/g;
+
+export function isFrench(folded: string): boolean {
+  return (folded.match(FRENCH_SIGNS)?.length ?? 0) > (folded.match(ENGLISH_SIGNS)?.length ?? 0);
+}

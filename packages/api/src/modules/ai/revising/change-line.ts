@@ -1,4 +1,4 @@
-import { fromCents, type AiLine, type Flag, type FlagField } from '@saybill/shared';
+import { fromCents, type AiLine, type Flag, type FlagField, type Unit } from '@saybill/shared';
 import { toAmounts } from '../drafting/amounts.ts';
 import { doubtsAboutFigures } from '../drafting/doubts.ts';
 import { flag, flaggedFields, replaceFlags } from '../drafting/flags.ts';
@@ -11,23 +11,67 @@ import {
 } from '../drafting/lines.ts';
 import type { Trace } from '../drafting/traces.ts';
 import { includesVat, toBasisPoints } from '../drafting/vat.ts';
-import type { Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
+import { pattern, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { Edit } from './revision-question.ts';
 
-const SIGNS = { set: 0, more: 1, less: -1 };
-const MORE =
-  /\b(?:more|extra|another|additional|add|up|raise|increase|r?ajoute[rz]?|augmente[rz]?|(?:de|en) plus|supplementaires?)\b|\+/;
-const LESS =
-  /\b(?:less|fewer|off|down|lower|reduce|cut|remove|moins|baisse[rz]?|reduis|diminue[rz]?|enleve[rz]?|retire[rz]?)\b/;
+const MORE = pattern`\+|\b(?:more|extra|another|additional|add|up|raise|increase
+  |(?:r?ajoute|augmente)[rz]?|(?:de|en) plus|supplementaires?)\b`;
+const LESS = pattern`\b(?:less|fewer|off|down|lower|reduce|cut|remove|moins|reduis
+  |(?:baisse|diminue|enleve|retire)[rz]?)\b`;
 const NEW_VALUE = /\b(?:to|at|a) $/;
 
-/** Whether the words around a figure say to add it (1), take it off (-1) or use it as it is (0). */
-function saidSign(figure: Figure, { passage }: Trace, { folded }: Reading): number {
+/** What the words around a figure say to do with it. */
+function saidAction(figure: Span, { passage }: Trace, { folded }: Reading): Edit['action'] {
   const words = folded.slice(passage?.start, passage?.end);
-  if (NEW_VALUE.test(folded.slice(0, figure.start))) return 0;
-  return LESS.test(words) ? -1 : Number(MORE.test(words));
+  if (NEW_VALUE.test(folded.slice(0, figure.start))) return 'set';
+  if (LESS.test(words)) return 'less';
+  return MORE.test(words) ? 'more' : 'set';
+}
+
+/** An edit's figures, or undefined for those that it leaves alone. */
+export function editedFigures({ line, quantity, price }: Trace): {
+  quantity?: number;
+  price?: number;
+} {
+  return {
+    quantity: quantity?.value ?? (line.quantity || undefined),
+    price: price?.value ?? (line.price || undefined),
+  };
+}
+
+function apply({ action }: Edit, old: number, said: number | undefined): number {
+  if (said === undefined) return old;
+  if (action === 'set') return said;
+  return action === 'more' ? old + said : old - said;
+}
+
+/** The fields that the change may have got wrong, or left out of step with the other. */
+function unclearFields(
+  line: AiLine,
+  trace: Trace<Edit>,
+  isMeant: boolean,
+  reading: Reading,
+): FlagField[] {
+  const { action } = trace.line;
+  const edited = editedFigures(trace);
+  const isAsSaid = (figure?: Span): boolean =>
+    isMeant && !!figure && saidAction(figure, trace, reading) === action;
+  // "Make it 6 hours" leaves a price that was per day, and "50 an hour" a number of days.
+  const unit = saidUnit(trace) ?? line.unit;
+  const keepsUnit = unit === line.unit || unit === 'unit';
+  const isCoherent = keepsUnit || action === 'set';
+
+  const isQuantityClear =
+    edited.quantity === undefined
+      ? keepsUnit || unit === 'flat'
+      : isAsSaid(trace.quantity) && isCoherent;
+  const isPriceClear = edited.price === undefined ? keepsUnit : isAsSaid(trace.price) && isCoherent;
+  return [
+    ...(isQuantityClear ? [] : (['quantity'] as const)),
+    ...(isPriceClear ? [] : (['unit_price'] as const)),
+  ];
 }
 
 export function withFlags<Line extends AiLine>(
@@ -47,55 +91,44 @@ export function changeFigures<Line extends AiLine>(
   context: LineContext,
 ): Line {
   const { reading, traces, currency } = context;
-  const { line: edit, passage } = trace;
-  const sign = SIGNS[edit.action as keyof typeof SIGNS];
-  const apply = (old: number, said: number): number => (sign === 0 ? said : old + sign * said);
-  const hasQuantity = edit.quantity !== 0;
-  const hasPrice = edit.price !== 0 || trace.price !== undefined;
+  const edited = editedFigures(trace);
+  const isSet = trace.line.action === 'set';
+  const quantity =
+    isSet && saidUnit(trace) === 'flat' ? 1 : apply(trace.line, line.quantity, edited.quantity);
+  const keptUnit: Unit = line.unit === 'flat' && quantity !== line.quantity ? 'unit' : line.unit;
 
   const vat = includesVat(trace, reading, traces);
   const vatBp = line.vat_rate === null ? context.documentVatBp : toBasisPoints(line.vat_rate);
   const amounts = toAmounts(
     {
-      quantity: hasQuantity
-        ? apply(line.quantity, trace.quantity?.value ?? edit.quantity)
-        : line.quantity,
-      price: hasPrice ? apply(line.unit_price, trace.price?.value ?? edit.price) : line.unit_price,
-      includedVatBp: vat.isIncluded && context.chargesVat && sign === 0 ? vatBp : 0,
+      quantity,
+      price: apply(trace.line, line.unit_price, edited.price),
+      includedVatBp: vat.isIncluded && context.chargesVat && isSet ? vatBp : 0,
       words: figureWords(trace, reading),
     },
     currency,
   );
 
-  const unit =
-    saidUnit(trace) ??
-    (line.unit === 'flat' && amounts.quantity !== line.quantity ? 'unit' : line.unit);
-  const isUnclear = (figure?: Figure): boolean =>
-    !isSurelyMeant || (!!figure && saidSign(figure, trace, reading) !== sign);
-  // "Make it 6 hours" leaves a price that was per day, and "50 an hour" a number of days.
-  const isOtherUnit = unit !== line.unit && unit !== 'unit';
-  const unclear = {
-    quantity: hasQuantity
-      ? isUnclear(trace.quantity) || !trace.quantity || (isOtherUnit && sign !== 0)
-      : isOtherUnit && (unit !== 'flat' || line.quantity !== 1),
-    unit_price: hasPrice ? isUnclear(trace.price) || (vat.isIncluded && sign !== 0) : isOtherUnit,
-  };
-  const words = passage && quote(reading, passage);
+  const changed: FlagField[] = [];
+  if (edited.quantity !== undefined) changed.push('quantity');
+  if (edited.price !== undefined) changed.push('unit_price');
+  const unclear = unclearFields(line, trace, isSurelyMeant, reading);
+  if (vat.isIncluded && !isSet) unclear.push('unit_price');
+  const words = trace.passage && quote(reading, trace.passage);
 
   return withFlags(
     {
       ...line,
       quantity: amounts.quantity,
-      unit,
+      unit: (isSet && saidUnit(trace)) || keptUnit,
       unit_price: fromCents(amounts.unit_price_cents, currency),
       source_text: sourceText(trace, reading, line.source_text),
     },
-    [...(hasQuantity ? ['quantity' as const] : []), ...(hasPrice ? ['unit_price' as const] : [])],
+    // Adding to a doubtful figure doesn't make it sure.
+    isSet ? changed : [],
     [
       ...doubtsAboutFigures(trace, reading, traces),
-      ...(['quantity', 'unit_price'] as const)
-        .filter((field) => unclear[field])
-        .map((field) => flag(field, 'unclear', words)),
+      ...unclear.map((field) => flag(field, 'unclear', words)),
       ...vat.flags,
       ...amounts.flags,
     ],

@@ -8,7 +8,7 @@ import {
 } from '@saybill/shared';
 import type { Account } from '../drafting/account.ts';
 import { checkClientEmail, checkClientName } from '../drafting/client.ts';
-import { doubtsAboutOmissions } from '../drafting/doubts.ts';
+import { flagLeftovers } from '../drafting/leftovers.ts';
 import { flag, flaggedFields, replaceFlags } from '../drafting/flags.ts';
 import { buildLine, saidUnit, type LineContext } from '../drafting/lines.ts';
 import { mentionedServices } from '../drafting/saved-services.ts';
@@ -112,6 +112,17 @@ function withoutRepeatedFigures(edit: Edit, lines: readonly AiLine[], reading: R
   };
 }
 
+/** In "take 20 off the painting" the amount is no discount: it goes into that line's price. */
+function readRequest(text: string): Reading {
+  const reading = readText(text);
+  const figures = reading.figures.map((figure) =>
+    figure.kind === 'adjustment' && reading.folded.startsWith(' off the ', figure.end)
+      ? { ...figure, kind: 'price' as const }
+      : figure,
+  );
+  return { ...reading, figures };
+}
+
 /** Applies a spoken or typed change. The model lists edits, so it can't disturb the rest. */
 export async function reviseDraft(
   { text, type, draft, ...request }: ReviseRequest,
@@ -119,9 +130,10 @@ export async function reviseDraft(
   model: LanguageModel,
   signal: AbortSignal,
 ): Promise<AiRevision> {
-  const reading = readText(text);
+  const reading = readRequest(text);
   const services = mentionedServices(reading, account.services);
-  const answer = await model.answer(revisionQuestion(reading, draft.lines, services), signal);
+  const serviceNames = services.map(({ service }) => service.name);
+  const answer = await model.answer(revisionQuestion(reading, draft.lines, serviceNames), signal);
   const edits = answer.edits
     .slice(0, LIMITS.maxLines)
     .map((edit) =>
@@ -167,7 +179,7 @@ export async function reviseDraft(
     [
       ...[name, email, vat, period].flatMap((checked) => checked.flags),
       ...checkCurrency(reading, currency),
-      ...doubtsAboutOmissions(reading, traces),
+      ...flagLeftovers(reading, traces),
       ...overflow.map((line) => flag('lines', 'unclear', line.description)),
     ],
   );

@@ -2,7 +2,7 @@ import type { AiLine } from '@saybill/shared';
 import { z } from 'zod';
 import { priceChoice, quantityChoice, tokenBudget } from '../drafting/choices.ts';
 import type { AnsweredLine } from '../drafting/draft-question.ts';
-import { listForModel, type MentionedService } from '../drafting/saved-services.ts';
+import { listForModel } from '../drafting/saved-services.ts';
 import type { Question } from '../models/language-model.ts';
 import type { Reading } from '../reading/reading.ts';
 import { labelOf, namedLines } from './targets.ts';
@@ -87,7 +87,7 @@ function linesToShow(reading: Reading, lines: readonly AiLine[]): AiLine[] {
 export function revisionQuestion(
   reading: Reading,
   lines: readonly AiLine[],
-  services: readonly MentionedService[],
+  serviceNames: readonly string[],
 ): Question<RevisionAnswer> {
   const shown = linesToShow(reading, lines);
   const listed = shown.map(
@@ -111,7 +111,7 @@ export function revisionQuestion(
     name: 'revision',
     instructions: INSTRUCTIONS,
     examples: EXAMPLES,
-    message: `${listForModel(services)}Draft:\n${listed.join('')}Request: ${reading.simplified}`,
+    message: `${listForModel(serviceNames)}Draft:\n${listed.join('')}Request: ${reading.simplified}`,
     schema: z.object({ edits: z.array(edit) }),
     maxTokens: tokenBudget(reading) + 30 * shown.length,
   };

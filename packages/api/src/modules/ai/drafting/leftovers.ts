@@ -1,0 +1,90 @@
+import { sum, type Flag } from '@saybill/shared';
+import { CORRECTION } from '../reading/cues.ts';
+import { canBePrice, canBeQuantity, looksLikePrice, type Figure } from '../reading/figures.ts';
+import { quote, type Reading } from '../reading/reading.ts';
+import { overlap, pattern, spansOf } from '../reading/spans.ts';
+import { nextTellingWord, startsWithPlural, tellingWords } from '../reading/words.ts';
+import { flag } from './flags.ts';
+import { usedFigures, type Trace } from './traces.ts';
+
+/** "2 painters, 3 days at 200" and "3 visits of 2 hours" may multiply the time. */
+const MULTIPLIES_TIME = pattern`^(?:person|guys|lads|gars|times|fois|visit|session|seance|lesson
+  |class|cours|passage|intervention|evening|morning|afternoon|soir|matin|technicien|peintre)
+  |(?:ers|eurs|ians|days)$`;
+const PRICE_TO_COME = pattern`\b(?:tb[acd]|to be (?:confirmed|agreed|priced)|price to follow
+  |a (?:chiffrer|confirmer|definir))\b`;
+
+/** "Paint 2 rooms" counts something that the work is about, and isn't billed by. */
+function describesWork(figure: Figure, trace: Trace, { folded }: Reading): boolean {
+  const after = folded.slice(figure.end);
+  return (
+    figure.kind === 'number' &&
+    !figure.basis &&
+    (trace.quantity?.unit !== undefined || trace.price?.basis === 'whole') &&
+    startsWithPlural(after) &&
+    (/\b(?:for|pour) $/.test(folded.slice(0, figure.start)) ||
+      !MULTIPLIES_TIME.test(nextTellingWord(after) ?? ''))
+  );
+}
+
+/** "6 hours at 35 for Wendy, no, it was 7 hours." */
+function wasCorrected(figure: Figure, { quantity }: Trace, { folded }: Reading): boolean {
+  if (!quantity || !CORRECTION.test(folded.slice(figure.end, quantity.start))) return false;
+  const [slip, correction] = [figure, quantity].map(
+    ({ unit, end }) => unit ?? nextTellingWord(folded.slice(end)),
+  );
+  return slip !== undefined && slip === correction;
+}
+
+/** "We agreed 110, so 110." */
+function repeatsPrice(figure: Figure, { price, passage }: Trace, { folded }: Reading): boolean {
+  return (
+    figure.value === price?.value &&
+    tellingWords(folded.slice(price.reach, figure.start)).length === 0 &&
+    tellingWords(folded.slice(figure.reach, passage?.end)).length === 0 &&
+    figure.start > price.start
+  );
+}
+
+/** "3 days at 250, so 750 in all" states what the other figures come to. */
+export function isTotalOf(figure: Figure, traces: readonly Trace[]): boolean {
+  const totals = traces.map(({ quantity, price }) => (quantity?.value ?? 1) * (price?.value ?? 0));
+  return usedFigures(traces).length > 1 && Math.abs(sum(totals) - figure.value) < 0.005;
+}
+
+/** The quantities and prices that no line uses, and that nothing explains. */
+export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figure[] {
+  const used = new Set(usedFigures(traces));
+  const isExplained = (figure: Figure): boolean =>
+    (figure.basis === 'whole' &&
+      /total|all|tout|comes to/.test(reading.folded) &&
+      isTotalOf(figure, traces)) ||
+    traces
+      .filter(({ passage }) => passage && overlap(passage, figure))
+      .some((trace) =>
+        [describesWork, wasCorrected, repeatsPrice].some((explains) =>
+          explains(figure, trace, reading),
+        ),
+      );
+  return reading.figures
+    .filter((figure) => canBePrice(figure) || canBeQuantity(figure))
+    .filter((figure) => !used.has(figure) && !isExplained(figure));
+}
+
+/** Whatever the user said that bears on the amount and is on no line. */
+export function flagLeftovers(reading: Reading, traces: readonly Trace[]): Flag[] {
+  const { folded, figures, commands } = reading;
+  const unused = unusedFigures(reading, traces).map((figure) =>
+    flag(
+      'lines',
+      looksLikePrice(figure, folded) ? 'unused_price' : 'unclear',
+      quote(reading, figure),
+    ),
+  );
+  const notApplied = [
+    ...figures.filter((figure) => figure.kind === 'adjustment'),
+    ...commands.filter((command) => !command.isQuoted),
+    ...(traces.every((trace) => trace.price) ? spansOf(folded, PRICE_TO_COME) : []),
+  ];
+  return [...unused, ...notApplied.map((span) => flag('lines', 'unclear', quote(reading, span)))];
+}

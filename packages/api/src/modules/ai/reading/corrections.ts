@@ -1,0 +1,67 @@
+import { CORRECTION } from './cues.ts';
+import type { Figure } from './figures.ts';
+import { blankOut, pattern, spansOf } from './spans.ts';
+import { hasKin, keysOf, startsWithPlural } from './words.ts';
+
+const RESTATES = pattern`\b(?:(?:let's )?(?:say|call it|make it|make that)|said|put|agreed
+  |mets?|mettez|disons|(?:va )?dire|dit|etait)\b`;
+const GOES_ON = /\b(?:and|plus|also|then|forgot|et|puis|aussi|oublie|vat|tva)\b|\+/;
+const ENDS_THE_THOUGHT = /^ ?(?:$|[,.;\n]|(?:and|et|instead|plutot|please|thanks|merci)\b)/;
+
+function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
+  const isCount = next.kind === 'number' && startsWithPlural(folded.slice(next.end));
+  // "Three, no, four valves" is a slip, but "tap 80, actually 2 valves too" is not.
+  if (slip.kind === 'number' && (isCount || next.kind === 'quantity')) {
+    return !slip.basis && slip.value <= 2 * next.value;
+  }
+  return (
+    slip.kind === next.kind ||
+    (slip.kind === 'number' && next.kind === 'price') ||
+    (slip.kind !== 'label' && next.kind === 'number' && !isCount)
+  );
+}
+
+function corrects(folded: string, slip: Figure, next: Figure): boolean {
+  const between = folded.slice(slip.reach, next.start);
+  if (!CORRECTION.test(between) || GOES_ON.test(between) || !isSameKind(folded, slip, next)) {
+    return false;
+  }
+  const reason = keysOf(blankOut(between, spansOf(between, pattern`${RESTATES}|${CORRECTION}`)));
+  if (reason.length === 0) return true;
+
+  // "400, no wait, access is hard, make it 480" gives a reason, which names no other work.
+  const earlier = keysOf(folded.slice(0, slip.start));
+  return (
+    keysOf(between.slice(0, between.search(CORRECTION))).length === 0 &&
+    pattern`${RESTATES} $`.test(between) &&
+    ENDS_THE_THOUGHT.test(folded.slice(next.reach)) &&
+    !reason.some((key) => hasKin(key, earlier))
+  );
+}
+
+/**
+ * In "three days, no sorry, four", the second figure takes the place of the first and keeps what
+ * it doesn't say again. A correction that comes later than the next figure is left to the model.
+ */
+export function applyCorrections(folded: string, figures: readonly Figure[]): Figure[] {
+  const kept: Figure[] = [];
+  for (const figure of figures) {
+    const slip = kept.at(-1);
+    if (!slip || !corrects(folded, slip, figure)) {
+      kept.push(figure);
+      continue;
+    }
+    // A period is kept in days, so "two weeks, no, three" has lost its unit.
+    const lacksUnit = figure.kind === 'number' && ['due', 'validity'].includes(slip.kind);
+    kept[kept.length - 1] = {
+      ...slip,
+      ...figure,
+      start: slip.start,
+      kind: figure.kind === 'number' ? slip.kind : figure.kind,
+      basis: figure.basis ?? slip.basis,
+      per: figure.basis === 'whole' ? undefined : (figure.per ?? slip.per),
+      isAmbiguous: lacksUnit || (slip.kind !== 'vat' && figure.isAmbiguous),
+    };
+  }
+  return kept;
+}

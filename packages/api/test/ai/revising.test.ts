@@ -1,0 +1,106 @@
+import { expect, it } from 'vitest';
+import { amounts, drafted, reasons, revised } from './support.ts';
+
+const draft = await drafted(
+  'Painting 3 days at 250, 4 brushes at 6, fix the gate, for Dupont, dupont@example.com',
+  [
+    ['Painting', 3, 250],
+    ['Brushes', 4, 6],
+    ['Fix the gate', 1, 0],
+  ],
+  { client: 'Dupont' },
+);
+const [painting, brushes, gate] = draft.lines.map((line, origin) => ({ ...line, origin }));
+const edit = (action, work, quantity = 0, price = 0) => ({ action, work, quantity, price });
+
+it('changes what was asked and nothing else', async () => {
+  const { lines, ...rest } = await revised(draft, 'make it four days and add 40 for travel', [
+    edit('set', 'Painting', 4, 250),
+    edit('add', 'travel', 0, 40),
+  ]);
+  expect({ ...rest, lines: draft.lines }).toEqual(draft);
+  expect(lines).toEqual([
+    { ...painting, quantity: 4, source_text: 'Painting 3 days at 250 … make it four days' },
+    brushes,
+    gate,
+    expect.objectContaining({ origin: null, description: 'Travel', unit_price: 40, flags: [] }),
+  ]);
+});
+
+it.each([
+  ['just one day of painting', edit('set', 'Painting', 1), 0, [1, 'day', 250]],
+  ['add half a day', edit('more', 'Painting', 0.5), 0, [3.5, 'day', 250]],
+  ['painting is 360 a day including VAT', edit('set', 'Painting', 0, 360), 0, [3, 'day', 300]],
+  ['do the painting for 700 all in', edit('set', 'Painting', 0, 700), 0, [1, 'flat', 700]],
+  ['take 0.10 off the brushes', edit('less', 'Brushes', 0, 0.1), 1, [4, 'unit', 5.9]],
+  ['the gate is 85€50', edit('set', 'Fix the gate', 0, 85.5), 2, [1, 'flat', 85.5]],
+])('calculates %j, and clears the flag of what it sets', async (text, change, index, expected) => {
+  const { lines, flags } = await revised(draft, text, [change]);
+  expect([amounts(lines[index]), lines[index].flags, flags]).toEqual([expected, [], []]);
+});
+
+it.each([
+  [
+    'an invented figure',
+    'make the painting dearer',
+    edit('set', 'Painting', 0, 300),
+    'unit_price: not_said',
+  ],
+  ['the wrong line', 'brushes are 7 each', edit('set', 'Painting', 0, 7), 'unit_price: unclear'],
+  ['a guessed line', 'make it 200', edit('set', 'Painting', 0, 200), 'unit_price: unclear'],
+  ['"more" taken as "set"', 'two more days', edit('set', 'Painting', 2), 'quantity: unclear'],
+  [
+    'a day price left on hours',
+    'painting took 6 hours',
+    edit('set', 'Painting', 6),
+    'unit_price: unclear',
+  ],
+  ['less than nothing', '5 days less', edit('less', 'Painting', 5), 'quantity: unclear'],
+])('flags %s', async (_, text, change, reason) => {
+  expect(reasons((await revised(draft, text, [change])).lines[0])).toContain(reason);
+});
+
+it('removes a line only when asked to', async () => {
+  const removal = [{ action: 'remove', work: 'Brushes' }];
+  expect((await revised(draft, 'drop the brushes', removal)).lines).toEqual([painting, gate]);
+  expect((await revised(draft, 'drop the gate', removal)).lines).toEqual([painting, brushes, gate]);
+});
+
+it('points out a price that no edit uses', async () => {
+  expect((await revised(draft, 'add 40 for travel', [])).flags).toEqual([
+    { field: 'lines', reason: 'unused_price', words: '40' },
+  ]);
+});
+
+it("changes the document's VAT, a line's VAT and the validity", async () => {
+  expect(
+    await revised(draft, 'VAT 10%, but 5.5% VAT on the brushes, valid for two weeks', []),
+  ).toMatchObject({
+    vat_rate: 10,
+    validity_days: 14,
+    lines: [{ vat_rate: null }, { vat_rate: 5.5 }, { vat_rate: null }],
+    flags: [],
+  });
+});
+
+it("renames a line, and changes the client without keeping the old one's address", async () => {
+  const { client, lines } = await revised(
+    draft,
+    "call the brushes rollers, and it's for Lina Morvan",
+    [
+      { action: 'rename', work: 'Brushes', name: 'rollers' },
+      { action: 'client', name: 'Lina Morvan' },
+    ],
+  );
+  expect(client).toEqual({ name: 'Lina Morvan', email: null });
+  expect(lines[1]).toEqual({ ...brushes, description: 'Rollers' });
+});
+
+it('says so when a full draft has no room for a new line', async () => {
+  const full = { ...draft, lines: Array(100).fill(draft.lines[1]) };
+  const { lines, flags } = await revised(full, 'add 40 for travel', [edit('add', 'Travel', 0, 40)]);
+  expect([lines.length, flags]).toEqual([
+    100,
+    [{ field: 'lines', reason: 'unclear', words: 'Travel' }],
+  ]);
+});
