@@ -1,9 +1,8 @@
 import type { DynamicModule } from '@nestjs/common';
 import { minutes, ThrottlerModule } from '@nestjs/throttler';
-import { NEEDS_NO_SIGN_IN } from '../owner.ts';
+import { IS_COSTLY } from '../route.ts';
 
-/** Anyone can make the sign-in routes send mail, so they get this fraction of the limit. */
-const SIGN_IN_SHARE = 1 / 20;
+const COSTLY_SHARE = 1 / 20;
 
 /** Counts each route's requests from each network address, on this server alone. 0 turns it off. */
 export function throttling(perMinute: number): DynamicModule {
@@ -12,8 +11,8 @@ export function throttling(perMinute: number): DynamicModule {
       ttl: minutes(1),
       skipIf: () => perMinute === 0,
       limit: (context) =>
-        Reflect.hasMetadata(NEEDS_NO_SIGN_IN, context.getHandler())
-          ? Math.ceil(perMinute * SIGN_IN_SHARE)
+        Reflect.hasMetadata(IS_COSTLY, context.getHandler())
+          ? Math.ceil(perMinute * COSTLY_SHARE)
           : perMinute,
     },
   ]);

@@ -8,7 +8,7 @@ import {
   type VerifyRequest,
 } from '@saybill/shared';
 import type { Request } from 'express';
-import { Returns, WithoutSignIn } from '../../common/index.ts';
+import { Costly, Returns, WithoutSignIn } from '../../common/index.ts';
 import { bearerTokenOf } from './secrets.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
@@ -22,6 +22,7 @@ export class AuthController {
 
   @Post('code')
   @WithoutSignIn()
+  @Costly()
   @HttpCode(204)
   sendCode(@Body({ schema: codeRequestSchema }) request: CodeRequest): Promise<void> {
     return this.codes.send(request);
@@ -29,6 +30,7 @@ export class AuthController {
 
   @Post('verify')
   @WithoutSignIn()
+  @Costly()
   @Returns(signInSchema)
   async verify(@Body({ schema: verifyRequestSchema }) request: VerifyRequest): Promise<SignIn> {
     await this.codes.redeem(request);

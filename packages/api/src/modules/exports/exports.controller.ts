@@ -13,7 +13,7 @@ import {
 } from '@saybill/shared';
 import type { Response } from 'express';
 import { z } from 'zod';
-import { CurrentOwner, Returns, type Owner } from '../../common/index.ts';
+import { Costly, CurrentOwner, Returns, type Owner } from '../../common/index.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { CsvExportService } from './csv-export.service.ts';
 
@@ -26,6 +26,7 @@ export class ExportsController {
   ) {}
 
   @Get('exports/:kind')
+  @Costly()
   @ApiProduces('text/csv')
   period(
     @CurrentOwner() owner: Owner,
@@ -37,6 +38,7 @@ export class ExportsController {
   }
 
   @Get('account/export')
+  @Costly()
   @ApiProduces('application/zip')
   everything(
     @CurrentOwner() owner: Owner,

@@ -18,8 +18,18 @@ const GARBLED = /\ufffd|\p{Ll}[ŽŠ]|\p{L}[ŽŠ‚ˆ‰¯³¹¿]\p{Ll}|[À-ÿ]{4
 /** A PDF, a web page, a contact card, JSON, or a binary file such as a workbook. */
 const NOT_CSV = /^\s*(%PDF|<[?!a-z]|BEGIN:VCARD|[[{]\s*["{])|\0/i;
 
+const SAMPLE_BYTES = 50_000;
+/** Excel may save a whole sheet of empty rows, but no more than this. */
+const ROWS_IN_A_SHEET = 2 ** 20;
+
 export function decode(file: Buffer): string {
-  const encoding = chardet.analyse(file).find(({ name }) => EXCEL_ENCODING.test(name))?.name;
+  // chardet takes a second over 5 MB, and only the bytes beyond ASCII tell it anything.
+  const start = Math.max(
+    0,
+    file.findIndex((byte) => byte > 127),
+  );
+  const sample = file.subarray(start, start + SAMPLE_BYTES);
+  const encoding = chardet.analyse(sample).find(({ name }) => EXCEL_ENCODING.test(name))?.name;
   if (!encoding) throw refusal('not_csv');
   const text = iconv.decode(file, encoding);
   if (NOT_CSV.test(text) || (!encoding.startsWith('UTF') && GARBLED.test(text)))
@@ -42,8 +52,11 @@ export function readRows(text: string, delimiter: string, limit: number): CsvRow
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
+    // Fast mode would split the whole text into lines before the first step.
+    fastMode: false,
     step: ({ data, errors }, parser) => {
       number += 1;
+      if (number > ROWS_IN_A_SHEET + 1) throw refusal('too_many_rows');
       const filled = data.findLastIndex((cell) => cell.trim() !== '') + 1;
       if (filled > MAX_IMPORT_COLUMNS) throw refusal('too_many_columns', number);
       // Empty, or only a ruled line.

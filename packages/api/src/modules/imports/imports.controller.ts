@@ -8,7 +8,7 @@ import {
   UseInterceptors,
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { ApiConsumes } from '@nestjs/swagger';
 import {
   IMPORT_KINDS,
   importOptionsSchema,
@@ -18,7 +18,7 @@ import {
   type ImportReport,
 } from '@saybill/shared';
 import { z } from 'zod';
-import { ApiError, CurrentOwner, Returns, type Owner } from '../../common/index.ts';
+import { ApiError, Costly, CurrentOwner, Returns, type Owner } from '../../common/index.ts';
 import { ImportsService } from './imports.service.ts';
 import type { Upload } from './plan-import.ts';
 
@@ -32,17 +32,20 @@ const jsonText = z.string().transform((text, context): unknown => {
     return z.NEVER;
   }
 });
-const formSchema = z.object({ options: jsonText.pipe(importOptionsSchema).optional() });
+const formSchema = z.object({
+  // Multer takes the file out of the body. It is named here for the OpenAPI document.
+  file: z.file().optional(),
+  options: jsonText.pipe(importOptionsSchema).optional(),
+});
 type Form = z.infer<typeof formSchema>;
 type SentFile = { buffer: Buffer } | undefined;
 
 function TakesCsv(): MethodDecorator {
   const limits = { fileSize: LIMITS.maxImportBytes, files: 1, fields: 4, fieldSize: 10_000 };
-  const properties = { file: { type: 'string', format: 'binary' }, options: { type: 'string' } };
   return applyDecorators(
+    Costly(),
     UseInterceptors(FileInterceptor('file', { limits })),
     ApiConsumes('multipart/form-data'),
-    ApiBody({ schema: { type: 'object', required: ['file'], properties } }),
     Returns(importReportSchema),
   );
 }

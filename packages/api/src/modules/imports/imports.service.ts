@@ -35,7 +35,8 @@ export class ImportsService {
 
   async preview(kind: ImportKind, upload: Upload): Promise<ImportReport> {
     const { format, records } = this.destinations[kind];
-    return planImport(format, upload, await records.all(upload.owner.id)).report;
+    const { report } = await planImport(format, upload, await records.all(upload.owner.id));
+    return report;
   }
 
   save(kind: ImportKind, upload: Upload): Promise<ImportReport> {
@@ -46,7 +47,8 @@ export class ImportsService {
       await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
         `import ${owner.id}`,
       ]);
-      const { report, toAdd } = planImport(format, upload, await records.all(owner.id, manager));
+      const saved = await records.all(owner.id, manager);
+      const { report, toAdd } = await planImport(format, upload, saved);
       if (report.missing[0])
         throw ApiError.invalid({ [`options.columns.${report.missing[0]}`]: 'required' });
       const [firstBad] = report.bad.rows;

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ImportField, ImportOptions, ImportReport, ImportRow } from '@saybill/shared';
 import { ApiError, type Owner } from '../../common/index.ts';
 import type { Cells, Problems, RecordFormat } from './record-format.ts';
@@ -19,6 +20,7 @@ type Term = { meaning: ImportField; rank: number } | undefined;
 
 const ROWS_SHOWN = 50;
 const CHARS_SHOWN = 300;
+const ROWS_PER_TURN = 250;
 
 function excerpt(text = ''): string {
   return text.slice(0, CHARS_SHOWN);
@@ -65,11 +67,11 @@ function emptyReport(
 }
 
 /** Sorts a file's rows into new, duplicate and bad. The preview and the import both run this. */
-export function planImport<Input extends { name: string }>(
+export async function planImport<Input extends { name: string }>(
   format: RecordFormat<Input>,
   { owner, file, options }: Upload,
   saved: Input[],
-): ImportPlan<Input> {
+): Promise<ImportPlan<Input>> {
   const termOf = (heading: string): Term =>
     format.headings.find(
       heading.replace(new RegExp(`\\b((en|in) )?${owner.currency}\\b`, 'i'), ''),
@@ -95,7 +97,8 @@ export function planImport<Input extends { name: string }>(
   );
   const knownKeys = new Set(saved.flatMap((record) => format.keys(record).has));
 
-  for (const { number, surplus, cells } of rows) {
+  for (const [index, { number, surplus, cells }] of rows.entries()) {
+    if (index % ROWS_PER_TURN === 0) await letOthersRun();
     const count = (
       group: 'added' | 'duplicates' | 'bad',
       input?: Input,
