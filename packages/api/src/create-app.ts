@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import type { IncomingMessage } from 'node:http';
+import { constants } from 'node:zlib';
 import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
@@ -9,10 +10,12 @@ import { AppModule } from './app.module.ts';
 import { serveOpenApi } from './common/http/open-api.ts';
 import { logRequest } from './common/http/request-log.ts';
 import { forbidCaching, securityHeaders } from './common/http/security-headers.ts';
-import { serveWebApp } from './common/http/web-app.ts';
+import { webApp } from './common/http/web-app.ts';
 import { API_PREFIX } from './common/index.ts';
 import type { Settings } from './config/settings.ts';
 import type { OutsideSystems } from './outside-systems.ts';
+
+const QUICKEST = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
 
 function isPdfUpload({ method, headers }: IncomingMessage): boolean {
   return method === 'PUT' && /^application\/pdf\b/i.test(headers['content-type'] ?? '');
@@ -32,8 +35,8 @@ export async function createApp(
 
   app.set('trust proxy', settings.TRUST_PROXY_HOPS);
   app.set('etag', false);
-  app.use(logRequest, securityHeaders, compression());
-  app.use(API_PREFIX, forbidCaching);
+  app.use(logRequest, securityHeaders, webApp(settings.WEB_ROOT));
+  app.use(API_PREFIX, forbidCaching, compression(QUICKEST));
   if (settings.CORS_ORIGINS.length > 0) {
     app.enableCors({ origin: settings.CORS_ORIGINS, exposedHeaders: '*', maxAge: 3600 });
   }
@@ -41,7 +44,6 @@ export async function createApp(
   app.useBodyParser('raw', { limit: LIMITS.maxPdfBytes, type: isPdfUpload });
   app.setGlobalPrefix(API_PREFIX);
   serveOpenApi(app);
-  serveWebApp(app, settings.WEB_ROOT);
   await app.init();
 
   app.useLogger(new ConsoleLogger({ prefix: 'Saybill', logLevels: [settings.LOG_LEVEL] }));

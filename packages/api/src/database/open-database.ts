@@ -10,6 +10,8 @@ export function databaseOptions(url: string, poolSize = 2): DataSourceOptions {
     applicationName: 'saybill',
     connectTimeoutMS: 10_000,
     installExtensions: false,
+    // A server cut off mid-write would otherwise hold its locks until TCP gives up.
+    extra: { idle_in_transaction_session_timeout: 60_000, keepAlive: true },
   };
 }
 
@@ -19,6 +21,7 @@ export async function openDatabase(options: DataSourceOptions): Promise<DataSour
   try {
     // TypeORM takes no lock, so two servers starting together would both apply a migration.
     await database.transaction(async (lockHolder) => {
+      await lockHolder.query('SET LOCAL idle_in_transaction_session_timeout = 0');
       await lockHolder.query(`SELECT pg_advisory_xact_lock(hashtext('saybill migrations'))`);
       await database.runMigrations({ transaction: 'all' });
     });
