@@ -38,7 +38,7 @@ const actions = (query = {}) =>
   screen
     .getAllByRole('button', query)
     .map(({ props }) => props.accessibilityLabel)
-    .filter((label) => !['Back', 'Open the client'].includes(label));
+    .filter((label) => !['Back', 'More actions', 'Open the client'].includes(label));
 
 it.each([
   ['a draft', {}, ['Edit', 'View PDF', 'Share', 'Duplicate', 'Delete', 'Send']],
@@ -47,6 +47,22 @@ it.each([
     'a numbered draft',
     { number: 'Q-2026-0001' },
     ['View PDF', 'Share', 'Duplicate', 'Try sending again'],
+  ],
+  [
+    'a correction whose credit note is unsent',
+    {
+      type: 'invoice',
+      related: [
+        {
+          id: 'old',
+          relation: 'replaces',
+          total_cents: 100,
+          credited_cents: 0,
+          number: 'F-2026-0001',
+        },
+      ],
+    },
+    ['View PDF', 'Replaces invoice, F-2026-0001 · €1.00', 'Duplicate', 'Delete', 'Edit'],
   ],
   ['a sent quote', QUOTE, ['Mark declined', 'View PDF', ...AFTER_SENDING, 'Mark accepted']],
   [

@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '@/components/overview/OverviewScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('OverviewScreen');

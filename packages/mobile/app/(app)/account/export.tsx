@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/components/transfer/ExportScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ExportScreen');

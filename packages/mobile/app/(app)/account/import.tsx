@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/transfer/ImportScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { DetailScreen as default } from '@/components/detail/DetailScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('DetailScreen');

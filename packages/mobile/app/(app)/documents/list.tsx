@@ -1,1 +1,3 @@
-export { SelectionScreen as default } from '@/components/documents/SelectionScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('SelectionScreen');

@@ -1,8 +1,8 @@
 import type { BillingDocument } from '@saybill/shared';
 import { useLocalSearchParams } from 'expo-router';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, type ScrollView } from 'react-native';
 import { hasCode } from '@/api/api-error';
 import { Shortcuts, type Shortcut } from '@/components/documents/Shortcuts';
 import { useDocumentName } from '@/components/documents/useDocumentName';
@@ -57,6 +57,8 @@ export function DetailScreen(): ReactElement {
 }
 
 function Detail({ document }: { document: BillingDocument }): ReactElement {
+  const { t } = useTranslation('detail');
+  const scroller = useRef<ScrollView>(null);
   const { kind } = useDocumentName(document);
   const [sheet, setSheet] = useState<DetailSheet | null>(null);
   const { main, tiles, others } = useDetailActions(document, setSheet);
@@ -64,7 +66,20 @@ function Detail({ document }: { document: BillingDocument }): ReactElement {
 
   return (
     <>
-      <Screen title={document.number ?? kind} footer={main && <Button {...main} />}>
+      <Screen
+        title={document.number ?? kind}
+        scrollRef={scroller}
+        // They come last, which is a long way down after a hundred lines.
+        headerActions={[
+          {
+            icon: 'ellipsis-horizontal',
+            label: t('sections.more'),
+            onPress: () => scroller.current?.scrollToEnd(),
+          },
+        ]}
+        // The key drops a press in progress when the next step changes under the finger.
+        footer={main && <Button key={main.label} {...main} />}
+      >
         <Notices document={document} />
         <SummaryCard document={document} />
         <Shortcuts shortcuts={tiles} />

@@ -29,8 +29,8 @@ export function FactsSection({ document }: { document: BillingDocument }): React
                 lines={[buyer.name, buyer.address, buyer.email, buyer.phone, buyer.tax_id]}
               />
               <IconButton
-                icon="person-circle-outline"
-                color="accent"
+                icon="chevron-forward"
+                color="placeholder"
                 label={t('facts.openClient')}
                 onPress={() => router.push(`/clients/${document.client_id}`)}
               />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TotalsPanel } from '@/components/documents/TotalsPanel';
 import { Card, Column, Divider, Row, Section, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { space } from '@/theme';
 
 export function LinesSection({ document }: { document: BillingDocument }): ReactElement {
   const { t } = useTranslation(['detail', 'documents']);
@@ -21,11 +22,19 @@ export function LinesSection({ document }: { document: BillingDocument }): React
           <Column key={line.id} gap="none" accessible testID="document-line">
             <Text variant="strong">{line.description}</Text>
             <Row align="baseline">
-              <Text variant="caption" color="secondary" style={styles.working}>
-                {`${format.quantity(line.quantity, line.unit)} × ${format.money(line.unit_price_cents, currency)}`}
-                {hasSeveralRates &&
-                  ` · ${t('documents:totals.vatAt', { rate: format.percent(lineVatBp(line, document)) })}`}
-              </Text>
+              <Row fill wrap gap="none" style={styles.working}>
+                <Text
+                  variant="caption"
+                  color="secondary"
+                >{`${format.quantity(line.quantity, line.unit)} × ${format.money(line.unit_price_cents, currency)}`}</Text>
+                {hasSeveralRates && (
+                  <Text variant="caption" color="secondary">
+                    {t('documents:totals.vatAt', {
+                      rate: format.percent(lineVatBp(line, document)),
+                    })}
+                  </Text>
+                )}
+              </Row>
               <Text tabular>{format.money(lineTotalCents(line), currency)}</Text>
             </Row>
           </Column>
@@ -43,4 +52,4 @@ export function LinesSection({ document }: { document: BillingDocument }): React
   );
 }
 
-const styles = StyleSheet.create({ working: { flex: 1 } });
+const styles = StyleSheet.create({ working: { columnGap: space.md } });

@@ -96,6 +96,7 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
     <Sheet
       visible
       title={t(`portion.${part}.title`)}
+      hasUnsavedWork={Boolean(formState.dirtyFields.amount || formState.dirtyFields.percent)}
       onClose={onClose}
       footer={
         <Button

@@ -34,21 +34,28 @@ export const ACTION_LOOKS: Record<DetailAction, ActionLook> = {
   deposit: { icon: 'pie-chart', tone: 'success', frequent: true },
   pdf: { icon: 'document-text', tone: 'accent', frequent: true, worksOffline: true },
   share: { icon: 'share-social', tone: 'accent', frequent: true, worksOffline: true },
-  resend: { icon: 'mail-outline', tone: 'accent' },
-  duplicate: { icon: 'copy-outline', tone: 'accent' },
-  reopen: { icon: 'arrow-undo-outline', tone: 'accent' },
+  resend: { icon: 'mail', tone: 'accent' },
+  duplicate: { icon: 'copy', tone: 'accent' },
+  reopen: { icon: 'arrow-undo', tone: 'accent' },
   credit: { icon: 'return-down-back', tone: 'accent' },
-  correct: { icon: 'construct-outline', tone: 'accent' },
-  factur_x: { icon: 'download-outline', tone: 'accent' },
-  delete: { icon: 'trash-outline', tone: 'danger', worksOffline: true },
+  correct: { icon: 'construct', tone: 'accent' },
+  factur_x: { icon: 'download', tone: 'accent' },
+  delete: { icon: 'trash', tone: 'danger', worksOffline: true },
 };
 
 const TILES = 3;
 
+/** A corrected invoice waits for the credit note that cancels the original. */
+function isReadyToSend({ client_id, lines, related }: BillingDocument): boolean {
+  const original = related.find(({ relation }) => relation === 'replaces');
+  const awaitsCredit = original !== undefined && original.credited_cents < original.total_cents;
+  return client_id !== null && lines.length > 0 && !awaitsCredit;
+}
+
 function availableActions(document: BillingDocument, today: Day): DetailAction[] {
   const actions = new Set<DetailAction>(allowedActions(document, today)).add('pdf');
   const isDelivered = document.status !== 'draft';
-  if (document.client_id === null || document.lines.length === 0) actions.delete('send');
+  if (!isReadyToSend(document)) actions.delete('send');
   if (isDelivered || actions.has('send')) actions.add('share');
   if (document.number !== null && actions.delete('send')) actions.add('retry');
   if (isDelivered && document.type !== 'quote') actions.add('factur_x');

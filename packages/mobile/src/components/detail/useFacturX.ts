@@ -11,6 +11,7 @@ const DETAILS = [
   'seller.tax_id',
   'seller.registration_number',
   'buyer.address',
+  'buyer.country',
   'buyer.tax_id',
   'vat_reason',
   'currency',

@@ -41,6 +41,6 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { columnGap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  words: { flexShrink: 1 },
   amount: { marginLeft: 'auto' },
 });

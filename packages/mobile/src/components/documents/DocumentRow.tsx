@@ -2,7 +2,7 @@ import { isOwed, type DocumentSummary } from '@saybill/shared';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SyncBadge } from '@/components/sync/SyncBadge';
+import { SyncBadge, useSyncLabel } from '@/components/sync/SyncBadge';
 import { Card, Chip, Column, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
@@ -19,6 +19,7 @@ export const DocumentRow = memo(function DocumentRow({
   const format = useFormat();
   const { kind, client } = useDocumentName(document);
   const status = useStatusLook(document);
+  const syncLabel = useSyncLabel(document.id);
   const total = format.money(document.total_cents, document.currency);
   const day = format.day(document.issue_date);
   const balance =
@@ -29,12 +30,12 @@ export const DocumentRow = memo(function DocumentRow({
   return (
     <Card
       testID="document-row"
-      stripe={status.tone}
-      label={[kind, document.number, client, status.label, total, balance, day]
+      stripe={status.needsAttention ? status.tone : undefined}
+      label={[kind, document.number, client, status.label, total, balance, day, syncLabel]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openDocument(document.id)}
-      style={styles.card}
+      style={[styles.card, status.needsAttention && styles.striped]}
     >
       <Column gap="none">
         <Row align="flex-start">
@@ -62,7 +63,7 @@ export const DocumentRow = memo(function DocumentRow({
         </Row>
       </Column>
       <Row wrap gap="xs" justify="space-between">
-        <Chip {...status} />
+        <Chip label={status.label} tone={status.tone} />
         <Text variant="caption" color="secondary">
           {day}
         </Text>
@@ -74,6 +75,7 @@ export const DocumentRow = memo(function DocumentRow({
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md, marginBottom: space.md },
+  striped: { paddingLeft: space.md },
   fill: { flex: 1 },
   spread: { columnGap: space.md },
 });

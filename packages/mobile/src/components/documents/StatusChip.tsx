@@ -19,14 +19,25 @@ const TONES: Record<Standing, Tone> = {
   credited: 'neutral',
 };
 
-export function useStatusLook(document: DocumentSummary): { label: string; tone: Tone } {
+interface StatusLook {
+  label: string;
+  tone: Tone;
+  needsAttention: boolean;
+}
+
+export function useStatusLook(document: DocumentSummary): StatusLook {
   const { t } = useTranslation('documents');
   const standing = standingOn(document, useToday());
   // The context lets French agree with the noun: un devis envoyé, une facture envoyée.
   const context = document.type === 'invoice' ? 'invoice' : undefined;
-  return { label: t(`standing.${standing}`, { context }), tone: TONES[standing] };
+  return {
+    label: t(`standing.${standing}`, { context }),
+    tone: TONES[standing],
+    needsAttention: standing === 'overdue' || standing === 'undelivered',
+  };
 }
 
 export function StatusChip({ document }: { document: DocumentSummary }): ReactElement {
-  return <Chip {...useStatusLook(document)} />;
+  const { label, tone } = useStatusLook(document);
+  return <Chip label={label} tone={tone} />;
 }

@@ -1,8 +1,8 @@
-import type { BillingDocument, Payment } from '@saybill/shared';
+import { isReversible, type BillingDocument, type Payment } from '@saybill/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, IconButton, Row, Text, confirm, toast } from '@/components/ui';
+import { Column, Button, Row, Text, confirm, toast } from '@/components/ui';
 import { useDocumentAction } from '@/hooks/useDocuments';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,8 +22,8 @@ export function PaymentRow({ invoice, payment }: PaymentRowProps): ReactElement 
 
   const amount = format.money(payment.amount_cents, invoice.currency);
   const isReversal = payment.reverses_id !== null;
-  const isReversed = invoice.payments.some(({ reverses_id }) => reverses_id === payment.id);
-  const stands = !isReversal && !isReversed;
+  const stands = isReversible(payment, invoice.payments);
+  const isReversed = !stands && !isReversal;
   const method = payment.method ? t(`methods.${payment.method}`) : t('payment');
 
   async function reverse(): Promise<void> {
@@ -59,9 +59,11 @@ export function PaymentRow({ invoice, payment }: PaymentRowProps): ReactElement 
         </Text>
       </Column>
       {stands && (
-        <IconButton
-          icon="arrow-undo-outline"
-          label={t('reverse', { amount })}
+        <Button
+          compact
+          variant="ghost"
+          label={t('reverse')}
+          accessibilityLabel={t('reverseAmount', { amount })}
           disabled={!isOnline || reversal.isPending}
           onPress={reverse}
         />

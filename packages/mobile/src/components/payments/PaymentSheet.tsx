@@ -23,6 +23,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { useToday } from '@/hooks/useToday';
 import { useLanguage } from '@/i18n';
 
+const TYPED_FIELDS = ['amount_cents', 'paid_on', 'method'] as const;
+
 interface PaymentSheetProps {
   invoice: BillingDocument;
   onClose: () => void;
@@ -34,7 +36,8 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
   const isOnline = useOnline();
   const today = useToday();
   const { currency, balance_cents } = invoice;
-  const balance = useFormat().money(balance_cents, currency);
+  const format = useFormat();
+  const balance = format.money(balance_cents, currency);
   // One id for the whole sheet: saving again after a lost reply records no second payment.
   const [id] = useState(randomUUID);
   const record = useDocumentAction<PaymentInput>((api, payment) =>
@@ -52,6 +55,17 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
   );
   const { control, setError, formState } = form;
 
+  async function save(payment: PaymentInput): Promise<void> {
+    const { payments } = await record.mutateAsync({ ...payment, id });
+    const stored = payments.find((entry) => entry.id === id) ?? payment;
+    onClose();
+    if (TYPED_FIELDS.every((field) => stored[field] === payment[field])) {
+      toast.success(t('form.saved'));
+    } else {
+      toast.error(t('form.savedEarlier', { amount: format.money(stored.amount_cents, currency) }));
+    }
+  }
+
   const { submit, failure } = useSubmit(form, async (payment) => {
     if (payment.amount_cents > balance_cents) {
       setError('amount_cents', {
@@ -61,9 +75,7 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
     } else if (payment.paid_on > today) {
       setError('paid_on', { type: 'server', message: t('form.future') });
     } else {
-      await record.mutateAsync({ ...payment, id });
-      onClose();
-      toast.success(t('form.saved'));
+      await save(payment);
     }
   });
 
@@ -71,6 +83,7 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
     <Sheet
       visible
       title={t('form.title')}
+      hasUnsavedWork={formState.isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -31,7 +31,8 @@ export function ImportRows({ report }: { report: ImportReport }): ReactElement {
         {GROUPS.map((group) => {
           const { name } = group;
           const tone = report[name].count > 0 ? group.tone : 'neutral';
-          const [label, figure] = [t(`import.groups.${name}`), format.quantity(report[name].count)];
+          const label = t(`import.groups.${name}`, { count: report[name].count });
+          const figure = format.quantity(report[name].count);
           const backgroundColor = colors[`${tone}Tint`];
           return (
             <Touchable

@@ -1,29 +1,19 @@
-import { dateToDay, dayToDate, type Day } from '@saybill/shared';
+import { periodsAround, plusDays, type Day, type DayRange } from '@saybill/shared';
 
-export interface Period {
-  from: Day;
-  to: Day;
-}
+const UNITS = {
+  this_month: 'month',
+  last_month: 'month',
+  this_quarter: 'quarter',
+  last_quarter: 'quarter',
+  this_year: 'year',
+  last_year: 'year',
+} as const;
 
-const SPANS = {
-  this_month: { months: 1, back: 0 },
-  last_month: { months: 1, back: 1 },
-  this_quarter: { months: 3, back: 0 },
-  last_quarter: { months: 3, back: 1 },
-  this_year: { months: 12, back: 0 },
-  last_year: { months: 12, back: 1 },
-};
+type PeriodName = keyof typeof UNITS;
+export const PERIOD_NAMES = Object.keys(UNITS) as PeriodName[];
 
-export type PeriodName = keyof typeof SPANS;
-export const PERIOD_NAMES = Object.keys(SPANS) as PeriodName[];
-
-export function namedPeriod(name: PeriodName, today: Day): Period {
-  const { months, back } = SPANS[name];
-  const date = dayToDate(today);
-  const firstMonth = (Math.floor(date.getMonth() / months) - back) * months;
-  return {
-    from: dateToDay(new Date(date.getFullYear(), firstMonth, 1)),
-    // Day 0 of a month is the last day of the month before.
-    to: dateToDay(new Date(date.getFullYear(), firstMonth + months, 0)),
-  };
+export function namedPeriod(name: PeriodName, today: Day): DayRange {
+  const unit = UNITS[name];
+  const current = periodsAround(today)[unit];
+  return name.startsWith('this') ? current : periodsAround(plusDays(current.from, -1))[unit];
 }

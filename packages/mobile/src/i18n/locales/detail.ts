@@ -128,7 +128,7 @@ const en = {
   facturX: {
     incomplete: 'Factur-X needs more details',
     advice:
-      'A sent document never changes. Add what is missing to your account or to the client: the next documents will carry it, and so will a correction of this one.',
+      'A sent document never changes. Add what is missing to your account or to the client: the next documents will carry it, and so will a corrected invoice.',
     details: {
       seller: {
         country: 'Your country',
@@ -136,6 +136,7 @@ const en = {
         registration_number: 'Your registration number',
       },
       buyer: {
+        country: 'The client’s country',
         address: 'The client’s address',
         tax_id: 'The client’s VAT number',
       },
@@ -264,7 +265,7 @@ const fr: typeof en = {
     },
   },
   correction: {
-    title: 'Correction de {{number}}\u00a0: étape {{step}} sur 2',
+    title: 'Correction de {{number}} ({{step}}/2)',
     credit: {
       message: 'Émettez un avoir pour sa totalité et envoyez-le d’abord.',
       open: 'Ouvrir la facture d’origine',
@@ -307,7 +308,7 @@ const fr: typeof en = {
   facturX: {
     incomplete: 'Factur-X exige d’autres informations',
     advice:
-      'Un document envoyé ne change plus. Complétez votre compte ou la fiche client\u00a0: vos prochains documents en profiteront, tout comme une correction de celui-ci.',
+      'Un document envoyé ne change plus. Complétez votre compte ou la fiche client\u00a0: vos prochains documents en profiteront, tout comme une facture corrigée.',
     details: {
       seller: {
         country: 'Votre pays',
@@ -315,6 +316,7 @@ const fr: typeof en = {
         registration_number: 'Votre SIREN ou numéro d’immatriculation',
       },
       buyer: {
+        country: 'Le pays du client',
         address: 'L’adresse du client',
         tax_id: 'Le numéro de TVA du client',
       },

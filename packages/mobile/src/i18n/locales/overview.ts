@@ -37,7 +37,7 @@ const en = {
 };
 
 const fr: typeof en = {
-  title: 'Aperçu',
+  title: 'Synthèse',
   loading: 'Calcul de vos chiffres…',
   currency: 'Devise',
   owed: 'À encaisser',
@@ -67,8 +67,8 @@ const fr: typeof en = {
   },
   stale: 'Ces chiffres n’ont pas pu être actualisés et datent peut-être.',
   offline: {
-    title: 'L’aperçu demande une connexion',
-    message: 'Il additionne tous vos documents, pas seulement ceux de cet appareil.',
+    title: 'La synthèse demande une connexion',
+    message: 'Elle additionne tous vos documents, pas seulement ceux de cet appareil.',
   },
   invoiceCount_zero: 'Aucune facture',
   quoteCount_zero: 'Aucun devis',

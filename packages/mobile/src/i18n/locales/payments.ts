@@ -8,7 +8,8 @@ const en = {
   payment: 'Payment',
   reversal: 'Reversal',
   reversed: 'Reversed',
-  reverse: 'Reverse the payment of {{amount}}',
+  reverse: 'Reverse',
+  reverseAmount: 'Reverse the payment of {{amount}}',
   confirm: {
     title: 'Reverse this payment?',
     message:
@@ -25,6 +26,7 @@ const en = {
     submit: 'Save payment',
     overpayment: 'That is more than the {{amount}} still due.',
     future: 'A payment can’t be dated in the future.',
+    savedEarlier: 'Your first try had gone through, for {{amount}}. Reverse it if that is wrong.',
     saved: 'Payment recorded',
   },
   methods: {
@@ -47,7 +49,8 @@ const fr: typeof en = {
   payment: 'Paiement',
   reversal: 'Annulation',
   reversed: 'Annulé',
-  reverse: 'Annuler le paiement de {{amount}}',
+  reverse: 'Annuler',
+  reverseAmount: 'Annuler le paiement de {{amount}}',
   confirm: {
     title: 'Annuler ce paiement\u00a0?',
     message:
@@ -64,6 +67,7 @@ const fr: typeof en = {
     submit: 'Enregistrer le paiement',
     overpayment: 'C’est plus que le reste dû, {{amount}}.',
     future: 'Un paiement ne peut pas être daté dans le futur.',
+    savedEarlier: 'Votre premier essai avait abouti, pour {{amount}}. Annulez-le s’il est erroné.',
     saved: 'Paiement enregistré',
   },
   methods: {

@@ -3,7 +3,7 @@ const en = {
     title: 'Export',
     language: 'Spreadsheet language',
     formats: {
-      en: 'Commas between columns, and amounts such as 1250.50.',
+      en: 'Commas, and amounts such as 1250.50',
       fr: 'Semicolons between columns, and amounts such as 1250,50.',
     },
     forAccountant: 'For your accountant',
@@ -94,8 +94,10 @@ const en = {
     },
     groups: {
       added: 'New',
-      duplicates: 'Duplicates',
-      bad: 'Errors',
+      duplicates_one: 'Duplicate',
+      duplicates_other: 'Duplicates',
+      bad_one: 'Error',
+      bad_other: 'Errors',
     },
     row: 'Row {{row}}',
     unnamed: 'No name',
@@ -119,7 +121,7 @@ const en = {
     refusals: {
       too_large: 'It is larger than 5 MB. Split it into several files.',
       empty: 'It is empty.',
-      not_csv: 'It is not a CSV file. In your spreadsheet, choose “Save as”, then CSV.',
+      not_csv: 'It isn’t CSV text. In your spreadsheet, choose “Save as”, then CSV UTF-8.',
       too_many_rows: 'It has more than 20,000 rows. Split it into several files.',
       too_many_columns: 'It has more than 200 columns. Remove those you don’t need.',
       broken_quotes: 'A quotation mark is never closed.',
@@ -134,7 +136,7 @@ const fr: typeof en = {
     language: 'Langue du tableur',
     formats: {
       en: 'Virgules entre les colonnes, montants comme 1250.50.',
-      fr: 'Points-virgules entre les colonnes, montants comme 1250,50.',
+      fr: 'Points-virgules, montants comme 1250,50',
     },
     forAccountant: 'Pour votre comptable',
     periodHelp:
@@ -226,8 +228,10 @@ const fr: typeof en = {
     },
     groups: {
       added: 'À ajouter',
-      duplicates: 'Doublons',
-      bad: 'Erreurs',
+      duplicates_one: 'En double',
+      duplicates_other: 'En double',
+      bad_one: 'En erreur',
+      bad_other: 'En erreur',
     },
     row: 'Ligne {{row}}',
     unnamed: 'Sans nom',
@@ -247,13 +251,13 @@ const fr: typeof en = {
     },
     leftOut_one: '1 ligne a été écartée, en doublon ou en erreur.',
     leftOut_other: '{{count}} lignes ont été écartées, en doublon ou en erreur.',
-    unreadable: 'Ce fichier n’a pas pu être lu',
+    unreadable: 'Fichier illisible',
     atRow: '{{cause}} Voyez la ligne {{row}}.',
     refusals: {
       too_large: 'Il dépasse 5 Mo. Répartissez-le en plusieurs fichiers.',
       empty: 'Il est vide.',
       not_csv:
-        'Ce n’est pas un fichier CSV. Dans votre tableur, choisissez «\u00a0Enregistrer sous\u00a0», puis CSV.',
+        'Ce n’est pas du texte CSV. Dans votre tableur, choisissez «\u00a0Enregistrer sous\u00a0», puis CSV UTF-8.',
       too_many_rows: 'Il compte plus de 20 000 lignes. Répartissez-le en plusieurs fichiers.',
       too_many_columns: 'Il compte plus de 200 colonnes. Supprimez celles qui sont inutiles.',
       broken_quotes: 'Un guillemet n’est jamais refermé.',
