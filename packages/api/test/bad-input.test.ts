@@ -155,3 +155,15 @@ test(
   },
   RUNS_PER_ROUTE * 10_000,
 );
+
+test('each body that the test above spoils is accepted as it stands', async () => {
+  let account = await fullAccount(server, 'Atelier');
+  for (const { name, method, path } of await listRoutes(server)) {
+    const [parameters, body] = exampleRequests(account)[name];
+    if (!body) continue;
+    const { status } = await account.api.request(method, fillPath(path, parameters), body);
+    // This account has used each of its series.
+    expect.soft(name === 'PUT /series/{type}' ? [409] : [200, 201, 204], name).toContain(status);
+    account = await fullAccount(server, 'Atelier');
+  }
+}, 180_000);

@@ -28,7 +28,7 @@ function audioUpload() {
   return form;
 }
 
-/** For each route, a request that succeeds when this account makes it. Add new routes here. */
+/** For each route, a valid request about this account's records. Add new routes here. */
 export function exampleRequests(account: FullAccount): Record<string, Example> {
   const { api, ids, code, mark } = account;
   // Without the account's mark, so that a reply can hold it only by having read the records.
