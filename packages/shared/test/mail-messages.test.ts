@@ -10,7 +10,7 @@ it('writes a cover mail that reads well with or without a number', () => {
     message: [
       'Hello Lina Morvan,',
       'Please find attached your quote Q-2026-0001 for €900.00. It is valid until 31 March 2026.',
-      'If you have any questions, just reply to this e-mail.',
+      'If you have any questions, just reply to this message.',
       'Kind regards,\nAtelier Roux',
     ].join('\n\n'),
   });
