@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { hasCode } from '@/api/api-error';
 import { useLanguage } from '@/i18n';
 import { haptics } from '@/lib/haptics';
@@ -77,6 +78,8 @@ export function useDictation(onTranscript: (text: string) => void): Dictation {
     meter: recorder.meter,
     notice,
     start: () => {
+      // The keyboard would cover the timer, and any message that follows.
+      Keyboard.dismiss();
       setNotice(null);
       setKeptUri(null);
       void recorder.start();

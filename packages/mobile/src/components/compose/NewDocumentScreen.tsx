@@ -17,6 +17,7 @@ import { useDraftContext } from '@/hooks/useDraftContext';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUnfinished, useUnfinishedStore } from '@/hooks/useUnfinished';
 import { haptics } from '@/lib/haptics';
+import { space } from '@/theme';
 import { PromptFields } from './PromptFields';
 import { SayingTips } from './SayingTips';
 import { usePrompt, type Words } from './usePrompt';
@@ -144,6 +145,6 @@ export function NewDocumentScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   box: { minHeight: 148 },
-  minor: { flexGrow: 1, flexShrink: 1 },
-  major: { flexGrow: 2, flexShrink: 1 },
+  minor: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  major: { flexGrow: 2, flexShrink: 1, paddingHorizontal: space.sm },
 });
