@@ -19,6 +19,8 @@ const isDraft = (document) => document.status === 'draft';
 const isSentInvoice = (document) => document.type === 'invoice' && !isDraft(document);
 const isQuote = (document) => document.type === 'quote';
 const isFinal = (document) => document.type === 'invoice' && !document.is_deposit;
+const receivedOn = (documents) =>
+  sum(documents.flatMap(({ payments }) => payments.map((entry) => entry.amount_cents)));
 const post = (route) => (user, document) => user.request('POST', at(document, route));
 const take = (route) => (user, document, percent_bp) =>
   user.request('POST', at(document, route), { percent_bp });
@@ -28,6 +30,10 @@ const STEPS = {
   deposit: [isQuote, take('/deposit')],
   convert: [isQuote, post('/convert')],
   credit: [isSentInvoice, take('/credit-note')],
+  pay: [
+    isSentInvoice,
+    (user, invoice) => user.request('POST', at(invoice, '/status'), { status: 'paid' }),
+  ],
   correct: [isSentInvoice, post('/correct')],
   number: [isDraft, post('/number')],
   giveBack: [isDraft, (user, draft) => user.request('DELETE', at(draft, '/number'))],
@@ -84,6 +90,7 @@ function checkBooks(documents, quote) {
     const credits = creditsOf([document]);
     expect(computeTotals(document).vat_breakdown).toEqual(document.vat_breakdown);
     expect(document.credited_cents).toBe(sum(sent(credits).map((note) => note.total_cents)));
+    expect(document.paid_cents).toBe(receivedOn([document]));
     expectWithin(ratesOf(credits), document);
   }
 
@@ -128,6 +135,7 @@ it(
           );
           if (status < 300) succeeded.add(name);
           else if (name !== 'send') expect(items).toEqual(documents);
+          if (name !== 'pay') expect(receivedOn(items)).toBe(receivedOn(documents));
           documents = items;
           checkBooks(documents, quote);
         }

@@ -131,6 +131,31 @@ describe('what was paid on a corrected invoice', () => {
     const { replacement, original } = await correctWith(changes);
     expect([replacement.balance_cents, original.balance_cents]).toEqual([due, refund]);
   });
+
+  it.each([
+    ['too low', { vat_bp: 0 }],
+    ['in the wrong currency', { currency: 'CHF' }],
+  ])('is found again when a first correction was %s', async (_, mistake) => {
+    const { replacement } = await correctWith(mistake);
+    const { credit_note, draft } = await ana.post(at(replacement, '/correct'));
+    await edit(ana, draft, { vat_bp: 2000, currency: 'EUR' });
+    await ana.send(credit_note);
+    expect(await ana.send(draft)).toMatchObject({ status: 'paid', paid_cents: 90_000 });
+    for (const earlier of [invoice, replacement]) {
+      expect(await reload(ana, earlier)).toMatchObject({ paid_cents: 0, balance_cents: 0 });
+    }
+  });
+
+  it('can still move when the draft was deleted after the credit note went out', async () => {
+    await ana.setStatus(invoice, 'paid');
+    const first = await ana.post(at(invoice, '/correct'));
+    await ana.send(first.credit_note);
+    await ana.delete(at(first.draft));
+
+    const again = await ana.post(at(invoice, '/correct'));
+    expect(again.credit_note.id).toBe(first.credit_note.id);
+    expect(await ana.send(again.draft)).toMatchObject({ status: 'paid', paid_cents: 90_000 });
+  });
 });
 
 describe('a reminder', () => {

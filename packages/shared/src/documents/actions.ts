@@ -5,6 +5,7 @@ import {
   type BillingDocument,
   type DocumentStatus,
   type DocumentType,
+  type RelatedDocument,
   type Relation,
 } from '../schemas/document.ts';
 import { relatedAs } from './related.ts';
@@ -38,10 +39,16 @@ const has = (document: ActionSubject, relation: Relation): boolean =>
   relatedAs(relation, document) !== undefined;
 
 const isUnconverted = (quote: ActionSubject): boolean => quote.final_invoice_id === null;
-const isUninvoiced = (quote: ActionSubject): boolean =>
-  isUnconverted(quote) && !has(quote, 'deposit');
 const isCreditable = (invoice: ActionSubject): boolean =>
   invoice.credited_cents < invoice.total_cents;
+const isCancelled = (invoice: RelatedDocument): boolean =>
+  invoice.status !== 'draft' && invoice.credited_cents >= invoice.total_cents;
+
+/** A job that is called off after its deposit was credited must not stay "to invoice" for ever. */
+function isUninvoiced(quote: ActionSubject): boolean {
+  const deposits = quote.related.filter(({ relation }) => relation === 'deposit');
+  return isUnconverted(quote) && deposits.every(isCancelled);
+}
 
 /** Once the final invoice exists, no deposit is sent or replaced. */
 export function isLateDeposit(document: ActionSubject): boolean {
@@ -50,9 +57,12 @@ export function isLateDeposit(document: ActionSubject): boolean {
 
 function isCorrectable(invoice: ActionSubject): boolean {
   if (has(invoice, 'replaced_by') || isLateDeposit(invoice)) return false;
-  // A quote converts once, so only a correction can bill it again after a full credit.
-  const isFinalInvoice = !invoice.is_deposit && has(invoice, 'quote');
-  return isCreditable(invoice) || (isFinalInvoice && invoice.credited_cents > 0);
+  if (isCreditable(invoice)) return true;
+  // After a full credit, only a correction can take over what was paid, or bill a converted quote.
+  const holdsPayments = invoice.balance_cents < 0;
+  const quote = relatedAs('quote', invoice);
+  if (invoice.is_deposit) return holdsPayments && quote?.status === 'accepted';
+  return holdsPayments || (quote !== undefined && invoice.credited_cents > 0);
 }
 
 /** The status table. The server enforces it, and the app shows a button for each row that applies. */

@@ -6,3 +6,13 @@ export function relatedAs(
 ): RelatedDocument | undefined {
   return document.related.find((other) => other.relation === relation);
 }
+
+/** The fields that a draft cannot change, because of the document it was made from. */
+export function inheritedFields(draft: BillingDocument): ('type' | 'client_id' | 'currency')[] {
+  const sharesAnAmount =
+    draft.is_deposit || draft.credited_invoice_id !== null || draft.deductions.length > 0;
+  if (sharesAnAmount) return ['type', 'client_id', 'currency'];
+  // Whoever accepted a quote may ask for the invoice in another name, such as their company's.
+  if (draft.source_quote_id !== null) return ['type', 'currency'];
+  return relatedAs('replaces', draft) ? ['type'] : [];
+}

@@ -20,6 +20,15 @@ async function quoteFor(
   return quote;
 }
 
+/**
+ * No deposit is sent once the final invoice exists. That would strand a numbered one, which can't
+ * be deleted, and a correction, which is to take over what was paid on its original.
+ */
+async function hasPendingDeposit(books: Books, quoteId: string): Promise<boolean> {
+  const unsent = await books.rows({ source_quote_id: quoteId, is_deposit: true, status: 'draft' });
+  return unsent.some(({ number, replaces_id }) => number !== null || replaces_id !== null);
+}
+
 @Injectable()
 export class QuoteInvoicingService {
   constructor(private readonly books: BooksService) {}
@@ -35,12 +44,7 @@ export class QuoteInvoicingService {
   convert(owner: Owner, id: string): Promise<BillingDocument> {
     return this.books.open(owner, async (books) => {
       const quote = await quoteFor('convert', books, id);
-      // Such a deposit can't be deleted, and once the final invoice exists it couldn't be sent.
-      const hasUndeliveredDeposit = quote.related.some(
-        ({ relation, status, number }) =>
-          relation === 'deposit' && status === 'draft' && number !== null,
-      );
-      if (hasUndeliveredDeposit) throw conflict('deposit_pending', quote);
+      if (await hasPendingDeposit(books, id)) throw conflict('deposit_pending', quote);
       return insertFinalInvoice(books, id, copyOf(books, quote, { type: 'invoice' }));
     });
   }

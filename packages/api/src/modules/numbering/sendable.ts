@@ -26,7 +26,13 @@ export function requireComplete(printable: Printable & { document: BillingDocume
 export function requireDateInOrder(draft: BillingDocument, today: Day, lastOfSeries?: Day): void {
   if (draft.type === 'quote') return;
   if (draft.issue_date > today) throw conflict('date_in_future', draft);
-  const earlierDays = [lastOfSeries, relatedAs('credited_invoice', draft)?.issue_date];
+  // These may be in another series, or in another year's.
+  const cited = [
+    relatedAs('credited_invoice', draft),
+    relatedAs('replaces', draft),
+    ...draft.deductions,
+  ];
+  const earlierDays = [lastOfSeries, ...cited.map((invoice) => invoice?.issue_date)];
   if (earlierDays.some((day) => day !== undefined && draft.issue_date < day)) {
     throw conflict('date_before_series', draft);
   }

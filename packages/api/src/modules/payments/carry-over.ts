@@ -1,4 +1,4 @@
-import { isReversible, type BillingDocument } from '@saybill/shared';
+import { isReversible, relatedAs, type BillingDocument } from '@saybill/shared';
 import type { Books } from '../documents/books.ts';
 import { addPayment, reversePayment } from './balance.ts';
 
@@ -6,26 +6,31 @@ function haveSamePayer(one: BillingDocument, other: BillingDocument): boolean {
   return one.client_id === other.client_id && one.currency === other.currency;
 }
 
-/**
- * Moves what was paid on a corrected invoice to its replacement, dates unchanged. Otherwise the
- * client would be chased for it, or it would be counted twice. Any excess stays, as a refund owed.
- */
-export async function carryPaymentsOver(
-  books: Books,
-  originalId: string,
-  replacementId: string,
-): Promise<void> {
-  const { payments } = await books.get(originalId);
+async function movePayments(books: Books, original: BillingDocument, toId: string): Promise<void> {
+  const { id, payments } = original;
   for (const payment of payments.filter((entry) => isReversible(entry, payments))) {
-    const original = await books.get(originalId);
-    const replacement = await books.get(replacementId);
+    const replacement = await books.get(toId);
     const moved = Math.min(payment.amount_cents, replacement.balance_cents);
-    if (moved === 0 || !haveSamePayer(original, replacement)) return;
+    if (moved === 0) return;
 
     const { paid_on, method } = payment;
-    await reversePayment(books, original, payment);
+    await reversePayment(books, await books.get(id), payment);
     await addPayment(books, replacement, { paid_on, method, amount_cents: moved });
     const excess = { paid_on, method, amount_cents: payment.amount_cents - moved };
-    if (excess.amount_cents > 0) await addPayment(books, await books.get(originalId), excess);
+    if (excess.amount_cents > 0) await addPayment(books, await books.get(id), excess);
+  }
+}
+
+/**
+ * Moves what was paid on a corrected invoice to its replacement, dates unchanged. Otherwise the
+ * client would be chased for it, or it would be counted twice. Any excess stays, as a refund owed,
+ * so a later correction looks at every earlier version.
+ */
+export async function carryPaymentsOver(books: Books, replacement: BillingDocument): Promise<void> {
+  let earlier = relatedAs('replaces', replacement);
+  while (earlier) {
+    const original = await books.get(earlier.id);
+    if (haveSamePayer(original, replacement)) await movePayments(books, original, replacement.id);
+    earlier = relatedAs('replaces', original);
   }
 }

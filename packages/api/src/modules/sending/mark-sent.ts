@@ -13,9 +13,7 @@ export async function markSent(
   delivery: Delivery,
 ): Promise<void> {
   await books.moveTo('sent', document, delivery);
-
-  const original = relatedAs('replaces', document);
-  if (original) await carryPaymentsOver(books, original.id, document.id);
+  await carryPaymentsOver(books, document);
 
   if (document.credited_invoice_id === null) return;
   const invoice = await books.get(document.credited_invoice_id);
