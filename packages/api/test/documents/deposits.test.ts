@@ -113,6 +113,20 @@ describe('once the quote is converted', () => {
     expect((await convert()).total_cents).toBe(232_000);
   });
 
+  it('the final invoice goes to the client who was billed the deposits', async () => {
+    await sentDeposit();
+    const client_id = (await ana.createClient()).id;
+    expect((await edit(ana, await convert(), { client_id })).body.fields).toEqual({
+      client_id: 'invalid',
+    });
+  });
+
+  it("the final invoice is not dated before its deposits, even in last year's series", async () => {
+    await sentDeposit();
+    const { body: early } = await edit(ana, await convert(), { issue_date: '2025-12-30' });
+    expect(await attempt(ana, early, '/number')).toBe('409 date_before_series');
+  });
+
   it('the final invoice cannot be cut below its deposits', async () => {
     await sentDeposit();
     const final = await convert();
@@ -132,6 +146,29 @@ describe('awkward orders', () => {
     expect(await attempt(ana, quote, '/convert')).toBe('409 deposit_pending');
     await ana.send(undelivered);
     expect((await convert()).total_cents).toBe(406_000);
+  });
+
+  it('a deposit that is being corrected holds it up too, so its payment is not asked for again', async () => {
+    const paid = await ana.setStatus(await sentDeposit(), 'paid');
+    const { credit_note, draft } = await ana.post(at(paid, '/correct'));
+    await ana.send(credit_note);
+    expect(await attempt(ana, quote, '/convert')).toBe('409 deposit_pending');
+    await ana.send(draft);
+    await ana.send(await convert());
+    expect((await ana.get('/overview')).currencies[0].owed).toEqual({ count: 1, cents: 406_000 });
+  });
+
+  it('a job that is called off can be declined once its deposit is credited in full', async () => {
+    const paid = await ana.setStatus(await sentDeposit(), 'paid');
+    await ana.send(await credit(paid, { percent_bp: 5000 }));
+    const rest = await credit(paid);
+    expect(await attempt(ana, quote, '/status', { status: 'sent' })).toBe('409 illegal_status');
+
+    await ana.send(rest);
+    await ana.setStatus(quote, 'sent');
+    await ana.setStatus(quote, 'declined');
+    expect((await ana.get('/overview')).currencies[0].to_invoice).toEqual({ count: 0, cents: 0 });
+    expect(await attempt(ana, paid, '/correct')).toBe('409 illegal_status');
   });
 
   it('a deposit credited after the final draft was made raises that draft', async () => {

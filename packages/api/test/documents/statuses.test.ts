@@ -128,15 +128,20 @@ describe('converting a quote', () => {
     expect(await attempt(ana, quote, '/convert')).toBe('201');
   });
 
-  it('ties the invoice to the type, client and currency', async () => {
+  it('keeps the type and currency, but may be made out to someone else', async () => {
     const invoice = await ana.post(at(await acceptedQuote(ana), '/convert'));
-    const others = { type: 'quote', client_id: (await ana.createClient()).id, currency: 'USD' };
+    const others = { type: 'quote', currency: 'USD' };
     for (const [field, value] of Object.entries(others)) {
       expect((await edit(ana, invoice, { [field]: value })).body.fields).toEqual({
         [field]: 'invalid',
       });
     }
-    expect(verdict(await edit(ana, invoice, { notes: 'Thanks' }))).toBe('200');
+    const company = await ana.createClient({ name: 'SCI Dupont' });
+    expect(verdict(await edit(ana, invoice, { client_id: company.id }))).toBe('200');
+    expect(await ana.send(invoice)).toMatchObject({
+      client_name: 'SCI Dupont',
+      source_quote_id: invoice.source_quote_id,
+    });
   });
 
   it('dates the quote anew whenever its invoice changes', async () => {

@@ -4,6 +4,7 @@ import { hasNegativeRate } from '../money/portions.ts';
 import { grossCents, type Totals } from '../money/totals.ts';
 import type { DocumentSettings, DocumentType } from '../schemas/document.ts';
 import type { FieldErrors } from '../schemas/errors.ts';
+import { dayField } from '../schemas/fields.ts';
 import type { Profile } from '../schemas/profile.ts';
 
 export type DraftDefaults = Pick<
@@ -71,8 +72,12 @@ export function draftProblems(
   totals: Totals,
 ): FieldErrors {
   const problems: FieldErrors = {};
-  if (dates.due_date !== null && dates.due_date < dates.issue_date)
+  if (dates.due_date !== null && dates.due_date < dates.issue_date) {
     problems.due_date = 'due_before_issue';
+  } else if (dates.due_date !== null && !dayField.safeParse(dates.due_date).success) {
+    // One that was worked out from the issue date may pass the last day allowed.
+    problems.due_date = 'invalid_date';
+  }
   if (totals.discount_cents > totals.lines_cents) {
     problems.discount = 'discount_too_large';
   } else if (Math.max(totals.lines_cents, grossCents(totals.job_rates)) > LIMITS.maxCents) {

@@ -125,6 +125,9 @@ export const documentInputSchema = z.object({
 });
 export type DocumentInput = z.infer<typeof documentInputSchema>;
 
+export const documentUpdateSchema = documentInputSchema.partial({ type: true });
+export type DocumentUpdate = z.infer<typeof documentUpdateSchema>;
+
 export const statusEventSchema = z.object({
   id: idField,
   document_id: idField,

@@ -8,13 +8,15 @@ export const numberRequestSchema = z.object({
 });
 export type NumberRequest = z.infer<typeof numberRequestSchema>;
 
-/** The body of `resend` and `remind`, and of `send` by e-mail. */
+/** The body of `remind`, and of `send` by e-mail. */
 export const mailRequestSchema = z.object({
   recipient: emailField,
   subject: requiredText(300),
   message: textField(5000),
 });
 export type MailRequest = z.infer<typeof mailRequestSchema>;
+
+export const resendRequestSchema = mailRequestSchema.partial().default({});
 
 export const sendRequestSchema = z.discriminatedUnion('channel', [
   mailRequestSchema.extend({

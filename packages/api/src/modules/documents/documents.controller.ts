@@ -4,11 +4,13 @@ import {
   documentQuerySchema,
   documentSchema,
   documentSummarySchema,
+  documentUpdateSchema,
   pageSchema,
   type BillingDocument,
   type DocumentInput,
   type DocumentQuery,
   type DocumentSummary,
+  type DocumentUpdate,
   type Page,
 } from '@saybill/shared';
 import {
@@ -58,7 +60,7 @@ export class DocumentsController {
   update(
     @CurrentOwner() owner: Owner,
     @IdParam() id: string,
-    @Body({ schema: documentInputSchema }) input: DocumentInput,
+    @Body({ schema: documentUpdateSchema }) input: DocumentUpdate,
   ): Promise<BillingDocument> {
     return this.drafts.update(owner, id, input);
   }

@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import {
+  inheritedFields,
   relatedAs,
   resolveSettings,
   type BillingDocument,
   type DocumentInput,
+  type DocumentUpdate,
 } from '@saybill/shared';
 import { ApiError, type Owner } from '../../common/index.ts';
 import { violatedConstraint } from '../../database/errors.ts';
@@ -33,13 +35,6 @@ function isStored({ lines, ...settings }: DraftContent, stored: BillingDocument)
     // The server may have replaced either id.
     lines.every(({ id, service_id, ...line }, index) => holds(stored.lines[index], line))
   );
-}
-
-/** The fields that a draft must share with the document it was made from. */
-function inheritedFields(stored: BillingDocument): ('type' | 'client_id' | 'currency')[] {
-  if (stored.source_quote_id ?? stored.credited_invoice_id)
-    return ['type', 'client_id', 'currency'];
-  return relatedAs('replaces', stored) ? ['type'] : [];
 }
 
 function requireLinksKept(content: DraftContent, stored?: BillingDocument): void {
@@ -78,10 +73,10 @@ export class DraftsService {
       .catch(explainConstraint);
   }
 
-  update(owner: Owner, id: string, input: DocumentInput): Promise<BillingDocument> {
+  update(owner: Owner, id: string, input: DocumentUpdate): Promise<BillingDocument> {
     return this.books
       .change(owner, id, async (books, stored) => {
-        const content = contentOf(books, input, stored);
+        const content = contentOf(books, { ...input, type: input.type ?? stored.type }, stored);
         // A repeat of the write that already won, whose reply was lost.
         if (isStale(stored, input.revision) && isStored(content, stored)) return;
         requireEditable(stored);

@@ -3,6 +3,7 @@ import { ApiBody, ApiConsumes, ApiProduces } from '@nestjs/swagger';
 import {
   documentSchema,
   mailRequestSchema,
+  resendRequestSchema,
   sendRequestSchema,
   type BillingDocument,
   type MailRequest,
@@ -68,7 +69,7 @@ export class SendingController {
   resend(
     @CurrentOwner() owner: Owner,
     @IdParam() id: string,
-    @Body({ schema: mailRequestSchema }) request: MailRequest,
+    @Body({ schema: resendRequestSchema }) request: Partial<MailRequest>,
   ): Promise<BillingDocument> {
     return this.sending.mailAgain(owner, id, 'resend', request);
   }

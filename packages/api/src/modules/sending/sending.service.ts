@@ -19,6 +19,7 @@ import { giveNumberBack, takeNumber } from '../numbering/numbers.ts';
 import { QuotasService } from '../quotas/quotas.service.ts';
 import { markSent } from './mark-sent.ts';
 import { StoredPdfsService } from './stored-pdfs.service.ts';
+import { withUsualMail } from './usual-mail.ts';
 
 /** The pauses between tries at recording what the mail server answered. */
 const RECORDING_PAUSES_MS = [50, 250, 1000, 2000];
@@ -106,16 +107,17 @@ export class SendingService {
     owner: Owner,
     id: string,
     action: 'resend' | 'remind',
-    request: MailRequest,
+    request: Partial<MailRequest>,
   ): Promise<BillingDocument> {
     const { before, mail } = await this.books.open(owner, async (books) => {
       const document = await books.get(id);
       requireAllowed(action, document, books.today);
-      return { before: document, mail: await this.compose(books, document, request) };
+      const wholeRequest = await withUsualMail(books, document, request);
+      return { before: document, mail: await this.compose(books, document, wholeRequest) };
     });
     requireAccepted(await this.mailer.send(mail), before);
     return this.record(owner, id, (books, document) =>
-      books.noteMail(action === 'remind' ? 'reminder' : 'resend', document, request.recipient),
+      books.noteMail(action === 'remind' ? 'reminder' : 'resend', document, mail.to),
     );
   }
 
