@@ -1,4 +1,7 @@
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
@@ -194,4 +197,21 @@ test('a ZIP stops reading once its download is cancelled', async () => {
     download.once('readable', () => download.destroy());
   });
   expect(taken).toBeLessThan(20);
+});
+
+test('a ZIP lets go of each file once it is written', async () => {
+  setFlagsFromString('--expose-gc');
+  const written: WeakRef<Buffer>[] = [];
+  let held = Infinity;
+  async function* entries() {
+    while (written.length < 100) {
+      const content = Buffer.alloc(100_000);
+      yield { path: `${written.push(new WeakRef(content))}.pdf`, content };
+    }
+    await setImmediate();
+    runInNewContext('gc()');
+    held = written.filter((file) => file.deref()).length;
+  }
+  await zip(entries(), new Date('2026-03-01')).forEach(() => undefined);
+  expect(held).toBeLessThan(10);
 });

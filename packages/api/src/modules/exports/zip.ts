@@ -14,15 +14,18 @@ export function zip(entries: AsyncIterable<ZipEntry>, mtime: Date): Readable {
   const fail = (error: Error): void => void output.destroy(error);
   archive.on('error', fail);
 
-  let writing: Readable | undefined;
-  output.once('close', () => writing?.destroy());
+  let writing = Readable.from([]);
+  output.once('close', () => writing.destroy());
+
+  // yazl keeps this callback for each entry until the end, so it must not close over any content.
+  const handOver = (take: (error: null, stream: Readable) => void): void => take(null, writing);
 
   async function writeAll(): Promise<void> {
     for await (const { path, content } of entries) {
       if (output.destroyed) return;
       writing = Readable.from(content, { objectMode: false });
       // A PDF is compressed already.
-      archive.addReadStream(writing, path, { mtime, compress: !path.endsWith('.pdf') });
+      archive.addReadStreamLazy(path, { mtime, compress: !path.endsWith('.pdf') }, handOver);
       await finished(writing);
     }
     archive.end();
