@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/editor.ts';
 import { aLine, expect, test, type TestAccount } from './support/index.ts';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 const rows = (page: Page) => page.getByTestId('document-row').filter({ visible: true });
@@ -12,10 +12,12 @@ async function quantitiesOnServer(account: TestAccount) {
   return items.map((document) => document.lines[0].quantity).sort();
 }
 
-/** Opens the app, and waits until it has its offline copy of a new draft. */
+/** Opens the app, and waits until it has every screen and its offline copy of a new draft. */
 async function openWithDraft(page: Page, account: TestAccount) {
   const draft = await account.createDraft({ lines: [aLine({ quantity: 3 })] });
+  const screens = page.waitForResponse('**/deferred-screens-*.js');
   await page.goto('/');
+  await (await screens).finished();
   await expect.poll(() => storedText(page)).toContain(draft.id);
   return draft;
 }
@@ -115,6 +117,54 @@ for (const [deed, evidence, quantities] of [
     await expect.poll(() => quantitiesOnServer(account)).toEqual(quantities);
   });
 }
+
+test('a rejected edit shows its reason on its row, and can be fixed', async ({
+  page,
+  context,
+  account,
+}) => {
+  const doomed = await account.createClient({ name: 'Garage Oriol' });
+  await openWithDraft(page, account);
+  await expect.poll(() => storedText(page)).toContain(doomed.id);
+  const chooseClient = async (name: RegExp) => {
+    await button(page, /change client$/).click();
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+    await button(page, 'Save draft').click();
+  };
+
+  await goOffline(page);
+  await typeQuantity(page, '4.5');
+  await chooseClient(/Garage Oriol/);
+  await expect(shown(page, 'Waiting to sync')).toBeVisible();
+  await button(page, 'Back').click();
+  await account.delete(`/clients/${doomed.id}`);
+  await context.setOffline(false);
+  await expect(rows(page)).toContainText('This client no longer exists');
+
+  await button(page, '1 change needs your attention').click();
+  await button(page, 'Fix').click();
+  await chooseClient(/Dupont/);
+  await expect.poll(() => quantitiesOnServer(account)).toEqual([4.5]);
+});
+
+test('signing out with an unsynced edit warns first, and wipes the offline copy', async ({
+  page,
+  account,
+}) => {
+  await openWithDraft(page, account);
+  await goOffline(page);
+  await saveQuantityOffline(page, '4.5');
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await button(page, 'Sign out').click();
+
+  const warning = page.getByTestId('dialog');
+  await expect(warning).toContainText(/sync/);
+  await warning.getByRole('button', { name: /^Sign out/ }).click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toContain('/cache/');
+  expect(await storedText(page)).toContain('/outbox/');
+});
 
 test('two tabs share one outbox, and send a change once', async ({ page, context, account }) => {
   const writes: string[] = [];

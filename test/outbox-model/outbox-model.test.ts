@@ -8,7 +8,7 @@ import { FAULTS, startFlakyNetwork, type FlakyNetwork } from './flaky-network.ts
 import { Phone } from './phone.ts';
 import { World } from './world.ts';
 
-const SEQUENCES = Number(process.env.OUTBOX_SEQUENCES ?? 30);
+const SEQUENCES = Number(process.env.OUTBOX_SEQUENCES ?? 40);
 
 const server = useServer();
 

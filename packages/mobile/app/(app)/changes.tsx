@@ -1,1 +1,3 @@
-export { ChangesScreen as default } from '@/components/sync/ChangesScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('ChangesScreen');

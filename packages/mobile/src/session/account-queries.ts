@@ -1,4 +1,4 @@
-import { logoSchema, type Profile } from '@saybill/shared';
+import { LIMITS, logoSchema, type Profile } from '@saybill/shared';
 import type { QueryObserverOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 import { CACHE_FOLDER } from '../offline/copy-layout';
@@ -24,12 +24,17 @@ export function profileQuery(account: Account): QueryObserverOptions<Profile> {
 
 /** Refreshes the offline copy, which holds the data itself. */
 export function offlineCopyQuery(account: Account, kind: RecordKind): QueryObserverOptions<null> {
+  // A minute for each page to fetch, so that thousands of clients do not use up mobile data.
+  const freshForMs = (): number =>
+    MINUTE_MS * Math.max(1, account.records.copy.shelf(kind).records.size / LIMITS.maxPageSize);
+
   return {
     queryKey: queryKeys.offlineCopy(kind),
     queryFn: () => account.records.refresh(kind).then(() => null),
-    staleTime: MINUTE_MS,
+    staleTime: freshForMs,
     refetchOnWindowFocus: true,
-    refetchInterval: (query) => (query.state.status === 'error' ? MINUTE_MS : 10 * MINUTE_MS),
+    refetchOnReconnect: true,
+    refetchInterval: (query) => (query.state.status === 'error' ? MINUTE_MS : 5 * freshForMs()),
   };
 }
 
