@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
+import { guardBrowserExits } from '@/lib/browser-exits';
 import { confirmDiscard } from '@/lib/confirm-discard';
 
 interface LeaveGuard {
@@ -14,14 +15,25 @@ export function useLeaveGuard(hasUnsavedWork: boolean, onDiscard?: () => void): 
   const navigation = useNavigation();
   const mayLeave = useRef(false);
 
+  async function askToDiscard(): Promise<boolean> {
+    const agreed = await confirmDiscard();
+    if (agreed) onDiscard?.();
+    return agreed;
+  }
+
   usePreventRemove(hasUnsavedWork, ({ data }) => {
-    if (mayLeave.current) return navigation.dispatch(data.action);
-    void confirmDiscard().then((agreed) => {
-      if (!agreed) return;
-      onDiscard?.();
-      navigation.dispatch(data.action);
-    });
+    if (mayLeave.current) navigation.dispatch(data.action);
+    else void askToDiscard().then((agreed) => agreed && navigation.dispatch(data.action));
   });
+
+  const onBrowserBack = useEffectEvent(askToDiscard);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedWork) return;
+    return guardBrowserExits(
+      () => navigation.isFocused(),
+      () => onBrowserBack(),
+    );
+  }, [hasUnsavedWork, navigation]);
 
   // A screen that was only covered by another is guarded again when it comes back.
   useEffect(
@@ -31,13 +43,6 @@ export function useLeaveGuard(hasUnsavedWork: boolean, onDiscard?: () => void): 
       }),
     [navigation],
   );
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasUnsavedWork) return;
-    const askFirst = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', askFirst);
-    return () => window.removeEventListener('beforeunload', askFirst);
-  }, [hasUnsavedWork]);
 
   const leave = useCallback((navigate: () => void) => {
     mayLeave.current = true;

@@ -62,7 +62,7 @@ const brand: Palette = {
   page: INDIGO,
   card: '#2E2A72',
   border: '#3F3A94',
-  fieldBorder: '#7470D8',
+  fieldBorder: '#7D79DE',
   text: '#FFFFFF',
   secondary: '#C4B5FD',
   placeholder: '#A9A5E0',

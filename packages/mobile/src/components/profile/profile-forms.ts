@@ -67,13 +67,13 @@ const businessRules = profileInputSchema
   .pick({
     business_name: true,
     address: true,
+    country: true,
     email: true,
     phone: true,
     tax_id: true,
     vat_regime: true,
   })
   .extend({
-    country: z.string().nullable().pipe(countryField),
     default_vat_bp: typedPercent,
     vat_reason: requiredText(300).nullable(),
   });
@@ -110,7 +110,9 @@ export function typedDefaults({
   };
 }
 
-export const setupSchema = businessSchema.and(defaultsSchema);
+export const setupSchema = businessSchema.and(
+  defaultsSchema.extend({ country: z.string().nullable().pipe(countryField) }),
+);
 
 export const legalSchema = profileInputSchema.pick({
   legal_name: true,

@@ -32,7 +32,7 @@ export function RecordCard({
       <Row>
         {leading}
         <Column gap="none" fill>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {title}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>

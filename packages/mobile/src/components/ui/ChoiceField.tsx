@@ -29,7 +29,11 @@ export function ChoiceField<Value extends string>({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         dropdownIconColor={colors.secondary}
-        style={[fieldStyles.input, Platform.OS === 'web' && [styles.select, { backgroundColor }]]}
+        style={
+          Platform.OS === 'web'
+            ? [fieldStyles.input, styles.select, { backgroundColor }]
+            : { flex: 1, color: colors.text }
+        }
       >
         {options.map((option) => (
           <Picker.Item key={option.value} {...option} />

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { KeyboardEvent, ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -14,12 +15,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// In a browser Space presses only buttons, yet it is the key that toggles a choice.
+function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
+const choiceKeys: object = Platform.OS === 'web' ? { onKeyDown: clickOnSpace } : {};
+
 /** The base of everything that can be tapped: named, thumb-sized, and dimmed while pressed. */
 export function Touchable({ label, style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      {...('aria-checked' in props && choiceKeys)}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -1,0 +1,59 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DateField, DialogHost, Sheet } from '@/components/ui';
+import { pickDate } from '../support/fields';
+import { press } from '../support/render';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function dragSheet(translationY) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, translationY },
+    ]),
+  );
+}
+
+test('a date field gives the picked day, and can be cleared', async () => {
+  const [onChange, onClear] = [jest.fn(), jest.fn()];
+  render(<DateField label="Due date" value="2026-03-01" onChange={onChange} onClear={onClear} />);
+  expect(screen.getByText('1 Mar 2026')).toBeVisible();
+
+  pickDate('Due date', '2026-03-29');
+  expect(onChange.mock.calls).toEqual([['2026-03-29']]);
+  await press('Clear Due date');
+  expect(onClear).toHaveBeenCalled();
+});
+
+test('a sheet closes when dragged far enough', async () => {
+  const onClose = jest.fn();
+  render(<Sheet visible title="Payment" onClose={onClose} />);
+  await screen.findByText('Payment');
+
+  dragSheet(30);
+  expect(onClose).not.toHaveBeenCalled();
+  dragSheet(150);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet with unsaved work asks before closing', async () => {
+  const onClose = jest.fn();
+  render(
+    <>
+      <Sheet visible hasUnsavedWork title="Payment" onClose={onClose} />
+      <DialogHost />
+    </>,
+  );
+
+  await press('Close');
+  await press('Keep editing');
+  expect(onClose).not.toHaveBeenCalled();
+
+  await press('Close');
+  await press('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
