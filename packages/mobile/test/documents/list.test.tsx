@@ -69,8 +69,11 @@ it('offers to clear a search that finds nothing', async () => {
 it('says when the list cannot be loaded, and tries again', async () => {
   const { api } = withDocuments();
   api.hold('documents.listWhole');
-  api.failNext('documents.list', 500);
+  api.failNext('documents.list', 500, { times: Infinity });
   await renderSignedIn(<DocumentsScreen />, { api });
+  await screen.findByText('Something went wrong');
+
+  api.failNext('documents.list', 500, { times: 0 });
   await press('Try again');
   expect(await screen.findByText('Hélène Roux')).toBeOnTheScreen();
 });
