@@ -140,7 +140,7 @@ it('keeps a bounded number of receipts', async () => {
   }
 
   expect(api.clients.all()).toMatchObject([{ phone: '150' }]);
-  expect(await records.storage.names('outbox/')).toHaveLength(101);
+  expect(await records.storage.names('outbox/')).toHaveLength(100);
 });
 
 describe('two tabs on one storage', () => {
