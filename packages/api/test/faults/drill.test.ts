@@ -6,7 +6,10 @@ import { aPdf, useServer } from '../support/index.ts';
 import { startServerProcess } from './server-process.ts';
 
 const DOCUMENTS = Number(process.env.DRILL_DOCUMENTS ?? 40);
-const PER_ROUND = 20;
+/** How many new documents a round sends at once, on top of those that are unfinished. */
+const CONCURRENCY = Number(process.env.DRILL_CONCURRENCY ?? 20);
+/** Rounds past the last new document go on striking the unfinished ones. */
+const ROUNDS = Math.max(Number(process.env.DRILL_ROUNDS ?? 0), Math.ceil(DOCUMENTS / CONCURRENCY));
 const SEED = Number(process.env.DRILL_SEED ?? 20260301);
 const CONNECTION_NAME = 'saybill-fault-drill';
 const MAIL_FAULTS = [
@@ -20,7 +23,7 @@ const MAIL_FAULTS = [
 ];
 
 const server = useServer();
-const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: DOCUMENTS * 100 });
+const dice = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: DOCUMENTS * ROUNDS * 50 });
 const oneOf = (choices) => choices[dice.pop() % choices.length];
 const replies: Record<string, number> = {};
 
@@ -101,21 +104,25 @@ it(
 
     let unfinished = [];
     let cuts = 0;
-    const rounds = Math.ceil(DOCUMENTS / PER_ROUND);
-    for (let round = 0; round < rounds; round++) {
+    let killsMidSend = 0;
+    const sentAtOnce = [];
+    for (let round = 0; round < ROUNDS; round++) {
+      const newDocuments = Math.min(CONCURRENCY, DOCUMENTS - round * CONCURRENCY);
+      if (newDocuments <= 0 && unfinished.length === 0) break;
       const victim = round === 0 ? firstVictim : await startImpatient();
       const servers = [survivor, victim];
       // The claims that the last victim left behind time out.
       server.clock.advance({ minutes: 1 });
       await Promise.all(servers.map((one) => one.setClock(server.clock.now())));
-      for (let count = 0; count < PER_ROUND; count++) {
+      for (let count = 0; count < newDocuments; count++) {
         const user = oneOf(users);
         const { id } = await user.createDraft({ type: oneOf(['quote', 'invoice']) });
         unfinished.push({ user, id });
       }
 
       // Faults follow the traffic and not a timer, so they strike mid-send on any machine.
-      const moments = [oneOf([2, 3, 4, 5]), oneOf([6, 7, 8, 9])];
+      const stride = Math.ceil(unfinished.length / 40);
+      const moments = [oneOf([2, 3, 4, 5]) * stride, oneOf([6, 7, 8, 9]) * stride];
       const [killAt, cutAt] = round % 2 === 0 ? moments : moments.reverse();
       const faults = [];
       let mails = 0;
@@ -130,6 +137,8 @@ it(
         [...unfinished, ...doubleTaps].map((document) => tapSend(servers, document)),
       );
       await Promise.all([...faults, victim.kill()]);
+      sentAtOnce.push(unfinished.length);
+      if (mails >= killAt) killsMidSend += 1;
 
       const unsentIds = await checkBooks();
       unfinished = unfinished.filter(({ id }) => unsentIds.includes(id));
@@ -145,10 +154,18 @@ it(
     await new ApiCaller(survivor.apiUrl).get('/health/ready');
     expect(replies).not.toHaveProperty('500 internal');
     expect(cuts).toBeGreaterThan(0);
-    expect(unfinished.length).toBeGreaterThan(0);
+    expect(killsMidSend).toBeGreaterThan(0);
+    expect(replies).toHaveProperty('no reply');
     const mails = { accepted: server.smtp.mails.length, unanswered: server.smtp.unanswered.length };
     await annotate(
-      JSON.stringify({ kills: rounds, cuts, retriedAfterwards: unfinished.length, mails, replies }),
+      JSON.stringify({
+        sentAtOnce,
+        killsMidSend,
+        cuts,
+        retriedAfterwards: unfinished.length,
+        mails,
+        replies,
+      }),
     );
   },
 );
