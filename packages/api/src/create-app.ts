@@ -10,6 +10,7 @@ import { AppModule } from './app.module.ts';
 import { serveOpenApi } from './common/http/open-api.ts';
 import { logRequest } from './common/http/request-log.ts';
 import { forbidCaching, securityHeaders } from './common/http/security-headers.ts';
+import { markUnreadBody } from './common/http/validation.pipe.ts';
 import { webApp } from './common/http/web-app.ts';
 import { API_PREFIX } from './common/index.ts';
 import type { Settings } from './config/settings.ts';
@@ -42,6 +43,7 @@ export async function createApp(
   }
   app.useBodyParser('json', { limit: LIMITS.maxJsonBytes });
   app.useBodyParser('raw', { limit: LIMITS.maxPdfBytes, type: isPdfUpload });
+  app.use(API_PREFIX, markUnreadBody);
   app.setGlobalPrefix(API_PREFIX);
   serveOpenApi(app);
   await app.init();

@@ -42,6 +42,32 @@ describe('any request', () => {
     expect(reply.headers.get('Cache-Control')).toBe('no-store');
   });
 
+  test.each(['text/plain', 'application/x-www-form-urlencoded', 'multipart/form-data; boundary=b'])(
+    'an optional body sent as %s is refused, not taken for none',
+    async (type) => {
+      const ana = await server.newAccount();
+      const path = `/documents/${(await ana.createSent({ type: 'invoice' })).id}/credit-note`;
+      const { status, body } = await ana.request(
+        'POST',
+        path,
+        new Blob(['{"amount_cents":100}'], { type }),
+      );
+
+      expect(status).toBe(400);
+      expect(body.message).toContain('Content-Type: application/json');
+      expect((await ana.post(path, new Blob([], { type }))).total_cents).toBe(90_000);
+    },
+  );
+
+  test('a missing body is named, and a PDF of another type is no PDF', async () => {
+    const ana = await server.newAccount();
+    const path = `/documents/${(await ana.createDraft()).id}/pdf`;
+    expect((await ana.request('POST', '/clients')).body.fields).toEqual({ body: 'invalid' });
+    expect(
+      (await ana.request('PUT', path, new Blob(['%PDF'], { type: 'text/plain' }))).body.code,
+    ).toBe('invalid_pdf');
+  });
+
   test("a screen's address gives the app's page, and a missing file doesn't", async () => {
     const page = await fetch(`${server.url}/documents/new`);
     expect(await page.text()).toContain('<title>Saybill</title>');
