@@ -104,6 +104,14 @@ test('a code that could not be mailed is reported, and can be asked for again at
   expect((await ask()).status).toBe(204);
 });
 
+test('a resend that could not be mailed leaves the earlier code working', async () => {
+  const code = await nextCode();
+  server.clock.advance({ seconds: 60 });
+  server.smtp.behaviour = 'refuse';
+  expect((await ask()).status).toBe(502);
+  expect((await verify(code)).status).toBe(200);
+});
+
 test('signing out ends that sign-in and no other', async () => {
   const [phone, tablet] = [await server.signIn(email), await server.signIn(email)];
   await phone.post('/auth/sign-out');

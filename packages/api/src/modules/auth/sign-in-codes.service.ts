@@ -35,15 +35,22 @@ export class SignInCodesService {
   async send({ email, language = 'en' }: CodeRequest): Promise<void> {
     const code = newCode();
     const code_hash = hashOf(email, code);
-    await this.database.transaction((manager) => this.replaceCode(manager, email, code_hash));
+    const earlier = await this.database.transaction((manager) =>
+      this.replaceCode(manager, email, code_hash),
+    );
 
     const mail = { to: email, ...CODE_MAIL[language](code, CODE_MINUTES) };
     if ((await this.mailer.send(mail)) !== 'refused') return;
-    // Nothing was delivered, so the user need not wait to ask again.
+    // Nothing was delivered, so the earlier code stands, and there is no wait to ask again.
     await this.database.manager.update(
       SignInCodeEntity,
       { email, code_hash },
-      { code_hash: null, sent_at: null, codes_today: () => 'codes_today - 1' },
+      {
+        code_hash: earlier.code_hash,
+        sent_at: earlier.sent_at,
+        wrong_tries: earlier.wrong_tries,
+        codes_today: () => 'codes_today - 1',
+      },
     );
     throw new ApiError(502, 'mail_refused', 'The code could not be mailed.');
   }
@@ -61,7 +68,12 @@ export class SignInCodesService {
     await this.database.manager.delete(SignInCodeEntity, { day: LessThan(yesterday) });
   }
 
-  private async replaceCode(manager: EntityManager, email: string, hash: Buffer): Promise<void> {
+  /** Gives the row as it was. */
+  private async replaceCode(
+    manager: EntityManager,
+    email: string,
+    hash: Buffer,
+  ): Promise<SignInCodeEntity> {
     const now = this.clock.now();
     await manager.query(
       `INSERT INTO sign_in_codes (email, day) VALUES ($1, $2)
@@ -82,6 +94,7 @@ export class SignInCodesService {
       { email },
       { ...row, code_hash: hash, sent_at: now, wrong_tries: 0, codes_today: row.codes_today + 1 },
     );
+    return row;
   }
 
   private async tryCode(manager: EntityManager, { email, code }: VerifyRequest): Promise<boolean> {
