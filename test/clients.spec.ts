@@ -51,11 +51,23 @@ test('a client with documents shows them, and is archived rather than deleted', 
   await expect.poll(isArchived).toBe(false);
 });
 
+// page.goBack() would wait for ever on a navigation that the app holds.
+async function pressBrowserBack(page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
 test('the browser’s Back asks before dropping what was typed', async ({ page, account }) => {
   await page.goto('/clients');
   await tap(page, 'Add client');
+  await page.getByLabel('Name').fill('A false start');
+  await pressBrowserBack(page);
+  await tap(page, 'Discard');
+
+  await tap(page, 'Add client');
   await page.getByLabel('Name').fill('Lina Morvan');
-  await page.goBack();
+  await pressBrowserBack(page);
   await tap(page, 'Keep editing');
   await tap(page, 'Save');
 

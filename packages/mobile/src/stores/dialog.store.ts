@@ -4,7 +4,7 @@ import { create } from 'zustand';
 export interface Answer<Value extends string> {
   value: Value;
   label: string;
-  variant?: 'primary' | 'secondary' | 'danger';
+  variant?: 'primary' | 'secondary' | 'ghost' | 'danger';
 }
 
 interface Question {
