@@ -88,13 +88,12 @@ async function start(): Promise<void> {
   running.push(expo.stop);
   // Expo reads Ctrl-C as a key, so its exit may be the only sign of it.
   void expo.exited.then(stopAll);
-  const isBundled = await expo.bundled;
-  if (isStopping) return;
-  console.log(
-    isBundled
-      ? `\nSaybill is ready: open http://localhost:${appPort} and sign in as ${SAMPLE_LOGIN}\n`
-      : '\nThe app could not be bundled. Expo gives the reason above.\n',
-  );
+  // Expo explains a failed bundle itself.
+  if (await expo.bundled) {
+    console.log(
+      `\nSaybill is ready: open http://localhost:${appPort} and sign in as ${SAMPLE_LOGIN}\n`,
+    );
+  }
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopAll(0));
