@@ -1,4 +1,4 @@
-import type { BillingDocument } from '@saybill/shared';
+import { inheritedFields, type BillingDocument } from '@saybill/shared';
 import { create, createStore, type StoreApi } from 'zustand';
 import type { Draft } from '@/draft/draft';
 import { readDraft, type DraftReading } from '@/draft/read-draft';
@@ -39,9 +39,12 @@ export function selectIsUnsaved({ draft, untouched }: DraftState): boolean {
   return draft !== untouched;
 }
 
-/** A deposit, final invoice or credit note keeps the type, client and currency of its source. */
-export function selectIsLinked({ stored }: DraftState): boolean {
-  return Boolean(stored?.source_quote_id ?? stored?.credited_invoice_id);
+/** Whether the field is fixed by the document that this draft was made from. */
+export function inherits(
+  { stored }: DraftState,
+  field: 'type' | 'client_id' | 'currency',
+): boolean {
+  return stored !== undefined && inheritedFields(stored).includes(field);
 }
 
 function firstProblem(state: DraftState, purpose: Purpose): string | null {

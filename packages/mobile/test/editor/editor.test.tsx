@@ -156,6 +156,16 @@ describe('settings', () => {
     expect(screen.getByText(/can’t be less than the deposits/)).toBeOnTheScreen();
   });
 
+  test('a correction stays an invoice, but may go to another client', async () => {
+    const api = new MemoryApi();
+    const wrong = api.addDocument({ type: 'invoice', number: 'F-2026-0007', status: 'sent' });
+    await openDraft({ type: 'invoice', related: [{ ...wrong, relation: 'replaces' }] }, api);
+
+    expect(screen.getByText('Replaces invoice F-2026-0007')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Quote' })).toBeNull();
+    expect(button('Mme Dupont, change client')).toBeEnabled();
+  });
+
   test('a credit note keeps the exact VAT of its invoice until its amounts change', async () => {
     const api = new MemoryApi();
     const invoice = api.addDocument({ type: 'invoice', number: 'F-2026-0007', status: 'sent' });

@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '@/components/editor/EditorScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('EditorScreen');

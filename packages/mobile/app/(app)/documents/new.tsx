@@ -1,1 +1,3 @@
-export { NewDocumentScreen as default } from '@/components/compose/NewDocumentScreen';
+import { deferredScreen } from '@/components/navigation/deferredScreen';
+
+export default deferredScreen('NewDocumentScreen');

@@ -12,7 +12,7 @@ import { useClient } from '@/hooks/useClients';
 import { useDraft, useDraftStore } from '@/hooks/useDraft';
 import { useLanguage } from '@/i18n';
 import { haptics } from '@/lib/haptics';
-import { selectIsLinked } from '@/stores/draft.store';
+import { inherits } from '@/stores/draft.store';
 
 const wordsSchema = reviseRequestSchema.pick({ text: true });
 
@@ -46,7 +46,7 @@ export function ChangeSheet({ initialText, onClose }: ChangeSheetProps): ReactEl
       ...answer,
       sent,
       language,
-      keepsClient: selectIsLinked(store.getState()),
+      keepsClient: inherits(store.getState(), 'client_id'),
     });
     if (revision.changes.length === 0) return setChangedNothing(true);
     haptics.success();

@@ -17,7 +17,7 @@ import { withoutFlagsOn } from '@/draft/edit-draft';
 import { useClient, useSaveClient } from '@/hooks/useClients';
 import { useDraft } from '@/hooks/useDraft';
 import { useErrorText } from '@/hooks/useErrorText';
-import { selectIsLinked } from '@/stores/draft.store';
+import { inherits } from '@/stores/draft.store';
 
 /** Send writes to the client's saved address, so one that was only said would be dropped unseen. */
 function SaidAddress({ client, email }: { client: Client; email: string }): ReactElement {
@@ -52,7 +52,7 @@ export function ChosenClient({ onChange }: { onChange: () => void }): ReactEleme
   const storedName = useDraft(({ stored }) =>
     stored?.client_id === id ? stored.client_name : null,
   );
-  const isFixed = useDraft(selectIsLinked);
+  const isFixed = useDraft((state) => inherits(state, 'client_id'));
   const { data: client, error } = useClient(id);
   const name = client?.name ?? storedName ?? (error ? t('client.title') : t('common:loading'));
   const saidEmail = emailField.safeParse(said?.email).data;

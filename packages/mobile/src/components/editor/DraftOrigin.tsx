@@ -1,19 +1,29 @@
-import type { BillingDocument } from '@saybill/shared';
+import { relatedAs, type BillingDocument } from '@saybill/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Notice, Text, Touchable } from '@/components/ui';
 import { isBlank } from '@/draft/draft';
 import { useDraft } from '@/hooks/useDraft';
-import { selectIsLinked } from '@/stores/draft.store';
+import { inherits } from '@/stores/draft.store';
 import { makeStyles, space } from '@/theme';
+
+const SOURCES = {
+  credit: 'credited_invoice',
+  correction: 'replaces',
+  deposit: 'quote',
+  final: 'quote',
+} as const;
+
+function kindOfLink(document: BillingDocument): keyof typeof SOURCES {
+  if (document.type === 'credit_note') return 'credit';
+  if (relatedAs('replaces', document)) return 'correction';
+  return document.is_deposit ? 'deposit' : 'final';
+}
 
 function LinkNotice({ document }: { document: BillingDocument }): ReactElement {
   const { t } = useTranslation('editor');
-  const kind =
-    document.type === 'credit_note' ? 'credit' : document.is_deposit ? 'deposit' : 'final';
-  const source = document.related.find(
-    ({ relation }) => relation === (kind === 'credit' ? 'credited_invoice' : 'quote'),
-  );
+  const kind = kindOfLink(document);
+  const source = relatedAs(SOURCES[kind], document);
   const deposits = document.deductions.map((deposit) => deposit.number);
   return (
     <Notice
@@ -58,7 +68,7 @@ function Description({ text }: { text: string }): ReactElement {
 
 /** What the draft was made from: another document, or the user's description. */
 export function DraftOrigin(): ReactElement | null {
-  const linked = useDraft((state) => (selectIsLinked(state) ? state.stored : undefined));
+  const linked = useDraft((state) => (inherits(state, 'type') ? state.stored : undefined));
   const text = useDraft((state) => state.draft.ai_source_text);
   if (linked) return <LinkNotice document={linked} />;
   return text ? <Description text={text} /> : null;

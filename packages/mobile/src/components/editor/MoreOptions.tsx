@@ -6,7 +6,7 @@ import { ChoiceField, Column, DateField, Disclosure, SegmentedControl } from '@/
 import { chargesVat, type Draft } from '@/draft/draft';
 import { useDraft } from '@/hooks/useDraft';
 import { useProfile } from '@/hooks/useProfile';
-import { selectIsLinked, selectReading } from '@/stores/draft.store';
+import { inherits, selectReading } from '@/stores/draft.store';
 import { Setting, TextSetting, useSetting } from './Setting';
 
 const OPTIONS = [
@@ -56,7 +56,7 @@ function OptionFields(): ReactElement {
   const currency = useSetting('currency');
   const supplyDate = useSetting('supply_date');
   const supplyKind = useSetting('supply_kind');
-  const isLinked = useDraft(selectIsLinked);
+  const isCurrencyFixed = useDraft((state) => inherits(state, 'currency'));
 
   return (
     <>
@@ -67,7 +67,7 @@ function OptionFields(): ReactElement {
         hint={regime.value === 'standard' ? undefined : t(`options.regimeHints.${regime.value}`)}
       />
       {regime.value === 'other' && <TextSetting name="vat_reason" />}
-      {!isLinked && (
+      {!isCurrencyFixed && (
         <ChoiceField {...currency} options={CURRENCY_CHOICES} hint={t('options.notConverted')} />
       )}
       <Setting name="supply_date">

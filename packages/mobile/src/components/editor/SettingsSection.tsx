@@ -6,7 +6,7 @@ import { Card, DateField, Divider, Section } from '@/components/ui';
 import { chargesVat } from '@/draft/draft';
 import { useDraft } from '@/hooks/useDraft';
 import { useFormat } from '@/hooks/useFormat';
-import { selectIsLinked, selectReading } from '@/stores/draft.store';
+import { inherits, selectReading } from '@/stores/draft.store';
 import { space } from '@/theme';
 import { MoreOptions } from './MoreOptions';
 import { Setting, TextSetting, useSetting } from './Setting';
@@ -45,12 +45,12 @@ export function SettingsSection(): ReactElement {
   const { value: type, onChange: setType } = useSetting('type');
   const issueDate = useSetting('issue_date');
   const withVat = useDraft((state) => chargesVat(state.draft));
-  const isLinked = useDraft(selectIsLinked);
+  const isTypeFixed = useDraft((state) => inherits(state, 'type'));
 
   return (
     <Section title={t('settings.title')}>
       <Card style={styles.card}>
-        {type !== 'credit_note' && !isLinked && <TypeToggle value={type} onChange={setType} />}
+        {type !== 'credit_note' && !isTypeFixed && <TypeToggle value={type} onChange={setType} />}
         {withVat && <TextSetting name="vat_rate" kind="decimal" suffix="%" />}
         <Setting name="issue_date">
           <DateField {...issueDate} />

@@ -177,6 +177,7 @@ export const en = {
     deposit: 'Deposit on quote {{number}}',
     final: 'Invoice for quote {{number}}',
     credit: 'Credit note for invoice {{number}}',
+    correction: 'Replaces invoice {{number}}',
     deducted_one: 'Deposit {{numbers}} is deducted from the total.',
     deducted_other: 'Deposits {{numbers}} are deducted from the total.',
   },

@@ -186,6 +186,7 @@ export const fr: typeof en = {
     deposit: 'Acompte sur le devis {{number}}',
     final: 'Facture du devis {{number}}',
     credit: 'Avoir sur la facture {{number}}',
+    correction: 'Remplace la facture {{number}}',
     deducted_one: 'L’acompte {{numbers}} est déduit du total.',
     deducted_other: 'Les acomptes {{numbers}} sont déduits du total.',
   },
