@@ -116,7 +116,7 @@ export function reviseDraft(draft: Draft, exchange: Exchange): Revision {
     ...pick(proposed, settings),
     lines,
     client: isNewClient ? reviseClient(draft.client, exchange) : draft.client,
-    flags: union(withoutFlagsOn(draft.flags, revisedFlagFields(changes)), reply.flags),
+    flags: reply.flags,
   };
   return { before: draft, after, changes };
 }
@@ -145,9 +145,10 @@ function undoChange(draft: Draft, change: Change, before: Draft): Draft {
 }
 
 /** Takes back what the AI changed, and keeps what the user has edited elsewhere since. */
-export function undoRevision(draft: Draft, { before, changes }: Revision): Draft {
+export function undoRevision(draft: Draft, { before, after, changes }: Revision): Draft {
+  const settled = before.flags.filter((flag) => !includesFlag(after.flags, flag));
   return {
     ...changes.reduce((undone, change) => undoChange(undone, change, before), draft),
-    flags: restoreFlags(draft.flags, before.flags, revisedFlagFields(changes)),
+    flags: restoreFlags([...draft.flags, ...settled], before.flags, revisedFlagFields(changes)),
   };
 }

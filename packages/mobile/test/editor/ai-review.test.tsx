@@ -38,6 +38,17 @@ describe('flags', () => {
     });
   });
 
+  test('a double tap doesn’t also confirm the flag that moves under the finger', async () => {
+    await generateDraft({ lines: [aiLine({ unit_price: 0, flags })] });
+    await press('Confirm the quantity');
+    await press('Confirm the price');
+    expect(screen.getByText('Check the price')).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    await press('Confirm the price');
+    expect(screen.queryByText('Check the price')).toBeNull();
+  });
+
   test('those that are left are saved with the draft', async () => {
     const unused = { field: 'lines', reason: 'unused_price', words: '40 for travel' };
     const dollars = { field: 'currency', reason: 'other_currency', words: '250 dollars' };
@@ -104,6 +115,18 @@ describe('asking for a change', () => {
 
     expect(api.calls('ai.revise')[0][0].text).toBe('add 40 for travel');
     expect(screen.getByText('Added: Travel')).toBeOnTheScreen();
+  });
+
+  test('a spoken number doesn’t run into the one that was typed', async () => {
+    const { api } = await ask((draft) => draft);
+    type('What should change?', 'add travel 40');
+    api.transcript = '250 euros for the skip';
+    await press('Dictate');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await press('Stop recording');
+    await press('Apply change');
+
+    expect(api.calls('ai.revise')[0][0].text).toBe('add travel 40\n250 euros for the skip');
   });
 
   test('says so when nothing changed', async () => {

@@ -77,6 +77,17 @@ test('a changed field takes the reply’s flags, and Undo brings back its own', 
   expect(undoRevision(revision.after, revision)).toEqual(draft);
 });
 
+test('a flag that the change settles goes, and Undo brings it back', () => {
+  const draft = open({ flags: [{ field: 'lines', reason: 'unused_price', words: '40' }] });
+  const revision = revise(draft, ({ lines }) => ({
+    lines: [...lines, { ...lines[0], description: 'Travel', unit_price: 40, origin: null }],
+    flags: [],
+  }));
+
+  expect(revision.after.flags).toEqual([]);
+  expect(undoRevision(revision.after, revision)).toEqual(draft);
+});
+
 test('another client is only suggested, and never for a draft whose client is fixed', () => {
   const draft = chooseClient(open(), SAMPLE_PROFILE.id);
   const rename = () => ({ client: { name: 'Oriol', email: null } });

@@ -14,12 +14,17 @@ export interface Prompt {
   canAsk: boolean;
 }
 
+function withTranscript(typed: string, transcript: string): string {
+  // With only a space between them, "travel 40" and "250 for the painting" would read as 40 250.
+  if (/\d *$/.test(typed) && /^\d/.test(transcript)) return `${typed}\n${transcript}`;
+  return /\S$/.test(typed) ? `${typed} ${transcript}` : typed + transcript;
+}
+
 /** Words for the AI, typed or dictated, and the request that is made of them. */
 export function usePrompt(schema: z.ZodType<Words, Words>, initialText = ''): Prompt {
   const form = useZodForm(schema, { text: initialText });
   const dictation = useDictation((transcript) => {
-    const typed = form.getValues('text');
-    const text = /\S$/.test(typed) ? `${typed} ${transcript}` : typed + transcript;
+    const text = withTranscript(form.getValues('text'), transcript);
     form.setValue('text', text, { shouldValidate: form.getFieldState('text').invalid });
   });
   const isOnline = useOnline();

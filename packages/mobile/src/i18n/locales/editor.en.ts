@@ -164,7 +164,8 @@ export const en = {
     apply: 'Apply change',
     working: 'Changing your draft',
     failed: 'Couldn’t make that change. Your draft is as it was.',
-    nothing: 'Nothing changed. Try naming the line and its new figure.',
+    nothing:
+      'Nothing changed. Try naming the line and its new figure. For a discount, use More options.',
     count_one: '{{count}} change made',
     count_other: '{{count}} changes made',
     added: 'Added: {{description}}',

@@ -173,7 +173,8 @@ export const fr: typeof en = {
     apply: 'Appliquer',
     working: 'Retouche du brouillon',
     failed: 'La retouche a échoué. Votre brouillon est inchangé.',
-    nothing: 'Rien n’a changé. Nommez la ligne et son nouveau chiffre.',
+    nothing:
+      'Rien n’a changé. Nommez la ligne et son nouveau chiffre. Pour une remise, ouvrez Plus d’options.',
     count_one: '{{count}} modification',
     count_other: '{{count}} modifications',
     added: 'Ajouté\u00a0: {{description}}',
