@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '@/api/api-client';
-import { RECORD_KINDS } from '@/offline/record-kinds';
+import { RECORD_KINDS, routesOf } from '@/offline/record-kinds';
 import { useServer } from '../../packages/api/test/support/index.ts';
 import { SAMPLE_LINE } from '../../packages/mobile/test/support/samples.ts';
 import { FAULTS, startFlakyNetwork, type FlakyNetwork } from './flaky-network.ts';
@@ -82,6 +82,28 @@ it('makes one draft of a create whose reply was lost', async () => {
 
   expect(await documents()).toHaveLength(1);
 });
+
+it.each([
+  ['client', { name: 'Roux' }],
+  ['service', { name: 'Tiling', unit: 'hour', unit_price_cents: 4500 }],
+  ['document', { type: 'quote' }],
+] as const)(
+  'does not bring back a %s that was deleted before its create was repeated',
+  async (kind, edit) => {
+    const network = await flakyNetwork();
+    const { phone, direct } = await newAccount(network);
+    const { id } = await phone.records.save(kind, edit);
+    network.faults.push('lost_reply');
+    await expect(phone.records.sync()).rejects.toMatchObject({ code: 'unreachable' });
+    await routesOf(direct, kind).remove(id);
+    await phone.records.sync();
+
+    expect((await routesOf(direct, kind).list({})).items).toEqual([]);
+    expect(phone.records.outbox.changes.getState()).toMatchObject([
+      { refusal: { code: 'not_found' } },
+    ]);
+  },
+);
 
 it('delivers a quantity of 4.5 after a restart, just as the phone showed it', async () => {
   const { phone, documents } = await newAccount(await flakyNetwork());

@@ -17,6 +17,7 @@ export async function fullAccount(server: TestServer, mark: string) {
   const client = await api.createClient({ name: mark });
   const spareClient = await api.createClient({ name: `${mark} junior` });
   const service = await api.createService({ name: mark });
+  await api.delete(`/services/${(await api.createService()).id}`);
   const work = { client_id: client.id, lines: [{ description: mark, service_id: service.id }] };
 
   const draft = await api.createDraft(work);

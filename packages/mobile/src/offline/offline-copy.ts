@@ -22,8 +22,6 @@ export interface Download<Item> {
 }
 
 function isOlder(record: Records[RecordKind], known: Records[RecordKind]): boolean {
-  // A record that was deleted and created again starts its revisions afresh.
-  if (record.created_at !== known.created_at) return false;
   // A payment or a change of status leaves the revision alone.
   if (record.revision === known.revision) return record.updated_at < known.updated_at;
   return record.revision < known.revision;

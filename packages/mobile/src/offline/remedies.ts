@@ -68,7 +68,7 @@ export async function applyRemedy(
       break;
     case 'restore':
     case 'keep_as_new':
-      // Under a new id: the old one would start its revisions again, and a stale edit could match.
+      // Under a new id, since the server never takes a deleted one again.
       if (change.input) {
         const fresh = records.prepare(change.kind, withoutLineIds(change.input));
         return (await outbox.replace(change, fresh)).record.id;

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { ApiError } from '../api-error.ts';
 import type { Clock } from '../clock.ts';
 import { containing, readCursor, toPage } from '../paging.ts';
+import { refuseRetiredId, retireId } from './deleted-ids.ts';
 import { show, type NamedRecordEntity, type Shown } from './named-record.entity.ts';
 
 export interface NamedInput {
@@ -57,12 +58,16 @@ export abstract class NamedRecords<Row extends NamedRecordEntity, Input extends 
   }
 
   /** A repeat of the same `id` creates nothing, and gives the record as it now is. */
-  async create(ownerId: string, input: Input): Promise<Shown<Row>> {
+  create(ownerId: string, input: Input): Promise<Shown<Row>> {
     const id = input.id ?? randomUUID();
-    await this.insert(ownerId, [{ ...input, id }], this.database.manager);
-    const row = await this.select({ owner_id: ownerId, id }).getOne();
-    if (!row) throw ApiError.conflict('id_taken', 'This id is already in use.');
-    return show(row);
+    return this.database.transaction(async (manager) => {
+      await this.insert(ownerId, [{ ...input, id }], manager);
+      // After the insert, which waits for a deletion that is under way.
+      await refuseRetiredId(manager, ownerId, id);
+      const row = await this.select({ owner_id: ownerId, id }, manager).getOne();
+      if (!row) throw ApiError.conflict('id_taken', 'This id is already in use.');
+      return show(row);
+    });
   }
 
   async insert(ownerId: string, inputs: Input[], manager: EntityManager): Promise<void> {
@@ -112,6 +117,8 @@ export abstract class NamedRecords<Row extends NamedRecordEntity, Input extends 
 
   remove(ownerId: string, id: string, revision?: number): Promise<void> {
     return this.database.transaction(async (manager) => {
+      // First, so as to lock the profile before the record, as deleting the account does.
+      await retireId(manager, ownerId, id);
       const row = await this.lock(manager, ownerId, id);
       if (revision !== undefined && revision !== row.revision) throw staleRevision(row);
       await manager.delete(this.entity, { owner_id: ownerId, id });

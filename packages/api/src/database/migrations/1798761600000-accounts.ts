@@ -102,12 +102,18 @@ export class Accounts1798761600000 implements MigrationInterface {
         vat_bp integer CHECK (vat_bp BETWEEN 0 AND 10000)
       );
       CREATE INDEX ON services (owner_id, sort_key, id);
+
+      CREATE TABLE deleted_ids (
+        ${OWNER},
+        id uuid NOT NULL,
+        PRIMARY KEY (owner_id, id)
+      );
     `);
   }
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(
-      'DROP TABLE services, clients, quota_usage, sessions, sign_in_codes, logos, profiles',
+      'DROP TABLE deleted_ids, services, clients, quota_usage, sessions, sign_in_codes, logos, profiles',
     );
   }
 }

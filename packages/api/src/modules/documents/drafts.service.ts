@@ -9,6 +9,7 @@ import {
   type DocumentUpdate,
 } from '@saybill/shared';
 import { ApiError, type Owner } from '../../common/index.ts';
+import { refuseRetiredId, retireId } from '../../common/records/deleted-ids.ts';
 import { violatedConstraint } from '../../database/errors.ts';
 import { BooksService } from './books.service.ts';
 import type { Books } from './books.ts';
@@ -66,6 +67,7 @@ export class DraftsService {
         if (id && (await books.manager.existsBy(DocumentEntity, { owner_id: owner.id, id }))) {
           return books.get(id);
         }
+        if (id) await refuseRetiredId(books.manager, owner.id, id);
         const content = contentOf(books, input);
         requireLinksKept(content);
         return insertDraft(books, content, id);
@@ -113,6 +115,7 @@ export class DraftsService {
         await books.update(await books.get(draft.source_quote_id), { final_invoice_id });
       }
       await books.manager.delete(DocumentEntity, { owner_id: owner.id, id });
+      await retireId(books.manager, owner.id, id);
       await books.touchRelated(draft);
     });
   }
