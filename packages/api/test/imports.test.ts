@@ -215,3 +215,8 @@ describe('clients', () => {
     ).toMatchObject({ status: 413, body: { code: 'too_large' } });
   });
 });
+
+test('the letters that Windows-1252 adds to Latin-1 are kept', async () => {
+  const file = iconv.encode('Nom\nL’Œuvre à 1 €', 'win1252');
+  expect(await imported('clients', file)).toMatchObject([{ name: 'L’Œuvre à 1 €' }]);
+});

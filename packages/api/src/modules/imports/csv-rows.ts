@@ -1,8 +1,11 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { MAX_IMPORT_COLUMNS } from '@saybill/shared';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 import { refusal } from './refusal.ts';
+
+// Node 20's own decoder reads Windows-1252 as Latin-1, which loses €, œ and curly quotes.
+Object.assign(globalThis, { TextDecoder });
 
 export interface CsvRow {
   /** As a spreadsheet numbers it: empty rows count, and a line break in a cell doesn't. */
@@ -11,29 +14,17 @@ export interface CsvRow {
   hasBrokenQuotes: boolean;
 }
 
-/** What Excel saves in English and French. Unrestricted, chardet takes some French lists for Czech. */
-const EXCEL_ENCODING = /^(ASCII|UTF-8|UTF-16.E|ISO-8859-1|windows-1252)$/;
-/** How accents from any other code page come out: "H‚lŠne", "HŽl?ne". */
+/** How accents from a DOS or classic Mac code page come out: "H‚lŠne", "HŽl?ne". */
 const GARBLED = /\ufffd|\p{Ll}[ŽŠ]|\p{L}[ŽŠ‚ˆ‰¯³¹¿]\p{Ll}|[À-ÿ]{4}/u;
 /** A PDF, a web page, a contact card, JSON, or a binary file such as a workbook. */
 const NOT_CSV = /^\s*(%PDF|<[?!a-z]|BEGIN:VCARD|[[{]\s*["{])|\0/i;
 
-const SAMPLE_BYTES = 50_000;
 /** Excel may save a whole sheet of empty rows, but no more than this. */
 const ROWS_IN_A_SHEET = 2 ** 20;
 
 export function decode(file: Buffer): string {
-  // chardet takes a second over 5 MB, and only the bytes beyond ASCII tell it anything.
-  const start = Math.max(
-    0,
-    file.findIndex((byte) => byte > 127),
-  );
-  const sample = file.subarray(start, start + SAMPLE_BYTES);
-  const encoding = chardet.analyse(sample).find(({ name }) => EXCEL_ENCODING.test(name))?.name;
-  if (!encoding) throw refusal('not_csv');
-  const text = iconv.decode(file, encoding);
-  if (NOT_CSV.test(text) || (!encoding.startsWith('UTF') && GARBLED.test(text)))
-    throw refusal('not_csv');
+  const text = ensureString(file);
+  if (NOT_CSV.test(text) || GARBLED.test(text)) throw refusal('not_csv');
   return text.normalize().replace(/\r+\n?/g, '\n');
 }
 
