@@ -100,3 +100,14 @@ test.each([
   });
   expect((await ana.get('/profile')).logo_id).toBe(logo_id);
 });
+
+test('a service keeps its figure when the currency has another minor unit', async () => {
+  const ana = await server.newAccount();
+  const { id } = await ana.createService({ unit_price_cents: 6000 });
+  const prices = [];
+  for (const currency of ['GBP', 'JPY', 'TND']) {
+    await ana.updateProfile({ currency });
+    prices.push((await ana.get(`/services/${id}`)).unit_price_cents);
+  }
+  expect(prices).toEqual([6000, 60, 60_000]);
+});

@@ -67,3 +67,13 @@ test('only a series that is not in use can be given its next number', async () =
   expect(await screen.findByText('F-2026-0042')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Change, Next quote' })).toBeNull();
 });
+
+test('a save keeps what another device changed while the form was open', async () => {
+  const { api } = await openApp('/account/business');
+  await fill('Business name', 'Atelier Brune');
+  const elsewhere = { address: '9 quai Neuf', payment_terms: 'On receipt' };
+  api.profile = { ...api.profile, ...elsewhere };
+
+  await press('Save');
+  expect(api.profile).toMatchObject({ ...elsewhere, business_name: 'Atelier Brune' });
+});

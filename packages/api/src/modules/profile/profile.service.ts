@@ -1,5 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { yearOf, type DocumentType, type Profile, type ProfileInput } from '@saybill/shared';
+import {
+  LIMITS,
+  minorDigits,
+  yearOf,
+  type DocumentType,
+  type Profile,
+  type ProfileInput,
+} from '@saybill/shared';
 import { DataSource, type EntityManager } from 'typeorm';
 import { ApiError, Clock, type Owner } from '../../common/index.ts';
 import { SeriesEntity } from '../numbering/series.entity.ts';
@@ -40,8 +47,32 @@ export class ProfileService {
   }
 
   async update(owner: Owner, input: ProfileInput): Promise<Profile> {
-    await this.database.manager.update(ProfileEntity, { id: owner.id }, input);
+    await this.database.transaction(async (manager) => {
+      const where = { id: owner.id };
+      const stored = await manager.findOne(ProfileEntity, {
+        where,
+        lock: { mode: 'for_no_key_update' },
+      });
+      if (!stored) throw ApiError.unauthorized();
+      await manager.update(ProfileEntity, where, input);
+      const addedDigits = minorDigits(input.currency) - minorDigits(stored.currency);
+      if (addedDigits !== 0) await this.rescaleServices(manager, owner.id, addedDigits);
+    });
     return this.get(owner);
+  }
+
+  /** Services are priced in the profile's minor unit, so 60.00 euros would turn into 6,000 yen. */
+  private async rescaleServices(
+    manager: EntityManager,
+    ownerId: string,
+    addedDigits: number,
+  ): Promise<void> {
+    await manager.query(
+      `UPDATE services SET revision = revision + 1, updated_at = $2,
+         unit_price_cents = least(round(unit_price_cents * 10::numeric ^ $3::integer), $4)
+       WHERE owner_id = $1`,
+      [ownerId, this.clock.now(), addedDigits, LIMITS.maxCents],
+    );
   }
 
   private async counts({ id, today }: Owner): Promise<Counts> {

@@ -1,29 +1,10 @@
 import type { Profile, ProfileInput } from '@saybill/shared';
-import { useProfile, useSaveProfile } from '@/hooks/useProfile';
+import { useApi } from '@/hooks/useApi';
+import { useSaveProfile } from '@/hooks/useProfile';
 
-/** Saves some of the profile. The server wants the essentials each time, and keeps the rest. */
+/** Saves some of the profile over the server's copy, which another device may have changed. */
 export function useChangeProfile(): (changes: Partial<ProfileInput>) => Promise<Profile> {
-  const {
-    business_name,
-    address,
-    tax_id,
-    email,
-    payment_terms,
-    currency,
-    default_vat_bp,
-    default_validity_days,
-  } = useProfile();
+  const api = useApi();
   const { mutateAsync } = useSaveProfile();
-  return (changes) =>
-    mutateAsync({
-      business_name,
-      address,
-      tax_id,
-      email,
-      payment_terms,
-      currency,
-      default_vat_bp,
-      default_validity_days,
-      ...changes,
-    });
+  return async (changes) => mutateAsync({ ...(await api.profile.get()), ...changes });
 }
