@@ -112,3 +112,23 @@ test('each figure of the overview opens the documents behind it', async ({
   await tap(page, 'This quarter, €0.00');
   await expect(page.getByText('No document belongs in this list')).toBeVisible();
 });
+
+test('a month’s list shows what was received in that month, also offline', async ({
+  page,
+  context,
+  account,
+  travelTo,
+}) => {
+  const { id } = await account.createSent({ type: 'invoice' });
+  await travelTo('2026-04-02');
+  await account.post(`/documents/${id}/payments`, { paid_on: '2026-03-15', amount_cents: 10_000 });
+  await account.post(`/documents/${id}/payments`, { paid_on: '2026-04-01', amount_cents: 25_000 });
+  await page.goto('/overview');
+  await tap(page, 'This month, €250.00');
+  await expect(shown(page, 'document-row')).toHaveText([/€250\.00.*of €900\.00/]);
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain(id);
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/).filter({ visible: true })).toBeVisible();
+  await expect(shown(page, 'document-row')).toHaveText([/€250\.00.*of €900\.00/]);
+});

@@ -136,3 +136,21 @@ describe('correcting an invoice', () => {
     expect((await correct()).credit_note.id).toBe(first.credit_note.id);
   });
 });
+
+it('a correction knows what the same client has paid, up to the moment it is numbered', async () => {
+  const pay = (amount_cents) =>
+    ana.post(at(invoice, '/payments'), { paid_on: '2026-03-01', amount_cents });
+  await pay(1000);
+  const { credit_note, draft } = await correct();
+  expect(draft.prepaid_cents).toBe(1000);
+
+  const billTo = (client_id) => ana.put(at(draft), { client_id, lines: draft.lines });
+  expect((await billTo((await ana.createClient({ name: 'Oriol' })).id)).prepaid_cents).toBe(0);
+  const corrected = await billTo(invoice.client_id);
+  await pay(500);
+  await ana.send(credit_note);
+  expect(await ana.send(corrected)).toMatchObject({ prepaid_cents: 1500, paid_cents: 1500 });
+
+  const csv = await ana.get('/exports/invoices?from=2026-01-01&to=2026-12-31&language=en');
+  expect(String(csv)).toMatch(/^F-2026-0001,.*,Credited,/m);
+});

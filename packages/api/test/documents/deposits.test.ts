@@ -235,3 +235,20 @@ describe('awkward orders', () => {
     expect((await ana.send(again.draft)).total_cents).toBe(406_000);
   });
 });
+
+it('makes one draft of a repeated deposit or credit note, and refuses an id in other use', async () => {
+  const request = { id: crypto.randomUUID(), percent_bp: 6000 };
+  const first = await deposit(request);
+  expect(await deposit(request)).toEqual(first);
+  expect(first.id).toBe(request.id);
+
+  const everything = { id: crypto.randomUUID() };
+  const note = await credit(await ana.send(first), everything);
+  expect(await credit(first, everything)).toEqual(note);
+
+  const foreign = await (await server.newAccount()).createDraft();
+  for (const { id } of [note, foreign]) {
+    const { status, body } = await ana.request('POST', at(quote, '/deposit'), { ...request, id });
+    expect([status, body.code, body.current]).toEqual([409, 'id_taken', undefined]);
+  }
+});

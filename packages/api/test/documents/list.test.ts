@@ -87,7 +87,9 @@ describe('the list of documents', () => {
       expect(await listIds(ana, `${query}&limit=2`), query).toEqual(ids(...documents));
     }
 
-    await ana.post(at(accepted, '/convert'));
+    const invoice = await ana.post(at(accepted, '/convert'));
+    expect(await listIds(ana, 'status=to_invoice')).toEqual(ids(accepted));
+    await ana.send(invoice);
     expect(await listIds(ana, 'status=to_invoice')).toEqual([]);
   });
 

@@ -1,8 +1,8 @@
-import { overviewSchema } from '@saybill/shared';
+import { countedCents, overviewSchema, sum } from '@saybill/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { useServer } from '../support/index.ts';
-import { at, listIds, sentInvoice, share } from './helpers.ts';
+import { at, sentInvoice, share } from './helpers.ts';
 
 const server = useServer();
 
@@ -127,7 +127,15 @@ it('equals sums worked out separately over a generated year', { timeout: 300_000
       count: rows.length,
       cents: rows.reduce((cents, row) => cents + row[figure], 0),
     });
-    const listed = (filter) => listIds(ana, `currency=${shown.currency}&status=${filter}`);
+    const listed = async (filter) => {
+      const query = `limit=100&currency=${shown.currency}&status=${filter}`;
+      const counted = (row) => countedCents(row, Object.fromEntries(new URLSearchParams(query)));
+      const shares = (await ana.get(`/documents?${query}`)).items.map(counted);
+      // Offline, the app works the same shares out from whole documents.
+      const { items: whole } = await ana.get(`/documents?${query}&full=true`);
+      expect(whole.map((row) => counted({ ...row, counted_cents: undefined }))).toEqual(shares);
+      return { count: shares.length, cents: sum(shares) };
+    };
 
     for (const [figure, filter] of Object.entries(LISTS)) {
       const expected = tally(
@@ -135,7 +143,7 @@ it('equals sums worked out separately over a generated year', { timeout: 300_000
         figure,
       );
       expect(shown[figure], figure).toEqual(expected);
-      expect(await listed(filter), figure).toHaveLength(expected.count);
+      expect(await listed(filter), figure).toEqual(expected);
       if (shown.currency === 'EUR') expect(expected.count, figure).toBeGreaterThan(0);
     }
 
@@ -152,7 +160,7 @@ it('equals sums worked out separately over a generated year', { timeout: 300_000
         'received',
       );
       expect(cents, from).toBe(expected.cents);
-      expect(await listed(`received&from=${from}&to=${to}`), from).toHaveLength(expected.count);
+      expect(await listed(`received&from=${from}&to=${to}`), from).toEqual(expected);
     }
   }
 });

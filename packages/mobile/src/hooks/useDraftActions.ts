@@ -1,8 +1,10 @@
-import type { BillingDocument } from '@saybill/shared';
+import { outgrowsWhole, type BillingDocument, type Totals } from '@saybill/shared';
 import { router } from 'expo-router';
 import { useRef } from 'react';
+import { ApiError } from '@/api/api-error';
 import { selectIsUnsaved, selectReading, type DraftStore } from '@/stores/draft.store';
 import { toast } from '@/stores/toast.store';
+import { useAccount } from './useAccount';
 import { useSaveDocument } from './useDocuments';
 import { useErrorText } from './useErrorText';
 
@@ -15,9 +17,18 @@ export interface DraftActions {
 /** Both act on a draft that has passed its check. */
 export function useDraftActions(): DraftActions {
   const { mutateAsync } = useSaveDocument();
+  const { records } = useAccount();
   const errorText = useErrorText();
   // A double tap would otherwise save a new draft twice.
   const isSaving = useRef(false);
+
+  /** The server refuses it too, but only at the next sync, when the editor has closed. */
+  function requirePartFits(part: BillingDocument, totals: Totals): void {
+    const wholeId = part.is_deposit ? part.source_quote_id : part.credited_invoice_id;
+    const whole = wholeId && records.find('document', wholeId);
+    if (whole && outgrowsWhole({ ...part, ...totals }, whole))
+      throw new ApiError(part.is_deposit ? 'deposit_too_large' : 'credit_too_large');
+  }
 
   async function save(store: DraftStore): Promise<BillingDocument | null> {
     const state = store.getState();
@@ -25,7 +36,9 @@ export function useDraftActions(): DraftActions {
     if (state.stored && !selectIsUnsaved(state)) return state.stored;
     isSaving.current = true;
     try {
-      const document = await mutateAsync(selectReading(state).input);
+      const { input, totals } = selectReading(state);
+      if (state.stored) requirePartFits(state.stored, totals);
+      const document = await mutateAsync(input);
       state.markSaved(state.draft, document);
       return document;
     } catch (error) {

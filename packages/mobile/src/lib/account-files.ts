@@ -14,7 +14,11 @@ export function accountFolder(profileId: string, lifetime: Lifetime): Directory 
   return folder;
 }
 
+/** Where Expo's modules leave their copies of a chosen CSV file or logo, under the cache. */
+const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
 export function removeAccountFiles(profileId: string): void {
-  for (const folder of [folderOf(profileId, 'kept'), folderOf(profileId, 'temporary')])
+  const picked = PICKER_FOLDERS.map((name) => new Directory(Paths.cache, name));
+  for (const folder of [folderOf(profileId, 'kept'), folderOf(profileId, 'temporary'), ...picked])
     if (folder.exists) folder.delete();
 }

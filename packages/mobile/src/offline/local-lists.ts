@@ -1,8 +1,10 @@
 import {
+  countedCents,
   daysBetween,
   EXPIRING_WITHIN_DAYS,
   isOverdue,
   isOwed,
+  relatedAs,
   searchKey,
   statusOn,
   type BillingDocument,
@@ -29,8 +31,9 @@ function hasStatus(document: BillingDocument, filter: Filters['document'], today
   const status = statusOn(document, today);
   switch (filter.status) {
     case undefined:
-    case 'received':
       return true;
+    case 'received':
+      return countedCents(document, filter) > 0;
     case 'owed':
       return isOwed(document);
     case 'overdue':
@@ -42,16 +45,21 @@ function hasStatus(document: BillingDocument, filter: Filters['document'], today
         daysBetween(today, document.valid_until) <= EXPIRING_WITHIN_DAYS
       );
     case 'to_invoice':
-      return status === 'accepted' && document.final_invoice_id === null;
+      return (
+        status === 'accepted' &&
+        (relatedAs('final_invoice', document)?.status ?? 'draft') === 'draft'
+      );
     default:
       return status === filter.status;
   }
 }
 
-function isInPeriod(document: BillingDocument, { status, from, to }: Filters['document']): boolean {
-  const days =
-    status === 'received' ? document.payments.map(({ paid_on }) => paid_on) : [document.issue_date];
-  return days.some((day) => day >= (from ?? day) && day <= (to ?? day));
+function isInPeriod(
+  { issue_date: day }: BillingDocument,
+  { status, from, to }: Filters['document'],
+): boolean {
+  // Money received goes by the dates of its payments instead.
+  return status === 'received' || (day >= (from ?? day) && day <= (to ?? day));
 }
 
 /** The server's filters and order, for the records that are on the device. */

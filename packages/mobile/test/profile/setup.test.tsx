@@ -68,3 +68,12 @@ test('an exemption of one’s own needs its wording, and ignores the hidden rate
     default_vat_bp: 0,
   });
 });
+
+test('a British business is offered pounds', async () => {
+  const api = await startSetup();
+  choose('Country', 'GB');
+  await press('Bill in GBP instead');
+  await press('Save and start');
+
+  expect(api.profile.currency).toBe('GBP');
+});

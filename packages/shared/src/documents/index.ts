@@ -1,4 +1,5 @@
 export * from './actions.ts';
+export * from './counted.ts';
 export * from './draft.ts';
 export * from './numbers.ts';
 export * from './parts.ts';

@@ -10,6 +10,7 @@ import {
   type RelatedDocument,
 } from '../schemas/document.ts';
 import type { Language } from '../schemas/fields.ts';
+import { relatedAs } from './related.ts';
 
 /** A quote, whose parts are its deposits, or an invoice, whose parts are its credit notes. */
 type Whole = Pick<BillingDocument, 'type' | 'number' | 'total_cents' | 'related'>;
@@ -67,5 +68,24 @@ export function linePerRate(rates: readonly RateTotal[], description: string): L
       unit_price_cents: net_cents,
       vat_bp,
     }),
+  );
+}
+
+/**
+ * Whether an edited deposit or credit note is surely too large. It allows a cent of rounding per
+ * rate, and leaves the exact check to the server, which knows the rates of the other parts.
+ */
+export function outgrowsWhole(
+  part: Pick<BillingDocument, 'id' | 'related' | 'total_cents' | 'vat_breakdown'>,
+  whole: Whole & Pick<BillingDocument, 'vat_breakdown'>,
+): boolean {
+  // A correction takes the share of the deposit that it replaces.
+  const ownIds = [part.id, relatedAs('replaces', part)?.id];
+  const related = whole.related.filter(({ id }) => !ownIds.includes(id));
+  const netOfWhole = ({ vat_bp }: RateTotal): number =>
+    whole.vat_breakdown.find((rate) => rate.vat_bp === vat_bp)?.net_cents ?? 0;
+  return (
+    part.total_cents > centsLeft({ ...whole, related }) + part.vat_breakdown.length ||
+    part.vat_breakdown.some((rate) => rate.net_cents > netOfWhole(rate))
   );
 }

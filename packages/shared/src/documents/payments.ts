@@ -4,3 +4,11 @@ import type { Payment } from '../schemas/payment.ts';
 export function isReversible(entry: Payment, payments: readonly Payment[]): boolean {
   return entry.reverses_id === null && !payments.some((other) => other.reverses_id === entry.id);
 }
+
+/** What an invoice asks for as it goes out. */
+export function payableCents(
+  totalCents: number,
+  { prepaid_cents = 0 }: { prepaid_cents?: number },
+): number {
+  return Math.max(totalCents - prepaid_cents, 0);
+}

@@ -73,10 +73,18 @@ export const portionSchema = z.union([
 ]);
 export type Portion = z.infer<typeof portionSchema>;
 
-/** No body, or an empty one, asks for all that is left to credit. */
+/** Made by the app, so that a repeated request makes one draft. */
+const partId = { id: idField.optional() };
+const [percentage, amount] = portionSchema.options;
+
+export const depositRequestSchema = z.union([percentage.extend(partId), amount.extend(partId)]);
+export type DepositRequest = z.infer<typeof depositRequestSchema>;
+
+/** No body, or one without a portion, asks for all that is left to credit. */
 export const creditRequestSchema = z
-  .union([...portionSchema.options, z.strictObject({}).transform(() => undefined)])
-  .optional();
+  .union([...depositRequestSchema.options, z.strictObject(partId)])
+  .default({});
+export type CreditRequest = z.infer<typeof creditRequestSchema>;
 
 export const rateTotalSchema = z.object({
   vat_bp: basisPointsField,
@@ -167,6 +175,8 @@ export const documentSummarySchema = z.object({
   /** On a credit note. */
   credited_invoice_id: idField.nullable(),
   pdf_path: z.string().nullable(),
+  /** In the `received` and `to_invoice` lists, what this row adds to the overview's figure. */
+  counted_cents: z.int().optional(),
 });
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;
 
@@ -201,6 +211,8 @@ export const documentSchema = z.object({
   deductions: z.array(deductionSchema),
   /** VAT that a deposit or credit note takes from its source instead of rounding its own net. */
   pinned_vat: z.array(rateTotalSchema),
+  /** On a correction, what the client has paid on the invoices it replaces. Frozen once numbered. */
+  prepaid_cents: centsField.optional(),
   /** Both parties are frozen when the document is numbered, and null until then. */
   seller: sellerSchema.nullable(),
   buyer: buyerSchema.nullable(),

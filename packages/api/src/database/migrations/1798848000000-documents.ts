@@ -27,6 +27,7 @@ const DOCUMENTS = `
       CASE WHEN type = 'invoice' AND status <> 'draft'
         THEN total_cents - paid_cents - credited_cents ELSE 0 END
     ) STORED,
+    prepaid_cents bigint NOT NULL DEFAULT 0 CHECK (prepaid_cents >= 0),
     first_paid_on date,
     last_paid_on date,
     source_quote_id uuid,

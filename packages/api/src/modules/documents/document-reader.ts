@@ -11,7 +11,13 @@ import {
 import { EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { ApiError, containing, readCursor, toPage, type Owner } from '../../common/index.ts';
-import { jsonArray, MATCHES, SUMMARY_COLUMNS, WHOLE_COLUMNS } from './document-sql.ts';
+import {
+  jsonArray,
+  MATCHES,
+  NOT_YET_INVOICED,
+  SUMMARY_COLUMNS,
+  WHOLE_COLUMNS,
+} from './document-sql.ts';
 
 type Viewer = Pick<Owner, 'id' | 'today'>;
 type Bind = (value: unknown) => string;
@@ -19,13 +25,28 @@ type Bind = (value: unknown) => string;
 // PostgreSQL has no year 0.
 const cursorKey = z.tuple([timestampField.refine((at) => !at.startsWith('0000')), idField]);
 
-function inPeriod(query: DocumentQuery, bind: Bind): string {
-  const [from, to] = [bind(query.from ?? '-infinity'), bind(query.to ?? 'infinity')];
-  if (query.status !== 'received') return `d.issue_date BETWEEN ${from} AND ${to}`;
-  // A reversal is dated like the payment that it undoes, so the two add up to nothing.
-  return `d.paid_cents > 0 AND d.first_paid_on <= ${to} AND d.last_paid_on >= ${from} AND 0 < (
-    SELECT sum(amount_cents) FROM payments
+function periodOf(query: DocumentQuery, bind: Bind): [from: string, to: string] {
+  return [bind(query.from ?? '-infinity'), bind(query.to ?? 'infinity')];
+}
+
+/** A reversal is dated like the payment that it undoes, so the two add up to nothing. */
+function receivedBetween(from: string, to: string): string {
+  return `(SELECT sum(amount_cents) FROM payments
     WHERE document_id = d.id AND paid_on BETWEEN ${from} AND ${to})`;
+}
+
+function inPeriod(query: DocumentQuery, bind: Bind): string {
+  const [from, to] = periodOf(query, bind);
+  if (query.status !== 'received') return `d.issue_date BETWEEN ${from} AND ${to}`;
+  return `d.paid_cents > 0 AND d.first_paid_on <= ${to} AND d.last_paid_on >= ${from}
+    AND ${receivedBetween(from, to)} > 0`;
+}
+
+/** Only where a row's share of the overview's figure is none of its own amounts. */
+function countedColumn(query: DocumentQuery, bind: Bind): string {
+  if (query.status === 'to_invoice') return `, ${NOT_YET_INVOICED} AS counted_cents`;
+  if (query.status !== 'received') return '';
+  return `, ${receivedBetween(...periodOf(query, bind))} AS counted_cents`;
 }
 
 function conditionsOf(query: DocumentQuery, bind: Bind): string[] {
@@ -77,7 +98,7 @@ export class DocumentReader {
     const parameters: unknown[] = [owner.id, owner.today];
     const bind: Bind = (value) => `$${parameters.push(value)}`;
     const items = await this.select<Item>(
-      `SELECT ${columns} FROM (
+      `SELECT ${columns} ${countedColumn(query, bind)} FROM (
          SELECT * FROM documents d WHERE ${conditionsOf(query, bind).join(' AND ')}
          ORDER BY d.created_at DESC, d.id DESC LIMIT ${bind(query.limit + 1)}
        ) d ORDER BY d.created_at DESC, d.id DESC`,

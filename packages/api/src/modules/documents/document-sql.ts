@@ -5,6 +5,9 @@ import { EXPIRING_WITHIN_DAYS, type DocumentFilter } from '@saybill/shared';
 
 const OWED = 'd.balance_cents > 0';
 
+const UNSENT_INVOICES_OF_QUOTES = `SELECT id FROM documents
+  WHERE owner_id = $1 AND type = 'invoice' AND status = 'draft' AND source_quote_id IS NOT NULL`;
+
 export const MATCHES: Record<Exclude<DocumentFilter, 'received'>, string> = {
   draft: `d.status = 'draft'`,
   sent: `d.status = 'sent' AND (d.valid_until >= $2::date OR d.type <> 'quote')`,
@@ -16,8 +19,14 @@ export const MATCHES: Record<Exclude<DocumentFilter, 'received'>, string> = {
   overdue: `${OWED} AND d.due_date < $2::date`,
   expiring: `d.status = 'sent'
     AND d.valid_until BETWEEN $2::date AND $2::date + ${EXPIRING_WITHIN_DAYS}`,
-  to_invoice: `d.status = 'accepted' AND d.final_invoice_id IS NULL`,
+  to_invoice: `(d.status = 'accepted' AND d.final_invoice_id IS NULL
+    OR d.final_invoice_id = ANY (ARRAY(${UNSENT_INVOICES_OF_QUOTES})))`,
 };
+
+/** Of an accepted quote. Deposits that were sent are already counted as owed or received. */
+export const NOT_YET_INVOICED = `d.total_cents - (
+  SELECT coalesce(sum(total_cents - credited_cents), 0) FROM documents
+  WHERE source_quote_id = d.id AND status <> 'draft')`;
 
 function iso(timestamp: string): string {
   return `to_char(${timestamp} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -80,7 +89,7 @@ const RELATED = `
 export const WHOLE_COLUMNS = `${SUMMARY_COLUMNS},
   d.validity_days, d.vat_bp, d.vat_regime, d.vat_reason, d.discount, d.supply_date, d.supply_kind,
   d.work_site, d.order_number, d.notes, d.ai_source_text, d.flags,
-  d.vat_breakdown, d.deductions, d.pinned_vat, d.seller, d.buyer,
+  d.vat_breakdown, d.deductions, d.pinned_vat, d.prepaid_cents, d.seller, d.buyer,
   ${jsonArray(LINES)} AS lines,
   ${jsonArray(RELATED)} AS related,
   ${jsonArray(HISTORY)} AS history,

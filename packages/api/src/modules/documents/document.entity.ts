@@ -56,6 +56,7 @@ export class DocumentEntity {
   @CentsColumn() total_cents!: number;
   @CentsColumn() paid_cents!: number;
   @CentsColumn() credited_cents!: number;
+  @CentsColumn() prepaid_cents!: number;
   @Column('jsonb') vat_breakdown!: RateTotal[];
   @Column('jsonb') deductions!: Deduction[];
   @Column('jsonb') pinned_vat!: RateTotal[];

@@ -4,6 +4,7 @@ import {
   computeTotals,
   draftProblems,
   isEditable,
+  relatedAs,
   type BillingDocument,
   type DocumentSettings,
   type LineInput,
@@ -13,6 +14,7 @@ import { ApiError } from '../../common/index.ts';
 import type { Books } from './books.ts';
 import { deductionsOf } from './deposits.ts';
 import { DocumentEntity } from './document.entity.ts';
+import { paidEarlier } from './earlier-versions.ts';
 
 type Amounts = Pick<
   DocumentEntity,
@@ -63,6 +65,7 @@ export async function insertDraft(
   await books.manager.insert(DocumentEntity, {
     ...columns,
     ...checkedAmounts(draft),
+    prepaid_cents: await paidEarlier(books, draft.replaces_id, draft),
     id,
     owner_id: books.ownerId,
     created_at: books.now,
@@ -80,7 +83,8 @@ export async function replaceDraft(
   draft: DraftContent,
 ): Promise<void> {
   const { lines, ...columns } = draft;
-  await books.revise(stored, { ...columns, ...checkedAmounts(draft) });
+  const prepaid_cents = await paidEarlier(books, relatedAs('replaces', stored)?.id, draft);
+  await books.revise(stored, { ...columns, ...checkedAmounts(draft), prepaid_cents });
   await books.manager.query('DELETE FROM document_lines WHERE owner_id = $1 AND document_id = $2', [
     books.ownerId,
     stored.id,

@@ -22,7 +22,7 @@ const en = {
   method: 'Method',
   types: { invoice: 'Invoice', deposit: 'Deposit invoice', credit_note: 'Credit note' },
   entries: { payment: 'Payment', reversal: 'Reversal' },
-  statuses: { draft: 'Not delivered yet', sent: 'Sent', paid: 'Paid' },
+  statuses: { draft: 'Not delivered yet', sent: 'Sent', paid: 'Paid', credited: 'Credited' },
   regimes: { small_business: 'Small-business exemption', reverse_charge: 'Reverse charge' },
   methods: { transfer: 'Transfer', card: 'Card', cash: 'Cash', cheque: 'Cheque', other: 'Other' },
 };
@@ -51,7 +51,12 @@ const fr: ExportWording = {
   method: 'Mode de règlement',
   types: { invoice: 'Facture', deposit: 'Facture d’acompte', credit_note: 'Avoir' },
   entries: { payment: 'Règlement', reversal: 'Annulation' },
-  statuses: { draft: 'Envoi en attente', sent: 'Envoyé', paid: 'Payé' },
+  statuses: {
+    draft: 'Envoi en attente',
+    sent: 'Envoyé',
+    paid: 'Payé',
+    credited: 'Annulé par avoir',
+  },
   regimes: { small_business: 'Franchise en base', reverse_charge: 'Autoliquidation' },
   methods: {
     transfer: 'Virement',

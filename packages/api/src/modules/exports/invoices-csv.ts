@@ -41,7 +41,8 @@ const RATES = `
 // As JSON, days stay text and amounts arrive as numbers.
 const ENTRIES = `
   SELECT to_json(entry) AS entry FROM (
-    SELECT ${STORED.join()}, status, CASE WHEN is_deposit THEN 'deposit' ELSE type END AS kind,
+    SELECT ${STORED.join()}, CASE WHEN is_deposit THEN 'deposit' ELSE type END AS kind,
+      CASE WHEN credited_cents = nullif(total_cents, 0) THEN 'credited' ELSE status END AS status,
       buyer ->> 'name' AS client, buyer ->> 'tax_id' AS client_tax_id,
       (SELECT number FROM documents WHERE id = d.credited_invoice_id) AS credited_number
     FROM documents d WHERE ${ISSUED} AND (issue_date, number) > ($2, $4)

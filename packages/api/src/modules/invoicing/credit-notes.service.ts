@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { centsLeft, type BillingDocument, type Correction, type Portion } from '@saybill/shared';
+import {
+  centsLeft,
+  portionSchema,
+  type BillingDocument,
+  type Correction,
+  type CreditRequest,
+} from '@saybill/shared';
 import type { Owner } from '../../common/index.ts';
 import { BooksService } from '../documents/books.service.ts';
 import type { Books } from '../documents/books.ts';
@@ -7,15 +13,15 @@ import { copyOf } from '../documents/copies.ts';
 import { insertDraft } from '../documents/draft-writes.ts';
 import { requireAllowed } from '../documents/refusals.ts';
 import { insertFinalInvoice } from './final-invoice.ts';
-import { partOf } from './part-drafts.ts';
+import { earlierPart, partOf } from './part-drafts.ts';
 
 async function insertCreditNote(
   books: Books,
   invoice: BillingDocument,
-  portion?: Portion,
+  { id, ...portion }: CreditRequest = {},
 ): Promise<BillingDocument> {
-  const credit = await partOf(books, invoice, portion);
-  return insertDraft(books, { ...credit, credited_invoice_id: invoice.id });
+  const credit = await partOf(books, invoice, portionSchema.safeParse(portion).data);
+  return insertDraft(books, { ...credit, credited_invoice_id: invoice.id }, id);
 }
 
 /** A new credit note for all that is left, or the latest one if they already cover the invoice. */
@@ -38,12 +44,14 @@ function insertReplacement(books: Books, invoice: BillingDocument): Promise<Bill
 export class CreditNotesService {
   constructor(private readonly books: BooksService) {}
 
-  create(owner: Owner, id: string, portion?: Portion): Promise<BillingDocument> {
+  create(owner: Owner, id: string, request: CreditRequest): Promise<BillingDocument> {
     return this.books.open(owner, async (books) => {
+      const earlier = await earlierPart(books, request.id, { credited_invoice_id: id });
+      if (earlier) return earlier;
       const invoice = await books.get(id);
       // On an invoice that is fully credited, "more than is left" is the clearer refusal.
       if (invoice.credited_cents === 0) requireAllowed('credit', invoice, books.today);
-      return insertCreditNote(books, invoice, portion);
+      return insertCreditNote(books, invoice, request);
     });
   }
 

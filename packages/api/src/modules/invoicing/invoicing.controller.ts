@@ -2,11 +2,12 @@ import { Body, Controller, Post } from '@nestjs/common';
 import {
   correctionSchema,
   creditRequestSchema,
+  depositRequestSchema,
   documentSchema,
-  portionSchema,
   type BillingDocument,
   type Correction,
-  type Portion,
+  type CreditRequest,
+  type DepositRequest,
 } from '@saybill/shared';
 import { CurrentOwner, IdParam, Returns, type Owner } from '../../common/index.ts';
 import { CreditNotesService } from './credit-notes.service.ts';
@@ -31,9 +32,9 @@ export class InvoicingController {
   deposit(
     @CurrentOwner() owner: Owner,
     @IdParam() id: string,
-    @Body({ schema: portionSchema }) portion: Portion,
+    @Body({ schema: depositRequestSchema }) request: DepositRequest,
   ): Promise<BillingDocument> {
-    return this.quotes.deposit(owner, id, portion);
+    return this.quotes.deposit(owner, id, request);
   }
 
   @Post('credit-note')
@@ -41,9 +42,9 @@ export class InvoicingController {
   credit(
     @CurrentOwner() owner: Owner,
     @IdParam() id: string,
-    @Body({ schema: creditRequestSchema }) portion?: Portion,
+    @Body({ schema: creditRequestSchema }) request: CreditRequest,
   ): Promise<BillingDocument> {
-    return this.creditNotes.create(owner, id, portion);
+    return this.creditNotes.create(owner, id, request);
   }
 
   @Post('correct')

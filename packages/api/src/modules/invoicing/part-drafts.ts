@@ -8,12 +8,27 @@ import {
   type BillingDocument,
   type Portion,
 } from '@saybill/shared';
+import type { FindOptionsWhere } from 'typeorm';
 import { ApiError } from '../../common/index.ts';
 import type { Books } from '../documents/books.ts';
 import { copyOf } from '../documents/copies.ts';
+import { DocumentEntity } from '../documents/document.entity.ts';
 import type { DraftContent } from '../documents/draft-writes.ts';
 import { partiesOf } from '../documents/parties.ts';
 import { leftOf, partTooLarge } from '../documents/parts.ts';
+import { conflict } from '../documents/refusals.ts';
+
+/** The deposit or credit note that a request with this id has already made, if any. */
+export async function earlierPart(
+  books: Books,
+  id: string | undefined,
+  links: FindOptionsWhere<DocumentEntity>,
+): Promise<BillingDocument | null> {
+  if (!id || !(await books.manager.existsBy(DocumentEntity, { id }))) return null;
+  const [earlier] = await books.rows({ id, ...links });
+  if (!earlier) throw conflict('id_taken');
+  return books.get(id);
+}
 
 /** A deposit on a quote, or a credit on an invoice. With no portion it takes all that is left. */
 export async function partOf(

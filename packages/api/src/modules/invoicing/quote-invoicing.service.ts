@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { BillingDocument, Portion } from '@saybill/shared';
+import type { BillingDocument, DepositRequest } from '@saybill/shared';
 import type { Owner } from '../../common/index.ts';
 import { BooksService } from '../documents/books.service.ts';
 import type { Books } from '../documents/books.ts';
@@ -7,7 +7,7 @@ import { copyOf } from '../documents/copies.ts';
 import { insertDraft } from '../documents/draft-writes.ts';
 import { conflict, requireAllowed } from '../documents/refusals.ts';
 import { insertFinalInvoice } from './final-invoice.ts';
-import { partOf } from './part-drafts.ts';
+import { earlierPart, partOf } from './part-drafts.ts';
 
 async function quoteFor(
   action: 'convert' | 'deposit',
@@ -33,11 +33,15 @@ async function hasPendingDeposit(books: Books, quoteId: string): Promise<boolean
 export class QuoteInvoicingService {
   constructor(private readonly books: BooksService) {}
 
-  deposit(owner: Owner, id: string, portion: Portion): Promise<BillingDocument> {
+  deposit(owner: Owner, id: string, request: DepositRequest): Promise<BillingDocument> {
+    const { id: depositId, ...portion } = request;
+    const links = { is_deposit: true, source_quote_id: id };
     return this.books.open(owner, async (books) => {
+      const earlier = await earlierPart(books, depositId, links);
+      if (earlier) return earlier;
       const quote = await quoteFor('deposit', books, id);
       const deposit = await partOf(books, quote, portion);
-      return insertDraft(books, { ...deposit, is_deposit: true, source_quote_id: id });
+      return insertDraft(books, { ...deposit, ...links }, depositId);
     });
   }
 

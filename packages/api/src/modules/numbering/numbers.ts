@@ -1,7 +1,8 @@
-import { formatNumber, searchKey, yearOf, type BillingDocument } from '@saybill/shared';
+import { formatNumber, relatedAs, searchKey, yearOf, type BillingDocument } from '@saybill/shared';
 import type { Books } from '../documents/books.ts';
 import { DocumentPdfEntity } from '../documents/document-pdf.entity.ts';
 import { refreshDeductions } from '../documents/draft-writes.ts';
+import { paidEarlier } from '../documents/earlier-versions.ts';
 import { partiesOf } from '../documents/parties.ts';
 import { hasAttempt } from './attempts.ts';
 import { requireComplete, requireDateInOrder, requireLinksSettled } from './sendable.ts';
@@ -22,8 +23,9 @@ export async function takeNumber(
   const next = series.last_number + 1;
   const number = formatNumber(series.type, series.year, next);
   const search_key = searchKey(`${number} ${parties.buyer?.name}`);
+  const prepaid_cents = await paidEarlier(books, relatedAs('replaces', draft)?.id, draft);
   await setLastNumber(books, series, next);
-  await books.revise(draft, { number, search_key, ...parties }, options);
+  await books.revise(draft, { number, search_key, prepaid_cents, ...parties }, options);
 }
 
 /** Leaves an ordinary draft, unless that would leave a gap or free a number that a client saw. */

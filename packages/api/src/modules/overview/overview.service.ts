@@ -11,12 +11,7 @@ import {
 } from '@saybill/shared';
 import { DataSource } from 'typeorm';
 import type { Owner } from '../../common/index.ts';
-import { jsonArray, MATCHES } from '../documents/document-sql.ts';
-
-// Deposits that were sent are already counted as owed or received.
-const NOT_YET_INVOICED = `d.total_cents - (
-  SELECT coalesce(sum(total_cents - credited_cents), 0) FROM documents
-  WHERE source_quote_id = d.id AND status <> 'draft')`;
+import { jsonArray, MATCHES, NOT_YET_INVOICED } from '../documents/document-sql.ts';
 
 /** Each figure shares its condition with the list that it opens. */
 const FIGURES = {

@@ -1,10 +1,7 @@
 import { isReversible, relatedAs, type BillingDocument } from '@saybill/shared';
 import type { Books } from '../documents/books.ts';
+import { earlierVersions } from '../documents/earlier-versions.ts';
 import { addPayment, reversePayment } from './balance.ts';
-
-function haveSamePayer(one: BillingDocument, other: BillingDocument): boolean {
-  return one.client_id === other.client_id && one.currency === other.currency;
-}
 
 async function movePayments(books: Books, original: BillingDocument, toId: string): Promise<void> {
   const { id, payments } = original;
@@ -27,10 +24,7 @@ async function movePayments(books: Books, original: BillingDocument, toId: strin
  * so a later correction looks at every earlier version.
  */
 export async function carryPaymentsOver(books: Books, replacement: BillingDocument): Promise<void> {
-  let earlier = relatedAs('replaces', replacement);
-  while (earlier) {
-    const original = await books.get(earlier.id);
-    if (haveSamePayer(original, replacement)) await movePayments(books, original, replacement.id);
-    earlier = relatedAs('replaces', original);
-  }
+  const replacedId = relatedAs('replaces', replacement)?.id;
+  for (const original of await earlierVersions(books, replacedId, replacement))
+    await movePayments(books, original, replacement.id);
 }

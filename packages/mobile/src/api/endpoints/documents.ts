@@ -1,11 +1,12 @@
 import type {
   BillingDocument,
   Correction,
+  CreditRequest,
+  DepositRequest,
   DocumentInput,
   DocumentQuery,
   DocumentSummary,
   Page,
-  Portion,
   StatusEvent,
   StatusRequest,
 } from '@saybill/shared';
@@ -23,9 +24,9 @@ export interface DocumentsApi extends RecordsApi<
   events(id: string): Promise<StatusEvent[]>;
   convert(id: string): Promise<BillingDocument>;
   duplicate(id: string): Promise<BillingDocument>;
-  deposit(id: string, portion: Portion): Promise<BillingDocument>;
+  deposit(id: string, request: DepositRequest): Promise<BillingDocument>;
   /** Without a portion, credits all that is left. */
-  creditNote(id: string, portion?: Portion): Promise<BillingDocument>;
+  creditNote(id: string, request?: CreditRequest): Promise<BillingDocument>;
   correct(id: string): Promise<Correction>;
 }
 
@@ -48,8 +49,7 @@ export function documentsApi(http: Http): DocumentsApi {
     convert: (id) => http('POST', documentPath(id, 'convert')),
     duplicate: (id) => http('POST', documentPath(id, 'duplicate')),
     deposit: (id, data) => http('POST', documentPath(id, 'deposit'), { data }),
-    creditNote: (id, portion) =>
-      http('POST', documentPath(id, 'credit-note'), { data: portion ?? {} }),
+    creditNote: (id, data = {}) => http('POST', documentPath(id, 'credit-note'), { data }),
     correct: (id) => http('POST', documentPath(id, 'correct')),
   };
 }

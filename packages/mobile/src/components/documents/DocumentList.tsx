@@ -10,13 +10,18 @@ interface DocumentListProps {
   /** Scrolls with the rows. */
   header?: ReactElement;
   empty: ReactElement;
+  renderItem?: typeof renderRow;
 }
 
 const renderRow = ({ item }: { item: DocumentSummary }): ReactElement => (
   <DocumentRow document={item} />
 );
 
-export function DocumentList({ filter, ...props }: DocumentListProps): ReactElement {
+export function DocumentList({
+  filter,
+  renderItem = renderRow,
+  ...props
+}: DocumentListProps): ReactElement {
   const { t } = useTranslation('documents');
   const documents = useDocuments(filter);
   return (
@@ -25,7 +30,7 @@ export function DocumentList({ filter, ...props }: DocumentListProps): ReactElem
       newestFirst
       testID="document-list"
       list={documents}
-      renderItem={renderRow}
+      renderItem={renderItem}
       filterKey={JSON.stringify(filter)}
       loadingLabel={t('loading')}
     />

@@ -10,28 +10,38 @@ import { openDocument } from './links';
 import { useStatusLook } from './StatusChip';
 import { useDocumentName } from './useDocumentName';
 
+interface DocumentRowProps {
+  document: DocumentSummary;
+  /** The part of the total that this list is about. */
+  cents?: number;
+}
+
 export const DocumentRow = memo(function DocumentRow({
   document,
-}: {
-  document: DocumentSummary;
-}): ReactElement {
+  cents = document.total_cents,
+}: DocumentRowProps): ReactElement {
   const { t } = useTranslation('documents');
   const format = useFormat();
   const { kind, client } = useDocumentName(document);
   const status = useStatusLook(document);
   const syncLabel = useSyncLabel(document.id);
-  const total = format.money(document.total_cents, document.currency);
+  const money = (part: number): string => format.money(part, document.currency);
+  const amount = money(cents);
   const day = format.day(document.issue_date);
-  const balance =
-    isOwed(document) && document.balance_cents < document.total_cents
-      ? t('balance', { amount: format.money(document.balance_cents, document.currency) })
-      : null;
+
+  function remarkOnAmount(): string | null {
+    const { total_cents, balance_cents } = document;
+    if (cents !== total_cents) return t('outOf', { amount: money(total_cents) });
+    const isPartPaid = isOwed(document) && balance_cents < total_cents;
+    return isPartPaid ? t('balance', { amount: money(balance_cents) }) : null;
+  }
+  const remark = remarkOnAmount();
 
   return (
     <Card
       testID="document-row"
       stripe={status.needsAttention ? status.tone : undefined}
-      label={[kind, document.number, client, status.label, total, balance, day, syncLabel]
+      label={[kind, document.number, client, status.label, amount, remark, day, syncLabel]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openDocument(document.id)}
@@ -48,16 +58,16 @@ export const DocumentRow = memo(function DocumentRow({
             {client}
           </Text>
           <Text variant="strong" tabular>
-            {total}
+            {amount}
           </Text>
         </Row>
         <Row wrap gap="none" justify="space-between" style={styles.spread}>
           <Text variant="caption" color="secondary">
             {[kind, document.number].filter(Boolean).join(' · ')}
           </Text>
-          {balance ? (
+          {remark ? (
             <Text variant="caption" color="secondary" tabular>
-              {balance}
+              {remark}
             </Text>
           ) : null}
         </Row>

@@ -1,14 +1,15 @@
-import { documentQuerySchema } from '@saybill/shared';
+import { countedCents, documentQuerySchema } from '@saybill/shared';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, EmptyState, Row, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { DocumentList } from './DocumentList';
+import { DocumentRow } from './DocumentRow';
 
 const selectionSchema = documentQuerySchema.omit({ cursor: true, limit: true, full: true });
 
-/** The documents behind one of the overview's figures. */
+/** The documents behind one of the overview's figures, each with its share of that figure. */
 export function SelectionScreen(): ReactElement {
   const { t } = useTranslation('documents');
   const format = useFormat();
@@ -20,6 +21,9 @@ export function SelectionScreen(): ReactElement {
     <Screen title={status ? t(`filters.statuses.${status}`) : t('title')} scroll={false}>
       <DocumentList
         filter={filter}
+        renderItem={({ item }) => (
+          <DocumentRow document={item} cents={countedCents(item, filter)} />
+        )}
         header={
           <Row wrap gap="sm">
             <Chip label={t(`filters.types.${type ?? 'all'}`)} />

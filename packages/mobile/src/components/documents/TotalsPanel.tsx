@@ -24,13 +24,13 @@ export function TotalsPanel({
   const { t } = useTranslation(['documents', 'common']);
   const format = useFormat();
   const money = (cents: number): string => format.money(cents, currency);
-  const rates = vatRegime === 'standard' ? totals.vat_breakdown : [];
+  const chargesVat = vatRegime === 'standard';
+  const rates = chargesVat ? totals.vat_breakdown : [];
+  const isReduced = totals.discount_cents > 0 || deductions.length > 0;
 
   return (
     <Column gap="sm" testID="totals">
-      {(totals.discount_cents > 0 || deductions.length > 0) && (
-        <AmountRow label={t('totals.lines')} amount={money(totals.lines_cents)} />
-      )}
+      {isReduced && <AmountRow label={t('totals.lines')} amount={money(totals.lines_cents)} />}
       {totals.discount_cents > 0 && (
         <AmountRow
           label={
@@ -49,7 +49,13 @@ export function TotalsPanel({
           amount={money(-sum(deposit.rates.map((rate) => rate.net_cents)))}
         />
       ))}
-      <AmountRow testID="total-ht" label={t('totals.net')} amount={money(totals.subtotal_cents)} />
+      {chargesVat && (
+        <AmountRow
+          testID="total-ht"
+          label={t('totals.net')}
+          amount={money(totals.subtotal_cents)}
+        />
+      )}
       {rates.map((rate) => (
         <AmountRow
           key={rate.vat_bp}
@@ -61,19 +67,15 @@ export function TotalsPanel({
           amount={money(rate.vat_cents)}
         />
       ))}
-      {rates.length === 0 && (
-        <AmountRow
-          testID="total-vat"
-          label={t('totals.vat')}
-          detail={vatRegime === 'standard' ? undefined : t(`common:vatRegimes.${vatRegime}`)}
-          amount={money(totals.vat_cents)}
-        />
+      {chargesVat && rates.length === 0 && (
+        <AmountRow testID="total-vat" label={t('totals.vat')} amount={money(totals.vat_cents)} />
       )}
-      <Divider />
+      {(chargesVat || isReduced) && <Divider />}
       <AmountRow
         closing
         testID="total-ttc"
-        label={t('totals.gross')}
+        label={t(chargesVat ? 'totals.gross' : 'totals.total')}
+        detail={chargesVat ? undefined : t(`common:vatRegimes.${vatRegime}`)}
         amount={money(totals.total_cents)}
       />
     </Column>

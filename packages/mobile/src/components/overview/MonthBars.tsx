@@ -34,7 +34,7 @@ export function MonthBars({ months, currency, selected, onSelect }: MonthBarsPro
           onPress={() => onSelect(index)}
           style={styles.month}
         >
-          <View style={[styles.track, index === selected && styles.selectedTrack]}>
+          <View style={styles.track}>
             <View
               style={[
                 styles.bar,
@@ -67,7 +67,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: space.xs,
     backgroundColor: colors.page,
   },
-  selectedTrack: { backgroundColor: colors.accentTint },
-  bar: { borderRadius: space.xs, backgroundColor: colors.accent },
+  // A month with nothing in it keeps a sliver, which shows that it is the selected one.
+  bar: { minHeight: 2, borderRadius: space.xs, backgroundColor: colors.accent },
   faded: { opacity: 0.55 },
 }));

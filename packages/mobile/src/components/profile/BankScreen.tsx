@@ -8,7 +8,7 @@ import { ProfileFormScreen } from './ProfileFormScreen';
 
 export function BankScreen(): ReactElement {
   const { t } = useTranslation('profile', { keyPrefix: 'bank' });
-  const { iban, bic, account_holder, business_name } = useProfile();
+  const { iban, bic, account_holder, legal_name, business_name } = useProfile();
   const form = useZodForm(bankSchema, {
     iban: iban?.match(/.{1,4}/g)?.join(' ') ?? null,
     bic,
@@ -28,7 +28,7 @@ export function BankScreen(): ReactElement {
           optional
           label={t('holder')}
           hint={t('holderHint')}
-          placeholder={business_name}
+          placeholder={legal_name ?? business_name}
         />
       </Card>
       <Notice tone="accent" icon="qr-code-outline" message={t('qrCode')} />

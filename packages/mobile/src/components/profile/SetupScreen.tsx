@@ -11,6 +11,7 @@ import { useLanguage } from '@/i18n';
 import { isCountry } from '@/lib/countries';
 import { BusinessFields } from './BusinessFields';
 import { DefaultsFields } from './DefaultsFields';
+import { HomeCurrencyOffer } from './HomeCurrencyOffer';
 import { setupSchema, suggestedVatRate, typedBusiness, typedDefaults } from './profile-forms';
 import { VatFields } from './VatFields';
 
@@ -58,6 +59,7 @@ export function SetupScreen(): ReactElement {
         <Card>
           <BusinessFields />
         </Card>
+        <HomeCurrencyOffer />
         <Section title={t('vat.title')}>
           <Card>
             <VatFields />

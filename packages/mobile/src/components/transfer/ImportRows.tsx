@@ -98,7 +98,10 @@ function FileRow({ row, name, details, problems }: ImportRow): ReactElement {
             ? t(value ? 'import.badValue' : 'import.noValue', {
                 field: t(`import.fields.${field}`),
                 value,
-                error: t(`validation:${error}`),
+                error:
+                  field === 'vat' && error === 'ambiguous_number'
+                    ? t('import.ambiguousRate')
+                    : t(`validation:${error}`),
               })
             : t('import.extraCells')}
         </Text>

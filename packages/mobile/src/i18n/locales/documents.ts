@@ -5,6 +5,7 @@ const en = {
   loading: 'Loading documents…',
   noClient: 'No client yet',
   balance: '{{amount}} still due',
+  outOf: 'of {{amount}}',
   standing: {
     draft: 'Draft',
     undelivered: 'Not delivered yet',
@@ -67,6 +68,7 @@ const en = {
     vat: 'VAT',
     vatBase: 'on {{net}}',
     gross: 'Total TTC (incl. VAT)',
+    total: 'Total',
     vatAt: 'VAT {{rate}}',
   },
 };
@@ -78,6 +80,7 @@ const fr: typeof en = {
   loading: 'Chargement des documents…',
   noClient: 'Sans client',
   balance: 'Reste dû\u00a0: {{amount}}',
+  outOf: 'sur {{amount}}',
   standing: {
     draft: 'Brouillon',
     undelivered: 'Pas encore remis',
@@ -141,6 +144,7 @@ const fr: typeof en = {
     vat: 'TVA',
     vatBase: 'sur {{net}}',
     gross: 'Total TTC',
+    total: 'Total',
     vatAt: 'TVA {{rate}}',
   },
 };

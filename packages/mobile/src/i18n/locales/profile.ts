@@ -4,6 +4,8 @@ const en = {
     title: 'Business setup',
     intro: 'These details go on your quotes and invoices. You can change them at any time.',
     chooseCountry: 'Choose your country above. It decides the legal wording of your documents.',
+    inEuros: 'Your documents will be in euros.',
+    billIn: 'Bill in {{currency}} instead',
     finish: 'Save and start',
   },
   business: {
@@ -110,6 +112,8 @@ const fr: typeof en = {
       'Ces informations figurent sur vos devis et factures. Vous pourrez les modifier à tout moment.',
     chooseCountry:
       'Choisissez votre pays plus haut. Il détermine les mentions légales de vos documents.',
+    inEuros: 'Vos documents seront en euros.',
+    billIn: 'Facturer plutôt en {{currency}}',
     finish: 'Enregistrer et commencer',
   },
   business: {

@@ -3,7 +3,7 @@ const en = {
     title: 'Export',
     language: 'Spreadsheet language',
     formats: {
-      en: 'Commas, and amounts such as 1250.50',
+      en: 'Commas between columns, and amounts such as 1250.50.',
       fr: 'Semicolons between columns, and amounts such as 1250,50.',
     },
     forAccountant: 'For your accountant',
@@ -106,6 +106,7 @@ const en = {
     more_other: 'And {{count}} more rows.',
     badValue: '{{field}} “{{value}}”: {{error}}',
     noValue: '{{field}}: {{error}}',
+    ambiguousRate: 'A fraction or a percentage? Write it with its sign, such as 20\u00a0%.',
     extraCells: 'This row has more cells than there are columns.',
     nothing: 'Nothing to import',
     skip: {
@@ -136,7 +137,7 @@ const fr: typeof en = {
     language: 'Langue du tableur',
     formats: {
       en: 'Virgules entre les colonnes, montants comme 1250.50.',
-      fr: 'Points-virgules, montants comme 1250,50',
+      fr: 'Points-virgules entre les colonnes, montants comme 1250,50.',
     },
     forAccountant: 'Pour votre comptable',
     periodHelp:
@@ -240,6 +241,7 @@ const fr: typeof en = {
     more_other: 'Et {{count}} autres lignes.',
     badValue: '{{field}} «\u00a0{{value}}\u00a0»\u00a0: {{error}}',
     noValue: '{{field}}\u00a0: {{error}}',
+    ambiguousRate: 'Fraction ou pourcentage\u00a0? Écrivez-le avec son signe, comme 20\u00a0%.',
     extraCells: 'Cette ligne a plus de cellules qu’il n’y a de colonnes.',
     nothing: 'Rien à importer',
     skip: {
