@@ -114,6 +114,14 @@ describe('clients', () => {
     ]);
   });
 
+  test('an address is found under headings with a postal prefix', async () => {
+    const file =
+      '*ContactName,POAddressLine1,POCity,POPostalCode,POCountry\nOak Ltd,1 High St,Bath,BA1 1AA,UK';
+    expect(await imported('clients', file)).toMatchObject([
+      { address: '1 High St\nBath BA1 1AA', country: 'GB' },
+    ]);
+  });
+
   test('a single column keeps its commas', async () => {
     expect(await imported('clients', 'Nom\nDupont, Jean\nRoux')).toMatchObject([
       { name: 'Dupont, Jean' },
