@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, KeyboardAvoidingView, ScrollView } from 'react-native';
+import { Image } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Column, Notice, Text } from '@/components/ui';
+import { AboveKeyboard, Column, FieldScroller, Notice, Text } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { column, makeStyles, space } from '@/theme';
 import mark from '../../../assets/mark.png';
@@ -21,9 +21,9 @@ export function AuthFrame({ title, subtitle, branded, children }: AuthFrameProps
   const isOnline = useOnline();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       <SafeAreaView style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScroller contentContainerStyle={styles.content}>
           <Column gap="sm">
             {branded && <Image aria-hidden source={mark} style={styles.mark} />}
             <Text role="heading" variant={branded ? 'display' : 'title'} align="center">
@@ -37,9 +37,9 @@ export function AuthFrame({ title, subtitle, branded, children }: AuthFrameProps
             {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t('offline')} />}
             {children}
           </Column>
-        </ScrollView>
+        </FieldScroller>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -5,15 +5,18 @@ import { Column, Row, Text, Touchable } from '@/components/ui';
 import { useDraft } from '@/hooks/useDraft';
 import { useFormat } from '@/hooks/useFormat';
 import { selectReading } from '@/stores/draft.store';
+import { useIsCramped } from '@/stores/keyboard.store';
 import { space } from '@/theme';
 
-/** The three totals, always in sight. A tap leads to how they were reached. */
-export function TotalsBar(): ReactElement {
+/** The three totals, in sight unless typing needs the room. A tap leads to their detail. */
+export function TotalsBar(): ReactElement | null {
   const { t } = useTranslation('editor');
   const format = useFormat();
   const { totals, isCounted } = useDraft(selectReading);
   const currency = useDraft((state) => state.draft.currency);
   const show = useDraft((state) => state.show);
+  if (useIsCramped()) return null;
+
   const net = format.money(totals.subtotal_cents, currency);
   const vat = format.money(totals.vat_cents, currency);
   const gross = format.money(totals.total_cents, currency);

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { MoreOnline } from '@/components/sync/MoreOnline';
 import { ErrorState, LoadingState } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -23,6 +23,8 @@ interface RecordListViewProps<Row> {
 
 // FlashList would otherwise keep the old first row in place, and hide a new one above it.
 const UNANCHORED = { disabled: true };
+// The keyboard hides the tabs. A browser would also drop it when a new search scrolls the list.
+const KEYBOARD_DISMISSAL = Platform.OS === 'web' ? 'none' : 'on-drag';
 const rowKey = ({ id }: { id: string }): string => id;
 
 /** A paged list with pull to refresh, and its loading, error, empty and offline states. */
@@ -69,6 +71,7 @@ export function RecordListView<Row extends { id: string }>({
       refreshing={list.isRefreshing}
       maintainVisibleContentPosition={UNANCHORED}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISSAL}
       contentContainerStyle={styles.content}
     />
   );

@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { useDialog } from '@/stores/dialog.store';
 import { makeStyles, radius, shadow, space } from '@/theme';
 import { Button } from './Button';
-import { DialogLayer } from './DialogLayer';
 import { Column } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 /** Shows what `confirm` and `ask` ask. React Native's own alert does nothing in a browser. */
@@ -18,7 +18,7 @@ export function DialogHost(): ReactElement | null {
 
   const { title, message, answers, cancelLabel = t('actions.cancel'), close } = dialog;
   return (
-    <DialogLayer label={title} onDismiss={() => close(null)}>
+    <Overlay label={title} onDismiss={() => close(null)}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.centre}
@@ -40,7 +40,7 @@ export function DialogHost(): ReactElement | null {
           </Column>
         </View>
       </ScrollView>
-    </DialogLayer>
+    </Overlay>
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { makeStyles, radius, space, textStyles } from '@/theme';
+import { useKeptInSight } from './FieldScroller';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -69,8 +70,9 @@ export function FieldFrame({
 }: FieldProps & { focused?: boolean; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const styles = useFieldStyles();
+  const keptInSight = useKeptInSight(focused);
   return (
-    <View style={[styles.field, style]}>
+    <View {...keptInSight} style={[styles.field, style]}>
       {!hideLabel && (
         <View style={styles.labelRow}>
           <Text variant="label" color="secondary" style={styles.label}>

@@ -1,7 +1,10 @@
 import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '@/stores/keyboard.store';
 import { column, makeStyles, size, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
+import { FieldScroller } from './FieldScroller';
 import type { IconButtonProps } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -14,7 +17,7 @@ interface ScreenProps {
   tab?: boolean;
   back?: boolean;
   headerActions?: IconButtonProps[];
-  /** Stays under the header, from edge to edge. */
+  /** Stays under the header, from edge to edge, unless typing needs its room. */
   banner?: ReactNode;
   /** False when the content scrolls by itself, as a list does. It then pads itself too. */
   scroll?: boolean;
@@ -43,27 +46,25 @@ export function Screen({
   const layoutBanner = use(ScreenBannerContext);
   const { bottom } = useSafeAreaInsets();
   const homeBar = tab ? 0 : bottom;
+  const isCramped = useIsCramped();
 
   return (
-    // Android draws from edge to edge and doesn't resize for the keyboard, so it pads like iOS.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-homeBar}
-      style={styles.screen}
-    >
+    <AboveKeyboard homeBar={homeBar} style={styles.screen}>
       <ScreenHeader title={title} back={back} actions={headerActions} />
       {layoutBanner}
-      {banner}
+      {/* Folded rather than removed, since it may hold the sheet that is being typed in. */}
+      <View testID="banner" collapsable={false} style={isCramped && styles.folded}>
+        {banner}
+      </View>
       <View style={styles.body}>
         {scroll ? (
-          <ScrollView
+          <FieldScroller
             ref={scrollRef}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, Boolean(fab) && styles.clearOfFab]}
           >
             {children}
-          </ScrollView>
+          </FieldScroller>
         ) : (
           <View style={styles.fixed}>{children}</View>
         )}
@@ -76,12 +77,13 @@ export function Screen({
       <View style={[Boolean(footer) && styles.footerBar, { paddingBottom: homeBar }]}>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
+  folded: { height: 0, overflow: 'hidden' },
   body: { flex: 1 },
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   clearOfFab: { paddingBottom: size.fabClearance },

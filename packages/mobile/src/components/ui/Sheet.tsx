@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmDiscard } from '@/lib/confirm-discard';
 import { column, makeStyles, radius, space } from '@/theme';
+import { AboveKeyboard } from './AboveKeyboard';
+import { ApartFromScroller, FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { SheetSurface } from './SheetSurface';
 import { Text } from './Text';
 
@@ -51,18 +54,8 @@ function OpenSheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.scrim, { paddingTop: top + space.xl }]}
-      >
+    <Overlay label={title} onDismiss={dismiss}>
+      <AboveKeyboard homeBar={bottom} style={[styles.scrim, { paddingTop: top + space.xl }]}>
         {/* Not a Pressable, which a browser would give the dialog's first focus. */}
         <View
           aria-hidden
@@ -76,16 +69,16 @@ function OpenSheet({
           style={[styles.sheet, !scroll && styles.fill, { paddingBottom: bottom }]}
         >
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>
           ) : (
-            <View style={styles.fill}>{children}</View>
+            <View style={styles.fill}>
+              <ApartFromScroller>{children}</ApartFromScroller>
+            </View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </SheetSurface>
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { space, useTheme } from '@/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 import { Text } from './Text';
@@ -13,6 +13,9 @@ const KEYBOARDS = {
   integer: { inputMode: 'numeric', selectTextOnFocus: true },
   identifier: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
+
+// Android selects everything again at its next layout, so that a digit would replace those before it.
+const WHILE_FOCUSED = Platform.select({ android: { selectTextOnFocus: false } });
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Picks the keypad, capitals and autocorrection. */
@@ -59,10 +62,12 @@ export function TextField({
         readOnly={disabled}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         {...KEYBOARDS[kind]}
         {...input}
+        {...(focused && WHILE_FOCUSED)}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

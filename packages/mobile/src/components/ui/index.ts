@@ -1,5 +1,6 @@
 export { ask, confirm } from '@/stores/dialog.store';
 export { toast } from '@/stores/toast.store';
+export * from './AboveKeyboard';
 export * from './Avatar';
 export * from './Button';
 export * from './Card';
@@ -9,6 +10,7 @@ export * from './DateField';
 export * from './DialogHost';
 export * from './Disclosure';
 export * from './Fab';
+export { FieldScroller } from './FieldScroller';
 export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
