@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { hasCode } from '@/api/api-error';
 import { useLanguage } from '@/i18n';
 import { haptics } from '@/lib/haptics';
@@ -7,6 +7,9 @@ import { deleteRecording, recordingAsUpload } from '@/lib/recording-file';
 import { useAbortable } from './useAbortable';
 import { useApi } from './useApi';
 import { useRecorder, type Meter, type RecorderOutcome, type RecorderPhase } from './useRecorder';
+
+// iOS plays no haptics while it records.
+const BUZZES_AT: RecorderPhase = Platform.OS === 'ios' ? 'starting' : 'recording';
 
 export type DictationNotice =
   | Exclude<RecorderOutcome, { kind: 'speech' }>
@@ -69,7 +72,7 @@ export function useDictation(onTranscript: (text: string) => void): Dictation {
   );
 
   useEffect(() => {
-    if (recorder.phase === 'recording') haptics.heavy();
+    if (recorder.phase === BUZZES_AT) haptics.heavy();
     if (recorder.phase === 'stopping') haptics.light();
   }, [recorder.phase]);
 

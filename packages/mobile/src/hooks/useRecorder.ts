@@ -11,6 +11,7 @@ import {
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { deleteRecording } from '@/lib/recording-file';
+import { stayAwake } from '@/lib/stay-awake';
 
 // The low quality preset records AMR on Android, which speech servers don't take.
 const OPTIONS: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true };
@@ -160,7 +161,9 @@ export function useRecorder(onOutcome: (outcome: RecorderOutcome) => void): Reco
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') interrupt();
     });
+    const letSleep = stayAwake();
     return () => {
+      letSleep();
       clearInterval(ticker);
       subscription.remove();
     };

@@ -1,9 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { impactAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Linking, Platform } from 'react-native';
 import { press, setOnline, settle } from '../support/render';
 import { SAMPLE_TRANSCRIPT } from '../support/samples';
 import { button, field, openApp, type } from './editor-app';
 import { phone } from './native-audio';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 
 const BOX = 'Describe the work';
 const microphone = () => button(/^(Dictate|Stop recording)$/);
@@ -64,6 +75,28 @@ test.each([
 
   expect(field(BOX)).toHaveDisplayValue(`${SAMPLE_TRANSCRIPT} ${SAMPLE_TRANSCRIPT}`);
   expect(new Set(api.calls('ai.transcribe').map(([audio]) => audio.uri)).size).toBe(2);
+});
+
+test('the screen stays awake for just as long as the recording lasts', async () => {
+  jest.mocked(activateKeepAwakeAsync).mockClear();
+  jest.mocked(deactivateKeepAwake).mockClear();
+  await tap();
+  await wait(1000);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  await tap();
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test('the start is felt, on iOS before the microphone silences haptics', async () => {
+  const feltWhile = [];
+  jest.mocked(impactAsync).mockImplementationOnce(async (style) => {
+    feltWhile.push([style, phone.recorder.state]);
+  });
+  await hold(1000);
+
+  expect(feltWhile).toEqual([['heavy', Platform.OS === 'ios' ? 'idle' : 'recording']]);
 });
 
 test('it stops by itself at two minutes, and transcribes once', async () => {
