@@ -1,6 +1,5 @@
 import {
   computeTotals,
-  dayIn,
   resolveSettings,
   type BillingDocument,
   type Client,
@@ -10,6 +9,7 @@ import {
   type Service,
   type ServiceInput,
 } from '@saybill/shared';
+import { todayFor } from '../lib/today';
 
 export interface BuildContext<Stored> {
   profile: Profile;
@@ -82,7 +82,7 @@ export function buildDocument(
   const own = identity(input, context);
   const settings = resolveSettings(input, {
     profile,
-    today: dayIn(profile.time_zone, now),
+    today: todayFor(profile, now),
     stored,
   });
   const lines = input.lines.map((line, position) => ({
@@ -98,6 +98,7 @@ export function buildDocument(
     deductions: stored.deductions,
     pinned_vat: stored.pinned_vat,
     related: stored.related,
+    prepaid_cents: stored.prepaid_cents,
   };
   const draft = { ...BLANK_DRAFT, ...links, ...settings, ...own, type: input.type, lines };
   const { vat_breakdown, subtotal_cents, vat_cents, total_cents } = computeTotals(draft);

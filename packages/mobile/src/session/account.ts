@@ -1,7 +1,8 @@
-import { dayIn, type Day, type Profile } from '@saybill/shared';
+import type { Day, Profile } from '@saybill/shared';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
+import { todayFor } from '../lib/today';
 import { CACHE_FOLDER } from '../offline/copy-layout';
 import type { Device } from '../offline/device';
 import { SyncedRecords } from '../offline/synced-records';
@@ -31,7 +32,7 @@ export class Account {
   }
 
   today(): Day {
-    return dayIn(this.profile.getState().time_zone, this.device.now());
+    return todayFor(this.profile.getState(), this.device.now());
   }
 
   setProfile(profile: Profile): void {
