@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSession } from '@/hooks/useSession';
 import { useFollowLanguageChoice } from '@/i18n';
 import { usePreferences } from '@/stores/preferences.store';
@@ -10,13 +11,14 @@ import { fontAssets } from '@/theme/fonts';
 
 function useIsLookLoaded(): boolean {
   const [hasFonts, fontError] = useFonts(fontAssets);
-  // The icon font is large, so it is fetched early but not waited for.
-  useFonts(Ionicons.font);
+  const [hasIcons, iconError] = useFonts(Ionicons.font);
+  // The icon font is large, so a browser fetches it early but doesn't wait for it.
+  const awaitsIcons = Platform.OS !== 'web' && !hasIcons && iconError === null;
   const [hasPreferences, setHasPreferences] = useState(false);
   useEffect(() => {
     void Promise.resolve(usePreferences.persist.rehydrate()).finally(() => setHasPreferences(true));
   }, []);
-  return hasPreferences && (hasFonts || fontError !== null);
+  return hasPreferences && !awaitsIcons && (hasFonts || fontError !== null);
 }
 
 /** Keeps the splash up until all is ready, then offers only the screens that the session allows. */
