@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { loadDeferredScreens } from './deferredScreen';
 
@@ -11,8 +10,7 @@ const banner = <OfflineBanner />;
 export function SignedInStack(): ReactElement {
   // Another browser tab can switch accounts, and no open form may carry over.
   const { id } = useProfile();
-  const isOnline = useOnline();
-  useEffect(() => void loadDeferredScreens(), [isOnline]);
+  useEffect(() => void loadDeferredScreens(), []);
 
   return (
     <ScreenBannerContext value={banner}>
