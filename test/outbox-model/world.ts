@@ -39,6 +39,7 @@ export class World {
   private readonly shown = new Map<string, string[] | undefined>();
   /** The records that had two authors, which alone may meet a conflict. */
   private readonly contested = new Set<string>();
+  private readonly deletedElsewhere = new Set<string>();
   private form: { kind: RecordKind; record } | undefined;
 
   constructor(
@@ -81,6 +82,9 @@ export class World {
   }
 
   async sync({ faults, killAfter }) {
+    // At its fifth error a change gives way to the next edit, though the server may have applied it.
+    for (const change of this.phone.records.outbox.changes.getState())
+      if (change.faults >= 4) this.contested.add(change.record.id);
     this.network.faults.push(...faults);
     await this.phone.run((records) => records.sync(), killAfter);
     this.network.faults.length = 0;
@@ -102,7 +106,10 @@ export class World {
     const routes = routesOf(this.server, kind);
 
     if (deed === 'delete') {
-      await routes.remove(record.id).then(() => this.forgive(record), unlessConflict);
+      await routes.remove(record.id).then(() => {
+        this.deletedElsewhere.add(record.id);
+        this.forgive(record);
+      }, unlessConflict);
     } else if (deed === 'number' && kind === 'document') {
       await this.server.sending.takeNumber(record.id, {}).catch(unlessConflict);
     } else {
@@ -154,6 +161,11 @@ export class World {
     expect(
       [...this.owed].filter((mark) => !marks.includes(mark)),
       'lost edits',
+    ).toEqual([]);
+
+    expect(
+      stored.filter(({ id }) => this.deletedElsewhere.has(id)),
+      'deleted records that came back',
     ).toEqual([]);
 
     for (const { id, revision } of stored)

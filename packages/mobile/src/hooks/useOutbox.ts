@@ -22,5 +22,5 @@ export function useUnsyncedCount(): number {
 }
 
 export function useRefusedCount(): number {
-  return useOutbox((changes) => changes.filter((change) => change.state === 'refused').length);
+  return useOutbox((changes) => changes.filter((change) => change.refusal).length);
 }

@@ -20,7 +20,7 @@ export function conflictOf({ refusal }: Change): Conflict | undefined {
 /** The change that a record's row reports: the one that needs the user, or else the latest. */
 export function changeFor(changes: readonly Change[], id: string): Change | undefined {
   const own = changes.filter((change) => change.record.id === id);
-  return own.find((change) => change.state === 'refused') ?? own.at(-1);
+  return own.find((change) => change.refusal) ?? own.at(-1);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { ApiError } from '@/api/api-error';
+import { remediesFor } from '@/offline/remedies';
 import { MemoryApi } from '../support/memory-api';
 import { MemoryStorage } from '../support/memory-device';
 import { SAMPLE_LINE } from '../support/samples';
@@ -97,6 +99,63 @@ it('lets other changes past one that makes the server fail, and keeps that one',
   await records.finishSync([draft.id]);
   expect(api.clients.all()).toEqual([]);
   await records.sync();
+  expect(api.clients.all()).toHaveLength(1);
+});
+
+describe('a change that the server always fails on', () => {
+  async function failingClient() {
+    const records = await openRecords(api);
+    const client = await records.save('client', { name: 'Roux' });
+    api.failNext('clients.create', 500, { times: 5 });
+    for (let attempt = 1; attempt <= 5; attempt++) {
+      expect(refusals(records)).toEqual([undefined]);
+      await expect(records.sync()).rejects.toMatchObject({ code: 'internal' });
+    }
+    return { records, client, change: records.outbox.changes.getState()[0] };
+  }
+
+  it('is put to the user, and still syncs by itself once the server is mended', async () => {
+    const { records, change } = await failingClient();
+    expect(refusals(records)).toEqual(['internal']);
+    expect(remediesFor(change)).toEqual(['fix', 'retry', 'discard']);
+
+    await records.sync();
+    expect(api.clients.all()).toHaveLength(1);
+    expect(refusals(records)).toEqual([]);
+  });
+
+  it('gives way to its fix', async () => {
+    const { records, client } = await failingClient();
+    await records.save('client', { ...client, name: 'Roux & Fils' });
+    await records.sync();
+
+    expect(api.clients.all()).toMatchObject([{ name: 'Roux & Fils', revision: 1 }]);
+  });
+
+  it('stays discarded, even if it was being tried again just then', async () => {
+    const { records, change } = await failingClient();
+    api.answer('clients.create', async () => {
+      await records.outbox.discard(change);
+      throw new ApiError('internal', { status: 500 });
+    });
+    await expect(records.sync()).rejects.toMatchObject({ code: 'internal' });
+
+    expect(refusals(records)).toEqual([]);
+  });
+});
+
+it('does not sync a save that it reported as failed, though iOS keeps it in memory', async () => {
+  const storage = new MemoryStorage();
+  const records = await openRecords(api, { storage });
+  jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
+    storage.items.set(key, value);
+    throw new Error('Failed to write manifest file.');
+  });
+  const save = () => records.save('client', { name: 'Roux' });
+  await expect(save()).rejects.toMatchObject({ code: 'storage_full' });
+  await save();
+  await records.sync();
+
   expect(api.clients.all()).toHaveLength(1);
 });
 

@@ -27,11 +27,12 @@ export function useChangeStatus(): (change: Change) => ChangeStatus {
       return { tone: 'warning', icon: 'cloud-upload-outline', label: t('waiting'), explanation };
     }
     const conflict = conflictOf(change);
+    const reason = change.state === 'failing' ? t('failing') : t(`errors:${refusal.code}`);
     return {
       tone: 'danger',
       icon: 'alert-circle',
       label: t(input ? 'notSynced' : 'notDeleted'),
-      explanation: conflict ? t(`conflicts.${conflict}`) : t(`errors:${refusal.code}`),
+      explanation: conflict ? t(`conflicts.${conflict}`) : reason,
     };
   };
 }

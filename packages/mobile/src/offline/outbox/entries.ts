@@ -40,9 +40,15 @@ export interface ChangeRequest<Kind extends RecordKind = RecordKind> {
 
 export interface Change<Kind extends RecordKind = RecordKind>
   extends Envelope, ChangeRequest<Kind> {
-  /** A change that was `tried` may have reached the server, so it is repeated as it is. */
-  state: 'queued' | 'tried' | 'refused';
+  /**
+   * A change that was `tried` may have reached the server, so it is repeated as it is. So is one
+   * that keeps `failing`, but the user may fix or discard that one as if it were `refused`.
+   */
+  state: 'queued' | 'tried' | 'failing' | 'refused';
+  /** Why it needs the user, if it does. */
   refusal?: Refusal;
+  /** How often the server has answered it with an error of its own. */
+  faults?: number;
 }
 
 /** What is left of a change that was applied, folded into a later one, or discarded. */

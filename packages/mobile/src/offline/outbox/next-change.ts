@@ -5,7 +5,7 @@ export function waitsFor(change: Change, other: Change): boolean {
   const { client_id, lines } = change.input;
   if (other.record.id === client_id) return true;
   // A line only remembers which service it came from, and is as good without.
-  return other.state !== 'refused' && lines.some((line) => line.service_id === other.record.id);
+  return !other.refusal && lines.some((line) => line.service_id === other.record.id);
 }
 
 /**

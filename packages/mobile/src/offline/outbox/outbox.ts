@@ -20,6 +20,10 @@ import { nextChange } from './next-change';
 export const OUTBOX_FOLDER = 'outbox/';
 /** A form left open for longer than this many saves meets a conflict instead of its receipt. */
 const KEPT_RECEIPTS = 100;
+/** After this many server errors, the cause is more likely the change than a bad moment. */
+const FAULTS_BEFORE_ASKING = 5;
+
+const nameOf = (ticket: number): string => `${OUTBOX_FOLDER}${ticket}`;
 
 export interface Attempt {
   change: Change;
@@ -55,7 +59,14 @@ export class Outbox {
     return this.inTurn(async () => {
       await this.read();
       const positions = [...this.entries.values()].map((entry) => entry.position);
-      return this.queue(request, ticketFrom(this.newId()), Math.max(0, ...positions) + 1);
+      const ticket = ticketFrom(this.newId());
+      try {
+        return await this.queue(request, ticket, Math.max(0, ...positions) + 1);
+      } catch (error) {
+        // iOS goes on serving a short value that it failed to write, which would then sync.
+        await this.storage.remove(nameOf(ticket)).catch(() => undefined);
+        throw error;
+      }
     });
   }
 
@@ -94,13 +105,27 @@ export class Outbox {
   }
 
   refuse(change: Change, refusal: Refusal): Promise<void> {
-    return this.inTurn(() => this.write({ ...change, state: 'refused', refusal }));
+    return this.amend(change, { state: 'refused', refusal });
+  }
+
+  countFault(change: Change): Promise<void> {
+    const faults = (change.faults ?? 0) + 1;
+    if (faults < FAULTS_BEFORE_ASKING) return this.amend(change, { faults });
+    return this.amend(change, { faults, state: 'failing', refusal: { code: 'internal' } });
   }
 
   settle(change: Change, leadsTo: number | null): Promise<void> {
     return this.inTurn(async () => {
       await this.write(receiptFor(change, leadsTo));
       await this.dropOldReceipts();
+    });
+  }
+
+  /** Records how an attempt ended, unless the user fixed or discarded the change meanwhile. */
+  private amend({ ticket }: Change, news: Partial<Change>): Promise<void> {
+    return this.inTurn(async () => {
+      const entry = this.entries.get(ticket);
+      if (entry && entry.state !== 'settled') await this.write({ ...entry, ...news });
     });
   }
 
@@ -143,7 +168,7 @@ export class Outbox {
     const old = this.receipts
       .slice(0, -KEPT_RECEIPTS)
       .filter((receipt) => !pending.has(receipt.record_id));
-    await this.storage.remove(...old.map(({ ticket }) => `${OUTBOX_FOLDER}${ticket}`));
+    await this.storage.remove(...old.map(({ ticket }) => nameOf(ticket)));
     for (const { ticket } of old) this.entries.delete(ticket);
   }
 
@@ -162,7 +187,7 @@ export class Outbox {
   }
 
   private async write(entry: Entry): Promise<void> {
-    await this.storage.write(`${OUTBOX_FOLDER}${entry.ticket}`, entry);
+    await this.storage.write(nameOf(entry.ticket), entry);
     this.entries.set(entry.ticket, entry);
     this.publish();
   }

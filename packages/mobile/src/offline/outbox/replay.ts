@@ -69,7 +69,10 @@ async function deliver(
     await learn(kind, record.id, outcome.record);
     await outbox.settle(change, outcome.revision);
   } catch (error) {
-    if (!(error instanceof ApiError && isRefusal(error))) throw error;
+    if (!(error instanceof ApiError && isRefusal(error))) {
+      if (hasCode(error, 'internal')) await outbox.countFault(change);
+      throw error;
+    }
     if (error.code === 'not_found') await learn(kind, record.id, null);
     if (error.current) await learn(kind, record.id, error.current as Records[RecordKind]);
     await outbox.refuse(change, { code: error.code, fields: error.fields });
