@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Account } from '@/session/account';
 import {
   createUnfinishedStore,
   type UnfinishedState,
@@ -8,10 +9,11 @@ import {
 import { useAccount } from './useAccount';
 import { useAccountStorage, type WorkStorage } from './useAccountStorage';
 
-const storesByAccount = new WeakMap<object, UnfinishedStore>();
+const storesByAccount = new WeakMap<Account, UnfinishedStore>();
 
-function storeOf(account: object, storage: WorkStorage): UnfinishedStore {
-  const store = storesByAccount.get(account) ?? createUnfinishedStore(storage);
+function storeOf(account: Account, storage: WorkStorage): UnfinishedStore {
+  const store =
+    storesByAccount.get(account) ?? createUnfinishedStore(storage, account.device.newId);
   storesByAccount.set(account, store);
   return store;
 }

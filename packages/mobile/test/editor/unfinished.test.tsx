@@ -92,8 +92,11 @@ test('discarding what is offered asks first', async () => {
 });
 
 test('work stored in the first format still opens', async () => {
-  const key = `saybill/${SAMPLE_PROFILE.id}/work/unfinished-work`;
-  await openApp('/', { storage: new MemoryStorage(new Map([[key, JSON.stringify(firstFormat)]])) });
+  const items = Object.entries(firstFormat).map(([name, piece]) => [
+    `saybill/${SAMPLE_PROFILE.id}/work/${name}`,
+    JSON.stringify(piece),
+  ]);
+  await openApp('/', { storage: new MemoryStorage(new Map(items)) });
 
   expect(screen.getByText('Replace the kitchen t')).toBeOnTheScreen();
   await press(/^Continue your unsaved quote/);
