@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { listLocally, mergeRows } from '@/offline/local-lists';
 import { pendingRecords } from '@/offline/pending-view';
 import { routesOf, type Filters, type RecordKind, type Rows } from '@/offline/record-kinds';
+import { catchUpWith } from '@/session/account-queries';
 import { queryKeys } from '@/session/query-cache';
 import { useAccount } from './useAccount';
 import { useDebounced } from './useDebounced';
@@ -36,7 +37,8 @@ export function useRecordList<Kind extends RecordKind>(
   kind: Kind,
   typedFilter: Filters[Kind],
 ): RecordList<Rows[Kind]> {
-  const { api, queries, records } = useAccount();
+  const account = useAccount();
+  const { api, queries, records } = account;
   const filter = useSettledFilter(typedFilter);
   const isOnline = useOnline();
   const today = useToday();
@@ -45,8 +47,12 @@ export function useRecordList<Kind extends RecordKind>(
 
   const query = useInfiniteQuery({
     queryKey: queryKeys.list(kind, filter),
-    queryFn: ({ pageParam, signal }) =>
-      routesOf(api, kind).list({ ...filter, cursor: pageParam }, { signal }),
+    queryFn: async ({ pageParam, signal }) => {
+      const request = { ...filter, cursor: pageParam };
+      const page = await routesOf(api, kind).list(request, { signal });
+      catchUpWith(account, kind, page.items, !Object.values(request).some(Boolean));
+      return page;
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor,
   });

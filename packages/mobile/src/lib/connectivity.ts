@@ -52,9 +52,9 @@ export function watchConnectivity(): void {
       if (isConnected === false) {
         stopProbing();
         setOnline(false);
-      } else if (isInternetReachable === false || !onlineManager.isOnline()) {
+      } else if (isInternetReachable !== true || !onlineManager.isOnline()) {
         // On Android, NetInfo also passes on the system's opinion of the internet at large,
-        // whatever it is configured with. So its news is checked before it is believed.
+        // whatever it is configured with. So the server is asked whenever there is doubt.
         void probeServer();
       }
     }),

@@ -11,7 +11,7 @@ import {
   type Shelves,
 } from './copy-layout';
 import { takeTurns } from './in-turn';
-import type { RecordKind, Records } from './record-kinds';
+import type { RecordKind, Records, Rows } from './record-kinds';
 
 /** Below this many characters, halving the copy frees too little to be worth another try. */
 const SMALLEST_BUDGET = 20_000;
@@ -21,7 +21,7 @@ export interface Download<Item> {
   isComplete: boolean;
 }
 
-function isOlder(record: Records[RecordKind], known: Records[RecordKind]): boolean {
+export function isOlder(record: Rows[RecordKind], known: Rows[RecordKind]): boolean {
   // A payment or a change of status leaves the revision alone.
   if (record.revision === known.revision) return record.updated_at < known.updated_at;
   return record.revision < known.revision;

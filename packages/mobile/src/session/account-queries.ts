@@ -2,7 +2,8 @@ import { LIMITS, logoSchema, type Profile } from '@saybill/shared';
 import type { QueryObserverOptions } from '@tanstack/react-query';
 import { z } from 'zod';
 import { CACHE_FOLDER } from '../offline/copy-layout';
-import type { RecordKind } from '../offline/record-kinds';
+import { isOlder } from '../offline/offline-copy';
+import type { RecordKind, Rows } from '../offline/record-kinds';
 import type { Account } from './account';
 import { queryKeys } from './query-cache';
 
@@ -36,6 +37,34 @@ export function offlineCopyQuery(account: Account, kind: RecordKind): QueryObser
     refetchOnReconnect: true,
     refetchInterval: (query) => (query.state.status === 'error' ? MINUTE_MS : 5 * freshForMs()),
   };
+}
+
+/**
+ * Refreshes the offline copy at once when the server lists something newer, so that what the user
+ * has seen does not vanish with the connection. `isTopOfList` says that the copy should hold them all.
+ */
+export function catchUpWith(
+  { queries, records: { copy } }: Account,
+  kind: RecordKind,
+  rows: readonly Rows[RecordKind][],
+  isTopOfList: boolean,
+): void {
+  const refresh = (stale: RecordKind): void =>
+    void queries.invalidateQueries(
+      { queryKey: queryKeys.offlineCopy(stale) },
+      { cancelRefetch: false },
+    );
+
+  const { records, isComplete } = copy.shelf(kind);
+  const isBehind = rows.some((row) => {
+    const known = records.get(row.id);
+    return known ? isOlder(known, row) : isComplete || isTopOfList;
+  });
+  if (isBehind) refresh(kind);
+
+  const clients = copy.shelf('client').records;
+  if (rows.some((row) => 'client_id' in row && row.client_id && !clients.has(row.client_id)))
+    refresh('client');
 }
 
 /** A logo's data URI. The current logo is kept on the device, so that drafts print it offline. */

@@ -124,7 +124,8 @@ export class Session {
       const { account } = this.current;
       const expired = ending === 'expired';
       this.release();
-      await this.device.storage.multiRemove([SESSION_KEY]);
+      // On a full iPhone this rejects, and takes effect once the wipe below has made room.
+      await this.device.storage.multiRemove([SESSION_KEY]).catch(() => undefined);
       this.state.setState(({ email }) => ({
         phase: 'closed',
         email: expired ? email : null,

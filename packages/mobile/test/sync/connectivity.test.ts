@@ -50,3 +50,9 @@ it('is online on a network that reaches our server but not the internet', async 
   await netInfoReports(true, false);
   expect(onlineManager.isOnline()).toBe(true);
 });
+
+it('does not wait for NetInfo to give up before it asks a silent server', async () => {
+  jest.mocked(axios.head).mockRejectedValue(new Error('timeout'));
+  await netInfoReports(true, null);
+  expect(onlineManager.isOnline()).toBe(false);
+});

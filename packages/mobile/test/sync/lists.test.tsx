@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { useClients, useDeleteClient, useFindClients } from '@/hooks/useClients';
+import { useAllClients, useClients, useDeleteClient, useFindClients } from '@/hooks/useClients';
 import { useDocument, useDocuments, useSaveDocument } from '@/hooks/useDocuments';
 import { MemoryApi } from '../support/memory-api';
 import { createHarness, setOnline, settle } from '../support/render';
@@ -85,6 +85,27 @@ it('shows what another phone did on coming to the foreground', async () => {
   await waitFor(() =>
     expect(result.current).toMatchObject([{ status: 'paid' }, { status: 'paid' }]),
   );
+});
+
+it('keeps offline the draft and client that it has just seen another phone add', async () => {
+  const { api, result, rerender } = await mount(
+    ({ id }) => ({
+      rows: useDocuments().items,
+      draft: useDocument(id).data,
+      clients: useAllClients(),
+    }),
+    {},
+  );
+  act(() => focusManager.setFocused(false));
+  const client = api.addClient();
+  const draft = api.addDocument({ client_id: client.id });
+  act(() => focusManager.setFocused(true));
+  await waitFor(() => expect(result.current.rows).toHaveLength(1));
+  await settle();
+
+  await setOnline(false);
+  rerender({ id: draft.id });
+  expect(result.current).toEqual({ rows: [draft], draft, clients: [client] });
 });
 
 it('reports a failure only when it has nothing to show', async () => {

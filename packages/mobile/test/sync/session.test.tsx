@@ -79,6 +79,18 @@ it('wipes the cache and files on signing out, and shows the next account nothing
   expect(stored()).toContain('"Unsynced"');
 });
 
+it('signs out of an iPhone that is too full to record a removal', async () => {
+  const { storage, result, stored } = await withUnsyncedClient();
+  jest.spyOn(storage, 'multiRemove').mockImplementationOnce(async ([key]) => {
+    storage.items.delete(key);
+    throw new Error('Failed to write manifest file.');
+  });
+  await act(() => result.current.signOut());
+
+  expect(result.current.status).toBe('signed_out');
+  expect(stored()).not.toContain('"Synced"');
+});
+
 it('leaves nothing on the device once the account is deleted', async () => {
   const { api, storage, result, removeFiles } = await withUnsyncedClient();
   await expect(result.current.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
