@@ -50,7 +50,7 @@ function readItem(item: string): AnsweredLine {
 }
 
 function readNote(note: string): { client: string | null; items: string[] } {
-  const [said = '', named, introduced] = CLIENT.exec(note) ?? [];
+  const [said = '', named, introduced] = CLIENT.exec(note.replace(TERMS, '')) ?? [];
   const items: string[] = [];
   for (const part of note.replace(said, '').replace(TERMS, '').split(BETWEEN_ITEMS)) {
     const item = joinWords(part);

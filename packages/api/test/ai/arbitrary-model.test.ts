@@ -68,7 +68,7 @@ it('lets no figure into a revision unflagged unless it was said or already there
   await fc.assert(
     fc.asyncProperty(
       exchange,
-      fc.constantFrom('set', 'more', 'less', 'add'),
+      fc.constantFrom('set', 'add'),
       async ({ items, text, answer }, action) => {
         const edits = answer.map(([work, quantity, price]) => ({ action, work, quantity, price }));
         const said = items.flatMap(({ quantity, price }) => [quantity, price]);

@@ -210,3 +210,31 @@ describe("the client's name", () => {
     expect([draft.client.name, reasons(draft)]).toEqual([name, flags]);
   });
 });
+
+describe('second thoughts', () => {
+  const answer = [
+    ['Fan', 1, 140],
+    ['Doorbell', 1, 80],
+  ];
+
+  it('drop a line that was taken back, and point out its price', async () => {
+    const draft = await drafted('fan 140, doorbell 80, oh actually scrap the doorbell', answer);
+    expect([draft.lines.length, reasons(draft)]).toEqual([1, ['lines: unused_price']]);
+  });
+
+  it('only flag a line that may have been', async () => {
+    const draft = await drafted('fan 140, doorbell 80, remove the doorbell', answer);
+    expect(draft.lines.map(reasons)).toEqual([[], ['unit_price: unclear']]);
+  });
+});
+
+it('accepts a stated total that adds up, and flags it as a line', async () => {
+  const text = 'Painting 3 days at 250, paint 50, total 800';
+  const answer = [
+    ['Painting', 3, 250],
+    ['Paint', 1, 50],
+  ];
+  expect((await drafted(text, answer)).uncertain).toEqual([]);
+  const { lines } = await drafted(text, [...answer, ['Total', 1, 800]]);
+  expect(reasons(lines[2])).toEqual(['unit_price: unclear']);
+});

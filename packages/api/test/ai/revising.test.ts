@@ -42,7 +42,7 @@ it.each([
 it.each([
   [
     'an invented figure',
-    'make the painting dearer',
+    'make the painting 280',
     edit('set', 'Painting', 0, 300),
     'unit_price: not_said',
   ],

@@ -7,4 +7,4 @@ export { RemoteLanguageModel } from './models/remote-language-model.ts';
 export { RemoteSpeechModel } from './models/remote-speech-model.ts';
 export type { Speech, SpeechModel } from './models/speech-model.ts';
 export { reviseDraft } from './revising/revise-draft.ts';
-export type { RevisionAnswer } from './revising/revision-question.ts';
+export type { RevisionAnswer } from './revising/edit-schema.ts';

@@ -10,12 +10,12 @@ function oneOf(figures: readonly Figure[], ...always: number[]): z.ZodNumber {
   return z.number().meta({ enum: [...new Set([...always, ...figures.map(shownValue)])] });
 }
 
-export function quantityChoice({ figures }: Reading, unsaid: number): z.ZodNumber {
-  return oneOf(figures.filter(canBeQuantity), unsaid);
+export function quantityChoice({ figures }: Reading, ...unsaid: number[]): z.ZodNumber {
+  return oneOf(figures.filter(canBeQuantity), ...unsaid);
 }
 
-export function priceChoice({ figures }: Reading): z.ZodNumber {
-  return oneOf(figures.filter(canBePrice), 0);
+export function priceChoice({ figures }: Reading, ...unsaid: number[]): z.ZodNumber {
+  return oneOf(figures.filter(canBePrice), ...unsaid);
 }
 
 export function vatChoice({ figures }: Reading): z.ZodNumber {

@@ -118,7 +118,7 @@ export function draftQuestion(
   const line = z.object({
     work: z.string(),
     quantity: quantityChoice(reading, 1),
-    price: priceChoice(reading),
+    price: priceChoice(reading, 0),
   });
   const hasSeveralRates = saidRates(reading).length > 1;
   return {

@@ -40,9 +40,8 @@ function wasCorrected(figure: Figure, { quantity }: Trace, { folded }: Reading):
 function repeatsPrice(figure: Figure, { price, passage }: Trace, { folded }: Reading): boolean {
   return (
     figure.value === price?.value &&
-    tellingWords(folded.slice(price.reach, figure.start)).length === 0 &&
-    tellingWords(folded.slice(figure.reach, passage?.end)).length === 0 &&
-    figure.start > price.start
+    /^,? (?:so|yes|donc|oui) $/.test(folded.slice(price.reach, figure.start)) &&
+    tellingWords(folded.slice(figure.reach, passage?.end)).length === 0
   );
 }
 

@@ -34,7 +34,7 @@ function stem(key: string): string {
 
 /** Whether two words are forms of one: "trim" and "trimming", "taillé" and "taille". */
 export function areAkin(a: string, b: string): boolean {
-  if (a[0] !== b[0]) return false;
+  if (a[0] !== b[0] || a[1] !== b[1]) return false;
   const [shorter = '', longer = ''] = [stem(a), stem(b)].sort((x, y) => x.length - y.length);
   return longer.startsWith(shorter) && (shorter.length > 3 || longer.length - shorter.length < 2);
 }

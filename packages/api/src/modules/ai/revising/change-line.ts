@@ -12,14 +12,11 @@ import {
 import type { Trace } from '../drafting/traces.ts';
 import { includesVat, toBasisPoints } from '../drafting/vat.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { pattern, type Span } from '../reading/spans.ts';
+import type { Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
-import type { Edit } from './revision-question.ts';
+import type { Edit } from './edit-schema.ts';
+import { LESS, MORE } from './intents.ts';
 
-const MORE = pattern`\+|\b(?:more|extra|another|additional|add|up|raise|increase
-  |(?:r?ajoute|augmente)[rz]?|(?:de|en) plus|supplementaires?)\b`;
-const LESS = pattern`\b(?:less|fewer|off|down|lower|reduce|cut|remove|moins|reduis
-  |(?:baisse|diminue|enleve|retire)[rz]?)\b`;
 const NEW_VALUE = /\b(?:to|at|a) $/;
 
 /** What the words around a figure say to do with it. */
@@ -31,7 +28,7 @@ function saidAction(figure: Span, { passage }: Trace, { folded }: Reading): Edit
 }
 
 /** An edit's figures, or undefined for those that it leaves alone. */
-export function editedFigures({ line, quantity, price }: Trace): {
+function editedFigures({ line, quantity, price }: Trace): {
   quantity?: number;
   price?: number;
 } {
@@ -136,10 +133,12 @@ export function changeFigures<Line extends AiLine>(
 }
 
 export function rename<Line extends AiLine>(line: Line, name: string, reading: Reading): Line {
-  const known = [...reading.words.map(({ key }) => key), ...keysOf(line.description)];
+  const said = reading.words.map(({ key }) => key);
+  if (!keysOf(name).some((key) => hasKin(key, said))) return line;
+  const known = [...said, ...keysOf(line.description)];
   const isSaid = keysOf(name).every((key) => hasKin(key, known));
   return withFlags(
-    { ...line, description: toDescription(name) || line.description },
+    { ...line, description: toDescription(name) },
     ['description'],
     isSaid ? [] : [flag('description', 'not_said')],
   );

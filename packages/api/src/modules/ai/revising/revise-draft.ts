@@ -2,7 +2,6 @@ import {
   LIMITS,
   type AiLine,
   type AiRevision,
-  type Flag,
   type FlagField,
   type ReviseRequest,
 } from '@saybill/shared';
@@ -14,59 +13,21 @@ import { buildLine, saidUnit, type LineContext } from '../drafting/lines.ts';
 import { mentionedServices } from '../drafting/saved-services.ts';
 import { checkCurrency, checkPeriod } from '../drafting/terms.ts';
 import { traceLines, type Trace } from '../drafting/traces.ts';
-import { saidRates, toBasisPoints } from '../drafting/vat.ts';
+import { toBasisPoints } from '../drafting/vat.ts';
 import type { LanguageModel } from '../models/language-model.ts';
-import { WITHDRAWAL } from '../reading/cues.ts';
-import { quote, readText, type Reading } from '../reading/reading.ts';
+import { readText, type Reading } from '../reading/reading.ts';
 import { changeFigures, rename, withFlags } from './change-line.ts';
-import { revisionQuestion, type Edit } from './revision-question.ts';
+import type { Edit } from './edit-schema.ts';
+import { REMOVAL } from './intents.ts';
+import { reviseVat } from './revise-vat.ts';
+import { revisionQuestion } from './revision-question.ts';
 import { lineLabelled, meantLine, namedLines } from './targets.ts';
 
 type RevisedLine = AiRevision['lines'][number];
 
-const ON_A_LINE = /^(?: (?:de )?(?:vat|tva))? (?:on|for|sur|pour) [^,;.\n]+/;
-
-/** "10 % VAT on the tiles" is those lines' own rate. Any other rate is the document's. */
-function reviseVat(
-  reading: Reading,
-  lines: RevisedLine[],
-): { lines: RevisedLine[]; rate: number | null; flags: Flag[] } {
-  const rates = saidRates(reading).map((figure) => {
-    const end =
-      figure.reach + (ON_A_LINE.exec(reading.folded.slice(figure.reach))?.[0].length ?? 0);
-    const flags = [flag('vat_rate', 'unclear', quote(reading, { start: figure.start, end }))];
-    const named = namedLines(reading, lines, { start: figure.reach, end });
-    return {
-      figure,
-      rate: toBasisPoints(figure.value) / 100,
-      named,
-      flags,
-      isScoped: end > figure.reach,
-    };
-  });
-  const [general, another] = rates.filter(({ named }) => named.length === 0);
-  const isClear = !another && !general?.isScoped && !general?.figure.isAmbiguous;
-  return {
-    rate: general?.rate ?? null,
-    flags: general && !isClear ? general.flags : [],
-    lines: lines.map((line) => {
-      const own = rates.find(({ named }) => named.includes(line));
-      if (!own) return line;
-      return withFlags(
-        { ...line, vat_rate: own.rate },
-        ['vat_rate'],
-        own.named.length > 1 ? own.flags : [],
-      );
-    }),
-  };
-}
-
 /** A removed line can't carry a flag, so one goes only if the request names it and says to. */
 function isAskedToGo(line: AiLine, lines: readonly AiLine[], reading: Reading): boolean {
-  const asks =
-    WITHDRAWAL.test(reading.folded) ||
-    /\b(?:no|not|without|off|out|pas|plus de|sans)\b/.test(reading.folded);
-  return asks && namedLines(reading, lines).includes(line);
+  return REMOVAL.test(reading.folded) && namedLines(reading, lines).includes(line);
 }
 
 function reviseLines(
@@ -134,7 +95,8 @@ export async function reviseDraft(
   const services = mentionedServices(reading, account.services);
   const serviceNames = services.map(({ service }) => service.name);
   const answer = await model.answer(revisionQuestion(reading, draft.lines, serviceNames), signal);
-  const edits = answer.edits
+  const distinct = new Map(answer.edits.map((edit) => [JSON.stringify(edit), edit]));
+  const edits = [...distinct.values()]
     .slice(0, LIMITS.maxLines)
     .map((edit) =>
       withoutRepeatedFigures({ work: '', quantity: 0, price: 0, ...edit }, draft.lines, reading),

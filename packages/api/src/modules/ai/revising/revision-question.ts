@@ -1,24 +1,12 @@
 import type { AiLine } from '@saybill/shared';
-import { z } from 'zod';
-import { priceChoice, quantityChoice, tokenBudget } from '../drafting/choices.ts';
-import type { AnsweredLine } from '../drafting/draft-question.ts';
+import { tokenBudget } from '../drafting/choices.ts';
 import { listForModel } from '../drafting/saved-services.ts';
 import type { Question } from '../models/language-model.ts';
 import type { Reading } from '../reading/reading.ts';
+import { editSchema, type RevisionAnswer } from './edit-schema.ts';
 import { labelOf, namedLines } from './targets.ts';
 
 const MAX_SHOWN_LINES = 20;
-
-/** `work` names the line, and a figure that wasn't said is 0. */
-export interface Edit extends AnsweredLine {
-  action: 'set' | 'more' | 'less' | 'add' | 'remove' | 'rename' | 'client';
-  /** The new description, or the client's name. */
-  name?: string;
-}
-
-export interface RevisionAnswer {
-  edits: (Pick<Edit, 'action'> & Partial<Edit>)[];
-}
 
 const INSTRUCTIONS = `A self-employed person asks, in English or French, for a change to a draft bill. List the edits in JSON, and only those asked for.
 set: gives a line of the draft a new quantity or price.
@@ -94,25 +82,12 @@ export function revisionQuestion(
     (line) => `- ${labelOf(line)}: ${line.quantity} ${line.unit} at ${line.unit_price}\n`,
   );
 
-  const figures = { quantity: quantityChoice(reading, 0), price: priceChoice(reading) };
-  const work = z.string().meta({ enum: [...new Set(shown.map(labelOf))] });
-  const lineEdits = [
-    z.object({ action: z.enum(['set', 'more', 'less']), work, ...figures }),
-    z.object({ action: z.enum(['remove']), work }),
-    z.object({ action: z.enum(['rename']), work, name: z.string() }),
-  ];
-  const edit = z.union([
-    z.object({ action: z.enum(['add']), work: z.string(), ...figures }),
-    z.object({ action: z.enum(['client']), name: z.string() }),
-    ...(shown.length > 0 ? lineEdits : []),
-  ]);
-
   return {
     name: 'revision',
     instructions: INSTRUCTIONS,
     examples: EXAMPLES,
     message: `${listForModel(serviceNames)}Draft:\n${listed.join('')}Request: ${reading.simplified}`,
-    schema: z.object({ edits: z.array(edit) }),
+    schema: editSchema(reading, shown),
     maxTokens: tokenBudget(reading) + 30 * shown.length,
   };
 }
