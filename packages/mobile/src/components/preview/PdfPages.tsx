@@ -80,7 +80,7 @@ export default function PdfPages({
       role="region"
       aria-label={label}
       tabIndex={0}
-      style={{ position: 'absolute', inset: 0, overflow: 'auto', scrollbarGutter: 'stable' }}
+      style={{ position: 'absolute', inset: 0, overflow: 'auto' }}
     >
       <div
         onClick={zoomAround}
