@@ -130,6 +130,37 @@ describe('a Factur-X file', () => {
     expect(file.values('InvoiceReferencedDocument')).toEqual(['F-2026-0001 20260301']);
   });
 
+  it('takes what was missing at sending, and only that, from today’s details', async () => {
+    const { ana, sent } = await send(
+      {},
+      { tax_id: null, registration_number: null },
+      { address: null },
+    );
+    await ana.updateProfile({ tax_id: 'FR44732829320', legal_name: 'Someone Else' });
+    await ana.put(`/clients/${sent.client_id}`, {
+      name: 'Renamed',
+      address: '2 quai Bas\n69002 Lyon',
+    });
+    const { values, text } = await facturX(ana, sent, 'completed-later');
+
+    expect(values('SpecifiedTaxRegistration')).toEqual(['FR44732829320']);
+    expect(values('BuyerTradeParty/PostalTradeAddress')).toEqual(['69002 2 quai Bas Lyon FR']);
+    expect(text).toMatch(/Ana Roux EI.*FR44732829320.*Garage Oriol 2 quai Bas/);
+    expect((await ana.get(`/documents/${sent.id}`)).seller).toEqual(sent.seller);
+  });
+
+  it('asks, on a correction, only for what was not paid on the original', async () => {
+    const { ana, sent } = await send({});
+    await ana.post(`/documents/${sent.id}/payments`, {
+      paid_on: '2026-03-01',
+      amount_cents: 50_000,
+    });
+    const { credit_note, draft } = await ana.post(`/documents/${sent.id}/correct`);
+    await ana.send(credit_note);
+    const { totals } = await facturX(ana, await ana.send(draft), 'correction');
+    expect(totals).toBe('750.00 0.00 750.00 150.00 900.00 500.00 400.00');
+  });
+
   it('identifies an exempt seller without a VAT number by the SIREN', async () => {
     const { vat, xml } = await fileOf('exempt', {}, { vat_regime: 'small_business', tax_id: null });
     expect(vat).toEqual([

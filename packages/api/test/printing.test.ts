@@ -210,3 +210,17 @@ describe('bank details', () => {
     expect(await scanQrCode(pdf)).toBeNull();
   });
 });
+
+describe('what a client needs to pay', () => {
+  it('is, on a correction, the rest after earlier payments, in the QR code too', async () => {
+    const pdf = await print({ seller: BANK, document: { prepaid_cents: 50_000 } });
+    expect(await pdfText(pdf)).toContain('€900.00 Already paid −€500.00 Amount due €400.00');
+    expect(await scanQrCode(pdf)).toContain('EUR400.00');
+  });
+
+  it('includes the sort code and account number, in pounds', async () => {
+    const seller = { ...BANK, iban: 'GB29NWBK60161331926819' };
+    const text = await printedText({ seller, document: { currency: 'GBP' } });
+    expect(text).toContain('Sort code 60-16-13 Account no. 31926819 IBAN GB29');
+  });
+});

@@ -34,3 +34,9 @@ it('reminds of what is still due, and calls it late only after the due date', ()
   );
   expect(on('2026-04-01').message).toContain('which was due on 31 March 2026');
 });
+
+it('asks for nothing with the correction of an invoice that was paid', () => {
+  expect(coverMail(printable({ document: { prepaid_cents: 100_000 } })).message).toContain(
+    'for €900.00. You have already paid it, so nothing is due.\n',
+  );
+});

@@ -11,7 +11,6 @@ const sellsFrom =
   (...countries: string[]): Condition =>
   ({ seller }) =>
     countries.includes(seller.country ?? '');
-const isQuote: Condition = ({ document }) => document.type === 'quote';
 const isBill: Condition = ({ document }) => document.type !== 'quote';
 const billsASupply: Condition = ({ document }) =>
   document.type === 'invoice' && !document.is_deposit;
@@ -36,7 +35,6 @@ const NEEDED_WHEN = {
   'document.vat_reason': [[hasOwnExemption]],
   'document.supply_date': [[sellsFrom(...VAT_COUNTRIES), billsASupply]],
   'document.supply_kind': [[sellsFrom('FR'), isBill, followsReform]],
-  'document.work_site': [[isQuote, isHomeWork]],
 } satisfies Record<string, Condition[][]>;
 
 export type LegalDetail = keyof typeof NEEDED_WHEN;

@@ -1,4 +1,5 @@
 import { formatDay, type Day } from '../dates/days.ts';
+import { payableCents } from '../documents/payments.ts';
 import { printedKind, printedTitle, type PrintedKind } from '../legal/titles.ts';
 import { formatMoney } from '../money/format.ts';
 import { computeTotals } from '../money/totals.ts';
@@ -14,6 +15,8 @@ interface MailWording {
   greeting(client: string): string;
   attached(document: string, amount: string): string;
   validUntil(day: string): string;
+  afterPayment(paid: string, left: string): string;
+  settled: string;
   dueOn(day: string): string;
   reminderSubject(document: string): string;
   notDueYet(document: string, amount: string, day: string): string;
@@ -35,6 +38,8 @@ const WORDING: Record<Language, MailWording> = {
     greeting: (client) => `${`Hello ${client}`.trim()},`,
     attached: (document, amount) => `Please find attached your ${document} for ${amount}.`,
     validUntil: (day) => `It is valid until ${day}.`,
+    afterPayment: (paid, left) => `After your payment of ${paid}, ${left} is left to pay.`,
+    settled: 'You have already paid it, so nothing is due.',
     dueOn: (day) => `Payment is due by ${day}.`,
     reminderSubject: (document) => `Reminder: ${document}`,
     notDueYet: (document, amount, day) =>
@@ -57,6 +62,8 @@ const WORDING: Record<Language, MailWording> = {
     attached: (document, amount) =>
       `Vous trouverez ci-joint votre ${document} d’un montant de ${amount}.`,
     validUntil: (day) => `Il est valable jusqu’au ${day}.`,
+    afterPayment: (paid, left) => `Après votre versement de ${paid}, il reste ${left} à payer.`,
+    settled: 'Elle est déjà réglée\u00a0: vous n’avez rien à payer.',
     dueOn: (day) => `Elle est à régler au plus tard le ${day}.`,
     reminderSubject: (document) => `Rappel\u00a0: ${document}`,
     notDueYet: (document, amount, day) =>
@@ -92,13 +99,16 @@ export function coverMail(printable: Printable): MailText {
   const language = documentLanguage(printable);
   const wording = WORDING[language];
   const total = computeTotals(document).total_cents;
+  const payable = payableCents(total, document);
+  const money = (cents: number): string => formatMoney(cents, document.currency, language);
   const opening = words(
-    wording.attached(
-      words(wording.nouns[printedKind(document)], number),
-      formatMoney(total, document.currency, language),
-    ),
+    wording.attached(words(wording.nouns[printedKind(document)], number), money(total)),
     valid_until && wording.validUntil(formatLongDay(valid_until, language)),
-    total > 0 && due_date && wording.dueOn(formatLongDay(due_date, language)),
+    payable > 0 && due_date && wording.dueOn(formatLongDay(due_date, language)),
+    payable < total &&
+      (payable === 0
+        ? wording.settled
+        : wording.afterPayment(money(total - payable), money(payable))),
   );
   return {
     subject: wording.subject(words(printedTitle(document, language), number), seller.business_name),

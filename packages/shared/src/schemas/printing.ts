@@ -27,6 +27,7 @@ const printedDocumentSchema = documentSchema
     vat_reason: true,
     discount: true,
     pinned_vat: true,
+    prepaid_cents: true,
     supply_date: true,
     supply_kind: true,
     work_site: true,

@@ -1,7 +1,7 @@
 import { friendlyFormatIBAN } from 'ibantools';
 import { renderSVG } from 'uqr';
 import { homeWorkStatement, paymentNotes } from '../legal/mentions.ts';
-import { factList } from './facts.ts';
+import { factList, type Fact } from './facts.ts';
 import { html, Markup, typed, type Content } from './html.ts';
 import { sepaPayload } from './sepa.ts';
 import type { Sheet } from './sheet.ts';
@@ -28,17 +28,30 @@ export function totalsAndRemarks(sheet: Sheet): Content {
   ];
 }
 
-export function bankDetails({ document, seller, labels, totals }: Sheet): Content {
+/** A transfer within the UK takes a sort code and an account number, which end the IBAN. */
+function britishAccount(
+  iban: string,
+  { document, labels }: Pick<Sheet, 'document' | 'labels'>,
+): Fact[] {
+  if (document.currency !== 'GBP' || !iban.startsWith('GB')) return [];
+  return [
+    [labels.sortCode, iban.slice(8, 14).match(/../g)?.join('-')],
+    [labels.accountNumber, iban.slice(14)],
+  ];
+}
+
+export function bankDetails({ document, seller, labels, payable }: Sheet): Content {
   const { iban, bic } = seller;
   if (document.type !== 'invoice' || iban === null) return null;
   const name = seller.account_holder ?? seller.legal_name ?? seller.business_name;
   const { currency, number: reference } = document;
-  const payload = sepaPayload({ name, iban, bic, currency, reference, cents: totals.total_cents });
+  const payload = sepaPayload({ name, iban, bic, currency, reference, cents: payable });
   return html`<section class="bank">
     <div>
       <h2>${labels.payByTransfer}</h2>
       ${factList('rows', [
         [labels.accountHolder, name],
+        ...britishAccount(iban, { document, labels }),
         ['IBAN', friendlyFormatIBAN(iban)],
         ['BIC', bic],
         [labels.paymentReference, reference],

@@ -1,3 +1,4 @@
+import { homeWorkStatement } from '../legal/mentions.ts';
 import { html, typed, type Content, type Markup } from './html.ts';
 import type { Sheet } from './sheet.ts';
 
@@ -17,7 +18,7 @@ export function factList(className: string, facts: readonly Fact[]): Content {
 }
 
 /** When and how much, at a glance on the first page however long the document is. */
-export function summary({ document, labels, totals, money, day }: Sheet): Markup {
+export function summary({ document, labels, payable, money, day }: Sheet): Markup {
   const { issue_date, valid_until, due_date } = document;
   return html`<section class="summary">
     ${factList('dates', [
@@ -25,11 +26,14 @@ export function summary({ document, labels, totals, money, day }: Sheet): Markup
       [labels.validUntil, valid_until && day(valid_until)],
       [labels.dueDate, due_date && day(due_date)],
     ])}
-    ${factList('headline', [[labels.headline[document.type], money(totals.total_cents)]])}
+    ${factList('headline', [[labels.headline[document.type], money(payable)]])}
   </section>`;
 }
 
-export function references({ document, labels, day }: Sheet): Content {
+export function references(sheet: Sheet): Content {
+  const { document, labels, day } = sheet;
+  // A quote for work on a home must say where, and the editor asks only for another address.
+  const needsSite = document.type === 'quote' && homeWorkStatement(sheet) !== null;
   const cited = Object.entries(labels.references).map(([relation, label]): Fact => {
     const other = document.related.find((related) => related.relation === relation);
     return [label, other?.number && labels.dated(other.number, day(other.issue_date))];
@@ -39,6 +43,6 @@ export function references({ document, labels, day }: Sheet): Content {
     [labels.orderNumber, document.order_number],
     [labels.supplyDate, document.supply_date && day(document.supply_date)],
     [labels.supplyKind, document.supply_kind && labels.supplyKinds[document.supply_kind]],
-    [labels.workSite, document.work_site],
+    [labels.workSite, document.work_site ?? (needsSite ? labels.atClientAddress : null)],
   ]);
 }

@@ -22,6 +22,7 @@ const en = {
   } satisfies Record<SupplyKind, string>,
   orderNumber: 'Order number',
   workSite: 'Work site',
+  atClientAddress: 'The client’s address',
   references: {
     quote: 'Quote',
     credited_invoice: 'Credits invoice',
@@ -52,6 +53,7 @@ const en = {
   deposit: 'Deposit',
   vatOn: (net: string): string => `on ${net}`,
   totalVat: 'Total VAT',
+  alreadyPaid: 'Already paid',
   total: 'Total',
   wholeJob: (job: string, deposits: string): string =>
     `The whole job comes to ${job}, of which ${deposits} has already been invoiced.`,
@@ -59,6 +61,8 @@ const en = {
   paymentTerms: 'Payment terms',
   payByTransfer: 'Pay by bank transfer',
   accountHolder: 'Account name',
+  sortCode: 'Sort code',
+  accountNumber: 'Account no.',
   paymentReference: 'Reference',
   scanToPay: 'Scan with your banking app',
   acceptance: 'Acceptance',
@@ -90,6 +94,7 @@ const fr: Labels = {
   },
   orderNumber: 'N° de commande',
   workSite: 'Adresse du chantier',
+  atClientAddress: 'Celle du client',
   references: {
     quote: 'Devis',
     credited_invoice: 'Avoir sur la facture',
@@ -124,6 +129,7 @@ const fr: Labels = {
   deposit: 'Acompte',
   vatOn: (net) => `sur ${net}`,
   totalVat: 'Total TVA',
+  alreadyPaid: 'Déjà réglé',
   total: 'Total',
   wholeJob: (job, deposits) =>
     `Le montant total de la commande est de ${job}, dont ${deposits} déjà facturés en acompte.`,
@@ -131,6 +137,8 @@ const fr: Labels = {
   paymentTerms: 'Conditions de règlement',
   payByTransfer: 'Règlement par virement',
   accountHolder: 'Titulaire',
+  sortCode: 'Sort code',
+  accountNumber: 'N° de compte',
   paymentReference: 'Référence',
   scanToPay: 'À scanner avec votre appli bancaire',
   acceptance: 'Bon pour accord',

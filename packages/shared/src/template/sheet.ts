@@ -1,4 +1,5 @@
 import type { Day } from '../dates/days.ts';
+import { payableCents } from '../documents/payments.ts';
 import { printedTitle } from '../legal/titles.ts';
 import { formatLongDay } from '../mail/messages.ts';
 import { formatMoney, formatPercent } from '../money/format.ts';
@@ -13,6 +14,8 @@ export interface Sheet extends Printable {
   labels: Labels;
   title: string;
   totals: Totals;
+  /** The total, less what was paid on an invoice that this one corrects. */
+  payable: number;
   chargesVat: boolean;
   money: (cents: number) => string;
   percent: (basisPoints: number) => string;
@@ -22,12 +25,14 @@ export interface Sheet extends Printable {
 export function sheetOf(printable: Printable): Sheet {
   const { document } = printable;
   const language = documentLanguage(printable);
+  const totals = computeTotals(document);
   return {
     ...printable,
     language,
     labels: LABELS[language],
     title: printedTitle(document, language),
-    totals: computeTotals(document),
+    totals,
+    payable: payableCents(totals.total_cents, document),
     chargesVat: document.vat_regime === 'standard',
     money: (cents) => formatMoney(cents, document.currency, language).replace('-', '−'),
     percent: (basisPoints) => formatPercent(basisPoints, language),

@@ -47,6 +47,14 @@ function totalRows(sheet: Sheet): Row[] {
   ];
 }
 
+function prepaymentRows({ labels, totals, payable }: Sheet): Row[] {
+  if (payable >= totals.total_cents) return [];
+  return [
+    { label: labels.alreadyPaid, cents: payable - totals.total_cents },
+    { label: labels.headline.invoice, cents: payable },
+  ];
+}
+
 function wholeJob({ document, labels, totals, money }: Sheet): Content {
   if (document.deductions.length === 0) return null;
   const jobCents = grossCents(totals.job_rates);
@@ -55,7 +63,7 @@ function wholeJob({ document, labels, totals, money }: Sheet): Content {
 }
 
 export function totalsBlock(sheet: Sheet): Markup {
-  const rows = [...reductionRows(sheet), ...totalRows(sheet)].map(
+  const rows = [...reductionRows(sheet), ...totalRows(sheet), ...prepaymentRows(sheet)].map(
     ({ label, detail, cents }) =>
       html`<tr>
         <th>${label} <span class="quiet">${detail}</span></th>

@@ -3,6 +3,7 @@ import {
   documentLanguage,
   lineTotalCents,
   lineVatBp,
+  payableCents,
   printedTitle,
   vatMentions,
   type Totals,
@@ -86,6 +87,8 @@ export function amounts(
 > {
   const { document } = issued;
   const totals = computeTotals(document);
+  const payable = payableCents(totals.total_cents, document);
+  const prepaid = totals.total_cents - payable;
   return {
     'cac:AllowanceCharge': totals.job_rates
       .filter(({ discount_cents }) => discount_cents > 0)
@@ -101,7 +104,8 @@ export function amounts(
       'cbc:TaxExclusiveAmount': amount(totals.subtotal_cents, document),
       'cbc:TaxInclusiveAmount': amount(totals.total_cents, document),
       'cbc:AllowanceTotalAmount': amount(totals.discount_cents, document),
-      'cbc:PayableAmount': amount(totals.total_cents, document),
+      'cbc:PrepaidAmount': prepaid > 0 ? amount(prepaid, document) : undefined,
+      'cbc:PayableAmount': amount(payable, document),
     },
     'cac:InvoiceLine': invoiceLines(issued),
   };

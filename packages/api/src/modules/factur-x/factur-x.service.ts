@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { FieldErrors } from '@saybill/shared';
 import { ApiError, type Owner } from '../../common/index.ts';
-import { DocumentReader } from '../documents/document-reader.ts';
+import { BooksService } from '../documents/books.service.ts';
+import { partiesOf } from '../documents/parties.ts';
 import { PrintingService } from '../printing/printing.service.ts';
 import { LogosService } from '../profile/logos.service.ts';
 import { embedFacturX, rejectedFields } from './embed.ts';
-import { facturXGaps } from './gaps.ts';
+import { facturXGaps, withGapsFilled } from './gaps.ts';
 import type { Issued } from './terms.ts';
 
 function refuseAny(fields: FieldErrors): void {
@@ -17,13 +18,13 @@ function refuseAny(fields: FieldErrors): void {
 @Injectable()
 export class FacturXService {
   constructor(
-    private readonly documents: DocumentReader,
+    private readonly books: BooksService,
     private readonly logos: LogosService,
     private readonly printing: PrintingService,
   ) {}
 
   async make(owner: Owner, id: string): Promise<{ filename: string; content: Uint8Array }> {
-    const issued = await this.frozen(owner, id);
+    const issued = await this.issued(owner, id);
     refuseAny(facturXGaps(issued));
     // Printed afresh, since a PDF that a phone made need not meet PDF/A's rules.
     const pdf = await this.printing.print(issued);
@@ -34,8 +35,11 @@ export class FacturXService {
     return { filename: `${issued.document.number}-factur-x.pdf`, content };
   }
 
-  private async frozen(owner: Owner, id: string): Promise<Issued> {
-    const document = await this.documents.get(owner, id);
+  private async issued(owner: Owner, id: string): Promise<Issued> {
+    const { document, today } = await this.books.open(owner, async (books) => {
+      const stored = await books.get(id);
+      return { document: stored, today: await partiesOf(books, stored) };
+    });
     const { type, status, number, seller, buyer } = document;
     if (type === 'quote' || status === 'draft' || !number || !seller || !buyer)
       throw ApiError.conflict(
@@ -44,6 +48,6 @@ export class FacturXService {
         document,
       );
     const logo = seller.logo_id && (await this.logos.dataUri(owner.id, seller.logo_id));
-    return { document: { ...document, number }, seller, buyer, logo };
+    return withGapsFilled({ document: { ...document, number }, seller, buyer, logo }, today);
   }
 }

@@ -1,4 +1,4 @@
-import { minorDigits, type FieldErrors } from '@saybill/shared';
+import { minorDigits, type FieldErrors, type Printable } from '@saybill/shared';
 import { sirenFor } from './parties.ts';
 import type { Issued } from './terms.ts';
 
@@ -20,4 +20,18 @@ export function facturXGaps({ document, seller, buyer }: Issued): FieldErrors {
   // The standard's amounts have two decimals at most.
   if (minorDigits(currency) > 2) gaps.currency = 'too_many_decimals';
   return gaps;
+}
+
+/**
+ * Fills the gaps, and nothing else, from the business and the client as they are today. Otherwise
+ * one forgotten number would mean cancelling and reissuing every invoice sent without it.
+ */
+export function withGapsFilled(issued: Issued, today: Pick<Printable, 'seller' | 'buyer'>): Issued {
+  // The country comes first, as it decides which numbers are needed.
+  const seller = { ...issued.seller, country: issued.seller.country ?? today.seller.country };
+  const gaps = facturXGaps({ ...issued, seller });
+  for (const field of ['tax_id', 'registration_number'] as const)
+    if (gaps[`seller.${field}`]) seller[field] = today.seller[field];
+  const address = issued.buyer.address ?? today.buyer?.address ?? null;
+  return { ...issued, seller, buyer: { ...issued.buyer, address } };
 }
