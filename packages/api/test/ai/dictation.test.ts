@@ -139,7 +139,7 @@ describe('what Whisper invents', () => {
     "Sous-titres réalisés par la communauté d'Amara.org",
     'Sous-titrage Société Radio-Canada',
     "Sous-titrage ST' 501",
-    'Tiling, Garage Oriol.',
+    vocabulary,
   ])('hears nothing in %j', (heard) => {
     expect(withoutInventions(heard, vocabulary)).toBe('');
   });
@@ -149,6 +149,7 @@ describe('what Whisper invents', () => {
     'Sous-titrage pour Radio-Canada, 400 dollars.',
     'Paint the hall (two coats), 300.',
     'Garage Oriol',
+    'Mme Dupont, tiling.',
   ])('keeps %j', (heard) => {
     expect(withoutInventions(heard, vocabulary)).toBe(heard);
   });

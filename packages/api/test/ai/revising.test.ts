@@ -32,7 +32,8 @@ it.each([
   ['add half a day', edit('more', 'Painting', 0.5), 0, [3.5, 'day', 250]],
   ['painting is 360 a day including VAT', edit('set', 'Painting', 0, 360), 0, [3, 'day', 300]],
   ['do the painting for 700 all in', edit('set', 'Painting', 0, 700), 0, [1, 'flat', 700]],
-  ['take 0.10 off the brushes', edit('less', 'Brushes', 0, 0.1), 1, [4, 'unit', 5.9]],
+  ['make it 4 days instead of 3', edit('set', 'Painting', 4), 0, [4, 'day', 250]],
+  ['change the brushes to 7', edit('set', 'Brushes', 0, 7), 1, [4, 'unit', 7]],
   ['the gate is 85€50', edit('set', 'Fix the gate', 0, 85.5), 2, [1, 'flat', 85.5]],
 ])('calculates %j, and clears the flag of what it sets', async (text, change, index, expected) => {
   const { lines, flags } = await revised(draft, text, [change]);
@@ -55,15 +56,60 @@ it.each([
     edit('set', 'Painting', 6),
     'unit_price: unclear',
   ],
+  [
+    'a price that may be the total',
+    'make the painting 700',
+    edit('set', 'Painting', 0, 700),
+    'unit_price: unclear',
+  ],
+  [
+    'a sum taken off each day',
+    'take 20 off the painting',
+    edit('less', 'Painting', 0, 20),
+    'unit_price: unclear',
+  ],
+  [
+    'days of other work',
+    'add 2 days of plastering',
+    edit('more', 'Painting', 2),
+    'quantity: unclear',
+  ],
   ['less than nothing', '5 days less', edit('less', 'Painting', 5), 'quantity: unclear'],
 ])('flags %s', async (_, text, change, reason) => {
   expect(reasons((await revised(draft, text, [change])).lines[0])).toContain(reason);
+});
+
+it('takes an amount off a price exactly', async () => {
+  const change = edit('less', 'Brushes', 0, 0.1);
+  const { lines } = await revised(draft, 'take 0.10 off the brushes', [change]);
+  expect(amounts(lines[1])).toEqual([4, 'unit', 5.9]);
 });
 
 it('removes a line only when asked to', async () => {
   const removal = [{ action: 'remove', work: 'Brushes' }];
   expect((await revised(draft, 'drop the brushes', removal)).lines).toEqual([painting, gate]);
   expect((await revised(draft, 'drop the gate', removal)).lines).toEqual([painting, brushes, gate]);
+});
+
+it.each([
+  ['drop the brushes and make the painting 4 days', ['Brushes', 'Painting'], ['Brushes']],
+  ['drop the brushes and the gate', ['Brushes', 'Fix the gate'], ['Brushes', 'Fix the gate']],
+  ['remove the wire brushes', ['Brushes', 'Wire brushes'], ['Wire brushes']],
+])('removes no more than %j names', async (text, answered, gone) => {
+  const lines = [...draft.lines, { ...draft.lines[1], description: 'Wire brushes' }];
+  const edits = answered.map((work) => ({ action: 'remove', work }));
+  const kept = (await revised({ ...draft, lines }, text, edits)).lines.map(({ origin }) => origin);
+  expect(lines.filter((_, index) => !kept.includes(index)).map((line) => line.description)).toEqual(
+    gone,
+  );
+});
+
+it('stops pointing out a price once a line has it', async () => {
+  const flags = ['40', '15 €'].map((words) => ({ field: 'lines', reason: 'unused_price', words }));
+  const revision = await revised({ ...draft, flags }, 'add 40 for travel', [
+    edit('add', 'Travel', 0, 40),
+  ]);
+  expect(revision.flags).toEqual([flags[1]]);
 });
 
 it('points out a price that no edit uses', async () => {

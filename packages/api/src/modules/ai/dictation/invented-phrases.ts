@@ -3,10 +3,10 @@ import { searchKey } from '@saybill/shared';
 /** Whisper learnt from subtitles, and fills silence with their sounds, farewells and credits. */
 const SOUNDS = /\[[^\]]*\]|\*[^*\d]*\*|[♪♫]+/g;
 const CREDITS =
-  /\b(?:amara org|radio canada|st 501|(?:thanks|thank you) for watching|merci d avoir regarde)\b/;
+  /\b(?:amara org|radio canada|st 501|titrage mfp|(?:thanks|thank you) for watching|merci d avoir regarde)\b/;
 const OPENS_LIKE_CREDITS = /^(?:sous titr|subtitle|caption|thank|merci|par soustitreur)/;
 const PLEASANTRY =
-  /^(?:(?:you|thank you(?: very much| so much)?|thanks|bye|goodbye|okay|oh|so|uh|um|hmm|the end|(?:please )?subscribe|merci(?: beaucoup| a tous)?|au revoir|a bientot|abonnez vous|euh)(?: |$))*$/;
+  /^(?:(?:you|thank you(?: very much| so much)?|thanks|bye|goodbye|okay|oh|so|uh|um|hmm|the end|(?:please )?subscribe(?: to my channel)?|merci(?: beaucoup| a tous)?|au revoir|a bientot|abonnez vous|euh)(?: |$))*$/;
 
 function bareWords(text: string): string {
   return searchKey(text)
@@ -32,7 +32,7 @@ export function withoutInventions(transcript: string, vocabulary: string): strin
     .filter((sentence) => !isCredit(sentence))
     .join(' ');
   const words = bareWords(text.replace(/\([^)]*\)/g, ''));
-  // One name may be all that was said; a run of them in our own order is the prompt coming back.
-  const echoesVocabulary = text.includes(',') && bareWords(vocabulary).includes(words);
+  // A client and a service may be all that was said. More, in our order, is the prompt coming back.
+  const echoesVocabulary = text.split(',').length > 2 && bareWords(vocabulary).includes(words);
   return PLEASANTRY.test(words) || echoesVocabulary ? '' : text;
 }

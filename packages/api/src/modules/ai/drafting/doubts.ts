@@ -5,6 +5,7 @@ import { covering, fold, overlap } from '../reading/spans.ts';
 import { afterthoughts } from './afterthoughts.ts';
 import { flag } from './flags.ts';
 import { isTotalOf, unusedFigures } from './leftovers.ts';
+import { qualified } from './qualifiers.ts';
 import { usedFigures, type Trace } from './traces.ts';
 
 // A figure can be in the text and still be in the wrong place. These checks look for the signs.
@@ -96,6 +97,7 @@ export const doubtsAboutFigures = allOf(untraced, ambiguousOrUsedTwice, passedOv
 export const doubtsAboutLine = allOf(
   doubtsAboutFigures,
   mismatched,
+  qualified,
   billsTheTotal,
   secondThoughts,
   inventedWork,

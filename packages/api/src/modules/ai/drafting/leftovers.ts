@@ -51,8 +51,7 @@ export function isTotalOf(figure: Figure, traces: readonly Trace[]): boolean {
   return usedFigures(traces).length > 1 && Math.abs(sum(totals) - figure.value) < 0.005;
 }
 
-/** The quantities and prices that no line uses, and that nothing explains. */
-export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figure[] {
+function findUnused(reading: Reading, traces: readonly Trace[]): Figure[] {
   const used = new Set(usedFigures(traces));
   const isExplained = (figure: Figure): boolean =>
     (figure.basis === 'whole' &&
@@ -68,6 +67,16 @@ export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figur
   return reading.figures
     .filter((figure) => canBePrice(figure) || canBeQuantity(figure))
     .filter((figure) => !used.has(figure) && !isExplained(figure));
+}
+
+/** Every line asks, and on a long draft the search is slow. */
+const knownUnused = new WeakMap<readonly Trace[], Figure[]>();
+
+/** The quantities and prices that no line uses, and that nothing explains. */
+export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figure[] {
+  const unused = knownUnused.get(traces) ?? findUnused(reading, traces);
+  knownUnused.set(traces, unused);
+  return unused;
 }
 
 /** Whatever the user said that bears on the amount and is on no line. */

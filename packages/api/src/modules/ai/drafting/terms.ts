@@ -1,6 +1,7 @@
 import { LIMITS, MAX_DUE_IN_DAYS, type DraftRequest, type Flag } from '@saybill/shared';
 import { quote, type Reading } from '../reading/reading.ts';
-import { isSameCurrency } from '../reading/units.ts';
+import { spansOf } from '../reading/spans.ts';
+import { isSameCurrency, readCurrency } from '../reading/units.ts';
 import { flag } from './flags.ts';
 
 const PERIODS = {
@@ -28,7 +29,11 @@ export function checkPeriod(
 
 /** Nothing is converted: "£40" on a document in euros stays 40, and is pointed out. */
 export function checkCurrency(reading: Reading, currency: string): Flag[] {
-  return reading.figures
+  const named = spansOf(reading.folded, /\b(?:in|en)(?= [a-z]{3})/).map(({ start, end }) => {
+    const name = readCurrency(reading.folded.slice(end));
+    return { start, end: end + (name?.length ?? 0), currency: name?.meaning };
+  });
+  return [...reading.figures, ...named]
     .filter((figure) => figure.currency && !isSameCurrency(figure.currency, currency))
     .map((figure) => flag('currency', 'other_currency', quote(reading, figure)));
 }

@@ -1,8 +1,9 @@
 import type { Flag } from '@saybill/shared';
-import { EVERY_PRICE, WITH_VAT, WITHOUT_VAT } from '../reading/cues.ts';
+import { EVERY_PRICE, MAYBE_WITH_VAT, WITH_VAT, WITHOUT_VAT } from '../reading/cues.ts';
 import type { Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { covering, overlap, spansOf, type Span } from '../reading/spans.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
 import { flag } from './flags.ts';
 import type { Trace } from './traces.ts';
 
@@ -27,6 +28,16 @@ function isAboutAll(words: Span, { folded }: Reading, traces: readonly Trace[]):
   );
 }
 
+/** As in "no VAT on the labour". */
+function namesOneLine(rate: Figure, { folded }: Reading, traces: readonly Trace[]): boolean {
+  const where = /^(?: de)?(?: vat| tva)?(?: only)? (?:on|sur|for|pour) [^,.;\n]*/.exec(
+    folded.slice(rate.reach),
+  );
+  const keys = keysOf(where?.[0] ?? '');
+  const named = traces.filter(({ line }) => keysOf(line.work).some((key) => hasKin(key, keys)));
+  return named.length > 0 && named.length < traces.length;
+}
+
 /** The document's rate in basis points: the first that was said, else `otherwise`. */
 export function documentRate(
   reading: Reading,
@@ -37,7 +48,9 @@ export function documentRate(
   if (!rate) return { bp: otherwise, flags: [] };
   // A lone rate in the middle of the list may be meant for its own line only.
   const isLast = traces.every(({ core }) => !core || core.start < rate.start);
-  const isClear = !rate.isAmbiguous && (!!another || isLast || isAboutAll(rate, reading, traces));
+  const isGeneral =
+    (isLast || isAboutAll(rate, reading, traces)) && !namesOneLine(rate, reading, traces);
+  const isClear = !rate.isAmbiguous && (!!another || isGeneral);
   return {
     bp: toBasisPoints(rate.value),
     flags: isClear ? [] : [flag('vat_rate', 'unclear', quote(reading, rate))],
@@ -72,7 +85,10 @@ export function includesVat(
   const included = spansOf(reading.folded, WITH_VAT).filter(
     (span) => !without.some((other) => overlap(span, other)),
   );
-  const [first] = included;
+  const [first] = [
+    ...included,
+    ...(without.length > 0 ? [] : spansOf(reading.folded, MAYBE_WITH_VAT)),
+  ];
   if (!first || !trace.price) return { isIncluded: false, flags: [] };
 
   const isOwn = (span: Span): boolean => !!trace.passage && overlap(span, trace.passage);

@@ -1,4 +1,4 @@
-import { CORRECTION } from './cues.ts';
+import { CORRECTION, IN_PLACE_OF } from './cues.ts';
 import type { Figure } from './figures.ts';
 import { blankOut, pattern, spansOf } from './spans.ts';
 import { hasKin, keysOf, startsWithPlural } from './words.ts';
@@ -7,6 +7,11 @@ const RESTATES = pattern`\b(?:(?:let's )?(?:say|call it|make it|make that)|said|
   |mets?|mettez|disons|(?:va )?dire|dit|etait)\b`;
 const GOES_ON = /\b(?:and|plus|also|then|forgot|et|puis|aussi|oublie|vat|tva)\b|\+/;
 const ENDS_THE_THOUGHT = /^ ?(?:$|[,.;\n]|(?:and|et|instead|plutot|please|thanks|merci)\b)/;
+/** After the second price in "labour 200, oh wait, 40 for travel". Tried on the text as typed. */
+const IS_FOR_SOMETHING =
+  /^ (?:for |pour |de |d['’])(?:(?:the|les?|la) )?(?!the |mi|mr|mad|mon|client)\p{Ll}{3}/u;
+/** A slip of the tongue is seldom further than this many times from the price that was meant. */
+const MAX_SLIP = 3;
 
 function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
   const isCount = next.kind === 'number' && startsWithPlural(folded.slice(next.end));
@@ -21,9 +26,13 @@ function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
   );
 }
 
-function corrects(folded: string, slip: Figure, next: Figure): boolean {
+function corrects(text: string, folded: string, slip: Figure, next: Figure): boolean {
   const between = folded.slice(slip.reach, next.start);
   if (!CORRECTION.test(between) || GOES_ON.test(between) || !isSameKind(folded, slip, next)) {
+    return false;
+  }
+  const isPrice = next.kind === 'price' || next.kind === 'number';
+  if (isPrice && IS_FOR_SOMETHING.test(text.slice(next.reach)) && !/\bnon?\b/.test(between)) {
     return false;
   }
   const reason = keysOf(blankOut(between, spansOf(between, pattern`${RESTATES}|${CORRECTION}`)));
@@ -43,16 +52,28 @@ function corrects(folded: string, slip: Figure, next: Figure): boolean {
  * In "three days, no sorry, four", the second figure takes the place of the first and keeps what
  * it doesn't say again. A correction that comes later than the next figure is left to the model.
  */
-export function applyCorrections(folded: string, figures: readonly Figure[]): Figure[] {
+export function applyCorrections(
+  text: string,
+  folded: string,
+  figures: readonly Figure[],
+): Figure[] {
   const kept: Figure[] = [];
   for (const figure of figures) {
     const slip = kept.at(-1);
-    if (!slip || !corrects(folded, slip, figure)) {
+    // In "four days instead of three", it is the first figure that stands.
+    if (slip && IN_PLACE_OF.test(folded.slice(slip.reach, figure.start))) {
+      kept.push({ ...figure, kind: 'label' });
+      continue;
+    }
+    if (!slip || !corrects(text, folded, slip, figure)) {
       kept.push(figure);
       continue;
     }
     // A period is kept in days, so "two weeks, no, three" has lost its unit.
     const lacksUnit = figure.kind === 'number' && ['due', 'validity'].includes(slip.kind);
+    const isFarOff =
+      ['price', 'number'].includes(slip.kind) &&
+      Math.max(slip.value, figure.value) > MAX_SLIP * Math.min(slip.value, figure.value);
     kept[kept.length - 1] = {
       ...slip,
       ...figure,
@@ -60,7 +81,7 @@ export function applyCorrections(folded: string, figures: readonly Figure[]): Fi
       kind: figure.kind === 'number' ? slip.kind : figure.kind,
       basis: figure.basis ?? slip.basis,
       per: figure.basis === 'whole' ? undefined : (figure.per ?? slip.per),
-      isAmbiguous: lacksUnit || (slip.kind !== 'vat' && figure.isAmbiguous),
+      isAmbiguous: lacksUnit || isFarOff || (slip.kind !== 'vat' && figure.isAmbiguous),
     };
   }
   return kept;

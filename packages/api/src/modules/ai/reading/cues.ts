@@ -13,18 +13,26 @@ export const VAT_BEFORE = pattern`\b${VAT}
   (?:[ :=(@,]|\b(?:rate|is|at|of|to|the|be|should|reduced|included|on top|a|de|c'est|est|au|taux
   |reduite?|comprise|incluse)\b)*$`;
 export const VAT_AFTER = pattern`^ ?(?:de |of )?${VAT}`;
-export const MENTIONS_VAT = pattern`\b(?:${VAT}|ttc\b|ht\b)`;
+const PERCENT_WORD = '%|per ?cent|pour ?cents?';
+/** Once one rate is called VAT, a second needn't be: "labour at 10 % VAT, parts at 20 %". */
+export const NAMES_A_RATE = pattern`\b${VAT}(?: ?\d|(?:[^,.;\n]|[,.]\d){0,30}?${PERCENT_WORD})
+  |${PERCENT_WORD} (?:de |of )?${VAT}`;
+export const TAX_NOTE_BEFORE = /\b(?:ht|ttc)[ (+]*(?:a )?$/;
 export const NO_VAT = pattern`\b(?:(?:no|sans|pas de|exoneree? de|franchise (?:en base )?de
   |(?:pas|non) (?:assujettie?|soumise?) a(?: la)?|exempt from|(?:don't|do not) (?:charge|add)
   |not registered for|(?:remove|drop|take off) the|(?:enleve|retire|supprime)[rz]? la) ${VAT}
   |not ${VAT}[ -]registered|zero[ -]rated
   |${VAT}[ -](?:exempt|free|not applicable|non applicable|does(?: not|n't) apply))`;
-export const WITH_VAT = pattern`(?<![a-z])(?:ttc\b|toutes taxes
+export const WITH_VAT = pattern`(?<![a-z])(?:t\.?t\.?c\b|toutes taxes|after ${VAT}
+  |taxes? (?:included|comprises?|incluses?)
   |(?:inc|incl|including|includes?|inclusive of|dont)\b\.?[^.,;\n]{0,25}?\b${VAT}
   |${VAT}[^.,;\n]{0,25}?\b(?:included|inclusive|incl?|comprise|incluse)\b)`;
 export const WITHOUT_VAT = pattern`(?<![a-z])(?:ht\b|hors (?:taxes?|tva)
-  |(?:ex|excl|excluding|before|plus)\b\.? ?(?:la )?(?:[\d.,]+ ?% )?${VAT}|${VAT} (?:on top|en sus))
-  |\+ ?(?:[\d.,]+ ?% )?${VAT}`;
+  |(?:ex|excl|excluding|before|plus|add)\b\.? ?(?:la )?(?:[\d.,]+ ?% )?${VAT}|${VAT} (?:on top|en sus))
+  |\+ ?(?:[\d.,]+ ?% )?${VAT}|(?:\bnot|n't) (?:inc[a-z.]* (?:of |the )?)?(?:[\d.,]+ ?% )?${VAT}
+  |\b${VAT}[^.,;\n]{0,15}?(?:\bnot|n't|\bnon|\bpas) (?:included|inclusive|comprise|incluse)`;
+/** "120 with VAT" may have it inside or on top. */
+export const MAYBE_WITH_VAT = pattern`\b(?:gross\b|(?:with|avec(?: la)?) ${VAT}(?! ?(?:\d|(?:at|of|a|de)\b)))`;
 export const EVERY_PRICE =
   /\b(?:all|both|prices|everything|prix|tarifs|montants|tout|tous|deux)\b[^\d\n]{0,20}$/;
 
@@ -42,7 +50,7 @@ export const NOT_AN_AMOUNT = pattern`(?<![\d.,])\b(?:\d{4}-\d\d-\d\d|\d\d?[/.-]\
   |(?![13]/[24]\b)[0-3]?\d/[0-3]?\d|0\d(?:[ .-]?\d){8,9}|\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d
   |\d\d? ?h(?:\d\d)? ?(?:a|-) ?\d\d? ?h(?:\d\d)?|[a-z]{1,2}\d[a-z\d]? \d(?!hr)[a-z]{2}
   |\d+(?:st|nd|rd|th|er|ere|eme))\b|\+\d\d(?:[ .-]?\d){8,11}`;
-export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|ref|reference|order|po|commande|art
+export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|(?:at|for) no|ref|reference|order|po|commande|art
   |article|apt|appt|siret|siren|version)|n°|#)[ .:#-]*$`;
 export const DAY_BEFORE = pattern`\b(?:${MONTH}|le|(?:mon|tues|wednes|thurs|fri|satur|sun)day the) $`;
 const STREET = 'rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?';
@@ -60,7 +68,8 @@ export const BULK_SIZE = pattern`^[ -]?(?:l|lit(?:re|er)s?|kg|kilos?|ft|feet)\b
   (?!'| ?(?:of |de |d'|at |a |@|x))`;
 
 export const ADJUSTMENT_BEFORE = pattern`(?:\b(?:discount|deposit|minus|less|rebate|already paid
-  |remise|reduction|rabais|ristourne|acompte|moins|deja (?:paye|verse|regle))(?: of| de|:)? |(?:^| )-)$`;
+  |gave me|knock|remise|reduction|rabais|ristourne|geste|acompte|moins|deja (?:paye|verse|regle))
+  (?: paid| received| verse| recu| commerciale?| fidelite)?(?: of| de|:)? |(?:^| )-)$`;
 export const ADJUSTMENT_AFTER = pattern`^ (?:off|discount|deposit|up ?front|already paid
   |de (?:remise|reduction|rabais)(?! en)|d'acompte|deja (?:paye|verse|regle)s?)\b`;
 
@@ -79,6 +88,9 @@ export const WHOLE_AFTER = pattern`^ (?:(?:as a )?(?:flat|fixed)|(?:in )?total|a
   |(?:for )?the (?:lot|job|whole|pair|set)|for (?:both|all|everything)|(?:au |en )?forfait|en tout
   |au total|(?:pour )?(?:le tout|l'ensemble|le lot)|tout compris)\b`;
 
+/** Between a figure and the one that it replaces. */
+export const IN_PLACE_OF =
+  /^,? (?:instead of|rather than|(?:and )?not|au lieu de|plutot que|et non|(?:et |non )?pas) $/;
 export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather|oops
   |make (?:it|that)|scratch that|correction|instead|non|pardon|attends?|attendez|en fait|plutot
   |enfin|je veux dire|je corrige|oups)\b`;

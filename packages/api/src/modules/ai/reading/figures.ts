@@ -72,17 +72,22 @@ function asTerm(measure: Measure, { folded, before, after }: Surroundings): Figu
   if (percent) {
     const isNamed =
       cues.VAT_BEFORE.test(before) || cues.VAT_AFTER.test(after.slice(percent.length));
-    const isVat =
-      measure.value <= 100 && (isNamed || (!isAdjustment && cues.MENTIONS_VAT.test(folded)));
+    const isImplied =
+      !isAdjustment &&
+      !cues.ADJUSTMENT_BEFORE.test(before.replace(cues.AT_BEFORE, '')) &&
+      (cues.NAMES_A_RATE.test(folded) || cues.TAX_NOTE_BEFORE.test(before));
+    const isVat = measure.value <= 100 && (isNamed || isImplied);
     const figure = term(isVat ? 'vat' : 'adjustment', measure.value, measure.end + percent.length);
     return { ...figure, isAmbiguous: !isNamed && !cues.AT_BEFORE.test(before) };
   }
   // "TVA 10" is a rate, but "plus VAT, 2 valves" and "VAT 40 euros" are not.
   const isBareRate = cues.VAT_BEFORE.test(before) && !/, ?$/.test(before) && measure.value <= 27;
   if (isBare && isBareRate && !startsWithPlural(after)) return term('vat');
-  if (isBare && /\bnet ?$/.test(before) && measure.value <= 90) return term('due');
+  if (isBare && /(?<!\b(?:the|a) )\bnet ?$/.test(before) && measure.value <= 90) return term('due');
 
-  const days = Math.round(measure.value * (DAYS_IN[measure.unit ?? ''] ?? 0));
+  // "Pay for 3 days at 250" is work.
+  const isPriced = /^ (?:at|a|x|@) ?[€£$]?\d/.test(after);
+  const days = isPriced ? 0 : Math.round(measure.value * (DAYS_IN[measure.unit ?? ''] ?? 0));
   if (days && cues.VALID_BEFORE.test(before)) return term('validity', days);
   if (days && (cues.DUE_BEFORE.test(before) || cues.DUE_AFTER.test(after)))
     return term('due', days);

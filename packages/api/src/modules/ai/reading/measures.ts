@@ -75,11 +75,13 @@ class MeasureReader {
     if (!numeral) return false;
     const { length, ...read } = numeral;
     Object.assign(measure, read, { end: measure.end + length });
-    measure.value += this.take(ADDED_FRACTIONS) ?? 0;
+    // The half of "a grand and a half" is 500.
+    measure.value += (this.take(ADDED_FRACTIONS) ?? 0) * (measure.value >= 1000 ? 1000 : 1);
     measure.value *= this.take(MULTIPLIERS) ?? 1;
-    if (this.text[measure.end - 1] === 'k' && /^\d\b/.test(this.rest)) {
-      measure.value += Number(this.rest[0]) * 100;
-      measure.end += 1;
+    const digits = /^\d{1,3}\b/.exec(this.rest)?.[0];
+    if (this.text[measure.end - 1] === 'k' && digits) {
+      measure.value += Number(digits.padEnd(3, '0'));
+      measure.end += digits.length;
     }
     return true;
   }
@@ -98,8 +100,11 @@ class MeasureReader {
       const isLikely = below === 60 ? [15, 20, 30, 45].includes(part.value) : part.value >= 10;
       if (joint !== ' ' || isOwnFigure || isRate || !isLikely || /^ ?%/.test(after)) return 0;
       // "2 hours 45" may be two hours for 45, and "six pounds fifty turf" fifty of turf.
+      const mayBeOwnPrice = !part.isSpelled && /^ (?:for |pour |de |d')/.test(after);
       this.measure.isAmbiguous ||=
-        below === 60 ? !/^ ?(?:(?:at|of|a|de|x) |d'|@)/.test(after) : !!nextTellingWord(after);
+        below === 60
+          ? !/^ ?(?:(?:at|of|a|de|x) |d'|@)/.test(after)
+          : mayBeOwnPrice || !!nextTellingWord(after);
     }
     this.measure.end += joint.length + part.length;
     this.skip(named);

@@ -5,7 +5,7 @@ import { findEmails, type SaidEmail } from './emails.ts';
 import { canBePrice, canBeQuantity, findFigures, shownValue, type Figure } from './figures.ts';
 import { blankOut, fold, rewrite, type Span } from './spans.ts';
 import { ANY_CURRENCY } from './units.ts';
-import { tellingWords, type Word } from './words.ts';
+import { isFrench, tellingWords, type Word } from './words.ts';
 
 /** All that code can tell about a text without understanding it. The model's answer is held to this. */
 export interface Reading {
@@ -28,6 +28,18 @@ function minutesToHours(figures: Figure[]): Figure[] {
   );
 }
 
+/** "1,859" has decimals in French, and "bedroom 2 400" is two numbers in English. */
+function doubtingThousands(figures: Figure[], folded: string): Figure[] {
+  const doubtful = isFrench(folded) ? /^[1-9]\d*,\d{3}(?![.,]?\d)/ : /^\d+ \d{3}$/;
+  return figures.map((figure) => {
+    // "Deux mille cinq" is how 2,500 is often said.
+    const isClipped = figure.isSpelled && /\d00[1-9]$/.test(String(figure.value));
+    return isClipped || doubtful.test(folded.slice(figure.start, figure.end))
+      ? { ...figure, isAmbiguous: true }
+      : figure;
+  });
+}
+
 const SIGNS: Partial<Record<string, string>> = { EUR: '€', GBP: '£', hour: 'h', metre: 'm' };
 
 function simplify(text: string, figure: Figure): string {
@@ -45,7 +57,8 @@ export function readText(typed: string): Reading {
   const withoutCommands = blankOut(fold(text), commands);
   const emails = findEmails(withoutCommands);
   const folded = blankOut(withoutCommands, emails);
-  const figures = minutesToHours(applyCorrections(folded, findFigures(text, folded)));
+  const found = doubtingThousands(findFigures(text, folded), folded);
+  const figures = minutesToHours(applyCorrections(text, folded, found));
 
   const simplified = rewrite(text, [
     ...commands.map((command) => ({ ...command, text: '…' })),

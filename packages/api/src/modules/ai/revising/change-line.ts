@@ -13,7 +13,7 @@ import type { Trace } from '../drafting/traces.ts';
 import { includesVat, toBasisPoints } from '../drafting/vat.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import type { Span } from '../reading/spans.ts';
-import { hasKin, keysOf } from '../reading/words.ts';
+import { countsThings, hasKin, keysOf } from '../reading/words.ts';
 import type { Edit } from './edit-schema.ts';
 import { LESS, MORE } from './intents.ts';
 
@@ -44,6 +44,22 @@ function apply({ action }: Edit, old: number, said: number | undefined): number 
   return action === 'more' ? old + said : old - said;
 }
 
+/** On three days at 250, "make it 700" and "take 20 off" may be about the line's total. */
+function mayBeTotal(line: AiLine, { line: edit, price }: Trace<Edit>): boolean {
+  if (!price || price.basis || line.quantity === 1) return false;
+  return edit.action !== 'set' || Math.abs(price.value - line.unit_price) > line.unit_price / 2;
+}
+
+/** "2 days of plastering" is not about the painting, and "travel 50" hardly counts journeys. */
+function mayCountOtherWork(line: AiLine, { quantity }: Trace, { folded }: Reading): boolean {
+  if (!quantity) return false;
+  const after = folded.slice(quantity.end);
+  const [counted] = keysOf(/^ (?:of |de |d')[a-z]+/.exec(after)?.[0] ?? '');
+  if (counted)
+    return !/^(?:plus|moins)$/.test(counted) && !hasKin(counted, keysOf(line.description));
+  return line.unit === 'flat' && quantity.kind === 'number' && !countsThings(after);
+}
+
 /** The fields that the change may have got wrong, or left out of step with the other. */
 function unclearFields(
   line: AiLine,
@@ -66,8 +82,8 @@ function unclearFields(
       : isAsSaid(trace.quantity) && isCoherent;
   const isPriceClear = edited.price === undefined ? keepsUnit : isAsSaid(trace.price) && isCoherent;
   return [
-    ...(isQuantityClear ? [] : (['quantity'] as const)),
-    ...(isPriceClear ? [] : (['unit_price'] as const)),
+    ...(isQuantityClear && !mayCountOtherWork(line, trace, reading) ? [] : (['quantity'] as const)),
+    ...(isPriceClear && !mayBeTotal(line, trace) ? [] : (['unit_price'] as const)),
   ];
 }
 

@@ -2,6 +2,7 @@ import {
   LIMITS,
   type AiLine,
   type AiRevision,
+  type Flag,
   type FlagField,
   type ReviseRequest,
 } from '@saybill/shared';
@@ -18,16 +19,18 @@ import type { LanguageModel } from '../models/language-model.ts';
 import { readText, type Reading } from '../reading/reading.ts';
 import { changeFigures, rename, withFlags } from './change-line.ts';
 import type { Edit } from './edit-schema.ts';
-import { REMOVAL } from './intents.ts';
 import { reviseVat } from './revise-vat.ts';
 import { revisionQuestion } from './revision-question.ts';
-import { lineLabelled, meantLine, namedLines } from './targets.ts';
+import { isAskedToGo, lineLabelled, meantLine } from './targets.ts';
 
 type RevisedLine = AiRevision['lines'][number];
 
-/** A removed line can't carry a flag, so one goes only if the request names it and says to. */
-function isAskedToGo(line: AiLine, lines: readonly AiLine[], reading: Reading): boolean {
-  return REMOVAL.test(reading.folded) && namedLines(reading, lines).includes(line);
+/** Whether a price that was pointed out as unused is one that this request gives to a line. */
+function isNowUsed({ reason, words = '' }: Flag, traces: readonly Trace[]): boolean {
+  return (
+    reason === 'unused_price' &&
+    readText(words).figures.some(({ value }) => traces.some(({ price }) => price?.value === value))
+  );
 }
 
 function reviseLines(
@@ -136,7 +139,7 @@ export async function reviseDraft(
     [type === 'quote' ? 'validity_days' : 'due_date', period.days],
   ];
   const flags = replaceFlags(
-    draft.flags,
+    draft.flags.filter((old) => !isNowUsed(old, traces)),
     changes.filter(([, value]) => value !== null).map(([field]) => field),
     [
       ...[name, email, vat, period].flatMap((checked) => checked.flags),

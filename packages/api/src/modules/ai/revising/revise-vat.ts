@@ -1,22 +1,12 @@
 import type { AiLine, Flag } from '@saybill/shared';
 import { flag } from '../drafting/flags.ts';
 import { saidRates, toBasisPoints } from '../drafting/vat.ts';
-import type { Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { overlap, spansOf, type Span } from '../reading/spans.ts';
+import { covering, overlap } from '../reading/spans.ts';
 import { withFlags } from './change-line.ts';
-import { namedLines } from './targets.ts';
+import { clausesOf, namedLines } from './targets.ts';
 
-const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 const SAYS_WHERE = /\b(?:on|for|sur|pour)\b/;
-
-function clauseOf(figure: Figure, folded: string): Span {
-  const breaks = spansOf(folded, BETWEEN_CLAUSES);
-  return {
-    start: breaks.findLast((span) => span.end <= figure.start)?.end ?? 0,
-    end: breaks.find((span) => span.start >= figure.reach)?.start ?? folded.length,
-  };
-}
 
 /** "10 % VAT on the tiles" is that line's own rate. One that names no line is the document's. */
 export function reviseVat<Line extends AiLine>(
@@ -24,7 +14,7 @@ export function reviseVat<Line extends AiLine>(
   lines: readonly Line[],
 ): { lines: Line[]; rate: number | null; flags: Flag[] } {
   const rates = saidRates(reading).map((figure) => {
-    const clause = clauseOf(figure, reading.folded);
+    const clause = covering(clausesOf(reading).filter((one) => overlap(one, figure)));
     return {
       rate: toBasisPoints(figure.value) / 100,
       named: namedLines(reading, lines, clause),

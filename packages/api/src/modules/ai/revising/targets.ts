@@ -1,8 +1,10 @@
 import { searchKey, type AiLine, type Unit } from '@saybill/shared';
 import { clip, type Reading } from '../reading/reading.ts';
-import { overlap, type Span } from '../reading/spans.ts';
+import { overlap, spansOf, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
+import { REMOVAL } from './intents.ts';
 
+const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 const MAX_LABEL_CHARS = 60;
 const POSITIONS: [RegExp, number][] = [
   [/\b(?:first|premiere?)\b/, 0],
@@ -51,6 +53,28 @@ export function meantLine(
   if (best) return best.score === second?.score ? undefined : best.line;
   const alike = lines.length > 1 && unit ? lines.filter((line) => line.unit === unit) : lines;
   return alike.length === 1 ? alike[0] : undefined;
+}
+
+export function clausesOf({ folded }: Reading): Span[] {
+  const breaks = spansOf(folded, BETWEEN_CLAUSES);
+  return [0, ...breaks.map(({ end }) => end)].map((start, index) => ({
+    start,
+    end: breaks[index]?.start ?? folded.length,
+  }));
+}
+
+/** A removed line can't carry a flag, so one goes only if the request names it best and says to. */
+export function isAskedToGo(line: AiLine, lines: readonly AiLine[], reading: Reading): boolean {
+  const { folded, figures } = reading;
+  return clausesOf(reading).some((clause) => {
+    const ranked = rank(reading, lines, clause);
+    // In "drop the brushes and the gate", the second clause goes on from the first.
+    const standsAlone = figures.some((figure) => overlap(figure, clause));
+    return (
+      ranked.some((one) => one.line === line && one.score === ranked[0]?.score) &&
+      REMOVAL.test(standsAlone ? folded.slice(clause.start, clause.end) : folded)
+    );
+  });
 }
 
 export function lineLabelled(label: string, lines: readonly AiLine[]): AiLine | undefined {
