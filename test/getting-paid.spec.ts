@@ -124,6 +124,10 @@ test('a month’s list shows what was received in that month, also offline', asy
   await account.post(`/documents/${id}/payments`, { paid_on: '2026-03-15', amount_cents: 10_000 });
   await account.post(`/documents/${id}/payments`, { paid_on: '2026-04-01', amount_cents: 25_000 });
   await page.goto('/overview');
+  await page.getByTestId('chart').scrollIntoViewIfNeeded();
+  const bar = await page.getByRole('listitem', { name: 'March 2026' }).boundingBox();
+  await page.mouse.click(bar.x + bar.width / 2, bar.y + bar.height / 2);
+  await expect(page.getByRole('button', { name: 'March 2026, €100.00' })).toBeVisible();
   await tap(page, 'This month, €250.00');
   await expect(shown(page, 'document-row')).toHaveText([/€250\.00.*of €900\.00/]);
 

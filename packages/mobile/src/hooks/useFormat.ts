@@ -18,6 +18,11 @@ export interface Format {
   quantity: (quantity: number, unit?: Unit) => string;
 }
 
+/** French groups digits with a narrow space, which all but vanishes in the app's typeface. */
+function widenSpaces(figure: string): string {
+  return figure.replaceAll('\u202f', '\u00a0');
+}
+
 /** The shared formatters, in the app's language. */
 export function useFormat(): Format {
   const { t } = useTranslation();
@@ -25,11 +30,11 @@ export function useFormat(): Format {
 
   return useMemo(
     () => ({
-      money: (cents, currency) => formatMoney(cents, currency, language),
+      money: (cents, currency) => widenSpaces(formatMoney(cents, currency, language)),
       percent: (basisPoints) => formatPercent(basisPoints, language),
       day: (day, pattern) => formatDay(day, language, pattern),
       quantity: (quantity, unit) => {
-        const figure = formatQuantity(quantity, language);
+        const figure = widenSpaces(formatQuantity(quantity, language));
         if (!unit) return figure;
         // French stays singular below two: "1,5 jour".
         const isSingular = language === 'fr' ? quantity < 2 : quantity === 1;

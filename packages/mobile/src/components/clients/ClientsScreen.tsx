@@ -38,6 +38,8 @@ export function ClientsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [archived, setArchived] = useState(false);
   const clients = useClients({ q: search, archived });
+  const unsearched = useClients({ q: '', archived });
+  const canSearch = search !== '' || unsearched.isLoading || unsearched.items.length > 0;
 
   function empty(): ReactElement {
     if (search.trim()) return <NoMatch search={search} />;
@@ -77,7 +79,9 @@ export function ClientsScreen(): ReactElement {
         empty={empty()}
         header={
           <Column gap="sm">
-            <SearchField label={t('search')} value={search} onChangeText={setSearch} />
+            {canSearch && (
+              <SearchField label={t('search')} value={search} onChangeText={setSearch} />
+            )}
             <Row gap="sm">
               <FilterChip
                 label={t('active')}

@@ -26,7 +26,8 @@ export function FactsSection({ document }: { document: BillingDocument }): React
             <Row gap="none">
               <Fact
                 label={t('facts.client')}
-                lines={[buyer.name, buyer.address, buyer.email, buyer.phone, buyer.tax_id]}
+                name={buyer.name}
+                lines={[buyer.address, buyer.email, buyer.phone, buyer.tax_id]}
               />
               <IconButton
                 icon="chevron-forward"
@@ -56,20 +57,27 @@ export function FactsSection({ document }: { document: BillingDocument }): React
 
 interface FactProps {
   label: string;
+  /** Stands out above the lines. */
+  name?: string;
   lines: (string | null)[];
   /** May share its row with another. */
   short?: boolean;
 }
 
-function Fact({ label, lines, short }: FactProps): ReactElement | null {
+function Fact({ label, name, lines, short }: FactProps): ReactElement | null {
   const text = lines.filter(Boolean).join('\n');
-  if (text === '') return null;
+  if (!name && !text) return null;
   return (
     <Column gap="none" style={short ? styles.short : styles.long}>
       <Text variant="label" color="secondary">
         {label}
       </Text>
-      <Text selectable>{text}</Text>
+      {name ? (
+        <Text variant="strong" selectable>
+          {name}
+        </Text>
+      ) : null}
+      {text ? <Text selectable>{text}</Text> : null}
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TotalsPanel } from '@/components/documents/TotalsPanel';
-import { Card, Column, Divider, Row, Section, Text } from '@/components/ui';
+import { Card, Column, Divider, Row, Section, Text, WithAmount } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 
@@ -21,8 +21,8 @@ export function LinesSection({ document }: { document: BillingDocument }): React
         {lines.map((line) => (
           <Column key={line.id} gap="none" accessible testID="document-line">
             <Text variant="strong">{line.description}</Text>
-            <Row align="baseline">
-              <Row fill wrap gap="none" style={styles.working}>
+            <WithAmount variant="body" amount={format.money(lineTotalCents(line), currency)}>
+              <Row wrap gap="none" style={styles.working}>
                 <Text
                   variant="caption"
                   color="secondary"
@@ -35,8 +35,7 @@ export function LinesSection({ document }: { document: BillingDocument }): React
                   </Text>
                 )}
               </Row>
-              <Text tabular>{format.money(lineTotalCents(line), currency)}</Text>
-            </Row>
+            </WithAmount>
           </Column>
         ))}
         <Divider />
@@ -52,4 +51,4 @@ export function LinesSection({ document }: { document: BillingDocument }): React
   );
 }
 
-const styles = StyleSheet.create({ working: { columnGap: space.md } });
+const styles = StyleSheet.create({ working: { columnGap: space.md, paddingTop: 2 } });

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SyncBadge, useSyncLabel } from '@/components/sync/SyncBadge';
-import { Card, Chip, Column, Row, Text } from '@/components/ui';
+import { Card, Chip, Column, Row, Text, WithAmount } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
 import { openDocument } from './links';
@@ -48,25 +48,21 @@ export const DocumentRow = memo(function DocumentRow({
       style={[styles.card, status.needsAttention && styles.striped]}
     >
       <Column gap="none">
-        <Row align="flex-start">
+        <WithAmount amount={amount}>
           <Text
             variant="strong"
             color={document.client_name ? 'text' : 'secondary'}
             numberOfLines={2}
-            style={styles.fill}
           >
             {client}
           </Text>
-          <Text variant="strong" tabular>
-            {amount}
-          </Text>
-        </Row>
-        <Row wrap gap="none" justify="space-between" style={styles.spread}>
+        </WithAmount>
+        <Row wrap gap="none" style={styles.spread}>
           <Text variant="caption" color="secondary">
             {[kind, document.number].filter(Boolean).join(' · ')}
           </Text>
           {remark ? (
-            <Text variant="caption" color="secondary" tabular>
+            <Text variant="caption" color="secondary" tabular style={styles.remark}>
               {remark}
             </Text>
           ) : null}
@@ -86,6 +82,6 @@ export const DocumentRow = memo(function DocumentRow({
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md, marginBottom: space.md },
   striped: { paddingLeft: space.md },
-  fill: { flex: 1 },
+  remark: { marginLeft: 'auto' },
   spread: { columnGap: space.md },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnfinishedWork } from '@/components/editor/UnfinishedWork';
-import { Column, EmptyState, Fab, Screen, type Action } from '@/components/ui';
+import { Button, Column, EmptyState, Fab, Screen, type Action } from '@/components/ui';
 import { useDocuments, type DocumentListFilter } from '@/hooks/useDocuments';
 import { DocumentFilters } from './DocumentFilters';
 import { DocumentList } from './DocumentList';
@@ -48,8 +48,14 @@ export function DocumentsScreen(): ReactElement {
             icon="search-outline"
             title={t('noMatch.title')}
             message={t('noMatch.message')}
-            action={{ label: t('filters.clear'), onPress: () => setFilter(EVERYTHING) }}
-          />
+          >
+            <Button
+              compact
+              variant="secondary"
+              label={t('filters.clear')}
+              onPress={() => setFilter(EVERYTHING)}
+            />
+          </EmptyState>
         }
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { UNITS, type Unit } from '@saybill/shared';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { Button, ChoiceField, Row, Text, type TextFieldProps } from '@/components/ui';
 import { editLine } from '@/draft/edit-draft';
 import { useDraft } from '@/hooks/useDraft';
@@ -14,6 +14,20 @@ import type { LineView } from './useLineView';
 
 type TypedField = 'description' | 'quantity' | 'unit_price' | 'vat_rate';
 type LineTextProps = TextFieldProps & { lineId: string; field: TypedField };
+
+/** The figures share a row, until a narrow screen or large text makes it wrap. */
+function useFigureWidths(): Record<'quantity' | 'unit' | 'price', ViewStyle> {
+  const { fontScale } = useWindowDimensions();
+  return useMemo(
+    () => ({
+      quantity: { flexGrow: 1, flexBasis: 68 * fontScale },
+      // Android's picker keeps a wide margin for its arrow.
+      unit: { flexGrow: 1, flexBasis: 104 * fontScale + (Platform.OS === 'android' ? 40 : 0) },
+      price: { flexGrow: 2, flexBasis: 104 * fontScale },
+    }),
+    [fontScale],
+  );
+}
 
 const LineText = memo(function LineText({ lineId, field, ...props }: LineTextProps): ReactElement {
   const edit = useDraft((state) => state.edit);
@@ -35,13 +49,14 @@ const LineUnit = memo(function LineUnit({
 }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const edit = useDraft((state) => state.edit);
+  const widths = useFigureWidths();
   return (
     <ChoiceField
       {...props}
       label={t('fields.unit')}
       options={UNITS.map((value) => ({ value, label: t(`common:units.${value}`) }))}
       onChange={(unit) => edit((draft) => editLine(draft, lineId, { unit }))}
-      style={styles.unit}
+      style={widths.unit}
     />
   );
 });
@@ -54,6 +69,7 @@ export function LineFields({
   autoFocus: boolean;
 }): ReactElement {
   const { t } = useTranslation('editor');
+  const widths = useFigureWidths();
   const { line, input, errors, withVat, total } = view;
   const warningOn = (field: string): string | undefined =>
     input.flags.some((flag) => flag.field === field) ? t('flags.mark') : undefined;
@@ -84,9 +100,9 @@ export function LineFields({
         inputStyle={styles.description}
       />
       <Row gap="sm" align="flex-start" wrap>
-        <LineText {...bind('quantity')} kind="decimal" style={styles.quantity} />
+        <LineText {...bind('quantity')} kind="decimal" style={widths.quantity} />
         <LineUnit lineId={line.id} value={line.unit} warning={warningOn('unit')} />
-        <LineText {...bind('unit_price')} kind="decimal" style={styles.price} />
+        <LineText {...bind('unit_price')} kind="decimal" style={widths.price} />
       </Row>
       {withVat && rateField !== 'hidden' && (
         <LineText
@@ -124,9 +140,5 @@ export function LineFields({
 
 const styles = StyleSheet.create({
   description: { minHeight: 46 },
-  quantity: { flexGrow: 1, flexBasis: 68 },
-  // Android's picker keeps a wide margin for its arrow.
-  unit: { flexGrow: 1, flexBasis: Platform.OS === 'android' ? 144 : 104 },
-  price: { flexGrow: 2, flexBasis: 104 },
   extras: { marginHorizontal: -space.md, marginTop: -space.sm, marginBottom: -space.md },
 });

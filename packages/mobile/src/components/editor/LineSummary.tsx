@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Icon, Row, Text } from '@/components/ui';
+import { Card, Column, Icon, Row, Text, WithAmount } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { SourceWords } from './SourceWords';
 import type { LineView } from './useLineView';
@@ -31,16 +31,11 @@ export function LineSummary({ view, number, onOpen }: LineSummaryProps): ReactEl
       onPress={onOpen}
     >
       <Column gap="xs">
-        <Row align="flex-start">
-          <Column fill>
-            <Text variant="strong" numberOfLines={3}>
-              {title}
-            </Text>
-          </Column>
-          <Text variant="strong" tabular>
-            {total}
+        <WithAmount amount={total}>
+          <Text variant="strong" numberOfLines={3}>
+            {title}
           </Text>
-        </Row>
+        </WithAmount>
         <Row gap="sm">
           <Column fill>
             <Text variant="caption" color={tone === 'danger' ? tone : 'secondary'}>

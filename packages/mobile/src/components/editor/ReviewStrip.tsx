@@ -30,7 +30,7 @@ function ChangeButton(): ReactElement {
       >
         <Row gap="xs" style={styles.pill}>
           <Icon name="mic" size={16} color="onSolid" />
-          <Text variant="badge" color="onSolid">
+          <Text variant="badge" color="onSolid" maxFontSizeMultiplier={1.3}>
             {t('change.short')}
           </Text>
         </Row>

@@ -1,7 +1,7 @@
 import type { Service } from '@saybill/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, Text } from '@/components/ui';
+import { EmptyState, ListRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
@@ -20,7 +20,7 @@ export function ServicePicker({ onPick, onClose }: ServicePickerProps): ReactEle
 
   function renderRow(service: Service): ReactElement {
     const price = format.money(service.unit_price_cents, currency);
-    const unit = t(`common:units.${service.unit}`);
+    const unit = t(`common:unitSingular.${service.unit}`);
     const rate =
       service.vat_bp !== null && t('lines.atRate', { rate: format.percent(service.vat_bp) });
     return (
@@ -28,13 +28,9 @@ export function ServicePicker({ onPick, onClose }: ServicePickerProps): ReactEle
         flush
         icon="add"
         title={service.name}
-        subtitle={rate ? `${unit} · ${rate}` : unit}
+        subtitle={[`${price} / ${unit}`, rate].filter(Boolean).join(' · ')}
         accessibilityLabel={`${service.name}, ${price}`}
-        trailing={
-          <Text variant="strong" tabular>
-            {price}
-          </Text>
-        }
+        trailing={null}
         onPress={() => onPick(service)}
       />
     );

@@ -1,7 +1,7 @@
 import type { Receipts } from '@saybill/shared';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { makeStyles, size, space } from '@/theme';
@@ -22,37 +22,55 @@ export function MonthBars({ months, currency, selected, onSelect }: MonthBarsPro
   const styles = useStyles();
   const monthPattern = useWindowDimensions().width < size.column ? 'LLLLL' : 'LLL';
   const highest = Math.max(1, ...months.map((month) => month.cents));
+  const width = useRef(1);
+
+  function selectUnderFinger({ nativeEvent }: GestureResponderEvent): void {
+    const index = Math.floor((nativeEvent.locationX / width.current) * months.length);
+    if (months[index] && index !== selected) onSelect(index);
+  }
 
   return (
-    <View role="list" aria-label={t('chart.title')} style={styles.chart}>
-      {months.map(({ from, cents }, index) => (
-        <Pressable
-          key={from}
-          role="listitem"
-          aria-label={`${format.day(from, 'LLLL yyyy')}, ${format.money(cents, currency)}`}
-          tabIndex={-1}
-          onPress={() => onSelect(index)}
-          style={styles.month}
-        >
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                index !== selected && styles.faded,
-                { height: (PLOT_HEIGHT * Math.max(cents, 0)) / highest },
-              ]}
-            />
-          </View>
-          <Text
-            variant="tiny"
-            color={index === selected ? 'accent' : 'secondary'}
-            align="center"
-            maxFontSizeMultiplier={1.4}
+    <View>
+      <View role="list" aria-label={t('chart.title')} style={styles.chart}>
+        {months.map(({ from, cents }, index) => (
+          <View
+            key={from}
+            role="listitem"
+            aria-label={`${format.day(from, 'LLLL yyyy')}, ${format.money(cents, currency)}`}
+            accessible
+            style={styles.month}
           >
-            {format.day(from, monthPattern)}
-          </Text>
-        </Pressable>
-      ))}
+            <View style={styles.track}>
+              <View
+                style={[
+                  styles.bar,
+                  index !== selected && styles.faded,
+                  { height: (PLOT_HEIGHT * Math.max(cents, 0)) / highest },
+                ]}
+              />
+            </View>
+            <Text
+              variant="tiny"
+              color={index === selected ? 'accent' : 'secondary'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
+              {format.day(from, monthPattern)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {/* A bar is narrower than a thumb, so the whole chart is one surface to tap or slide along. */}
+      <View
+        testID="chart"
+        onLayout={({ nativeEvent }) => {
+          width.current = nativeEvent.layout.width;
+        }}
+        onStartShouldSetResponder={() => true}
+        onResponderMove={selectUnderFinger}
+        onResponderRelease={selectUnderFinger}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

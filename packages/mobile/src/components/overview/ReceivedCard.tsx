@@ -42,7 +42,7 @@ export function ReceivedCard({ figures }: { figures: CurrencyOverview }): ReactE
   return (
     <Card flush>
       <Column style={styles.chart}>
-        {/* A bar is narrower than a thumb, so the arrows reach every month too. */}
+        {/* The arrows choose a month for those who can't slide along the chart. */}
         <Row gap="none">
           <Touchable
             label={`${monthName}, ${amountOf(month)}`}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SyncBadge, useSyncLabel } from '@/components/sync/SyncBadge';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { Card, Column, Row, Text, WithAmount } from '@/components/ui';
 import { space } from '@/theme';
 
 interface RecordCardProps {
@@ -32,18 +32,15 @@ export function RecordCard({
       <Row>
         {leading}
         <Column gap="none" fill>
-          <Text variant="strong" numberOfLines={3}>
-            {title}
-          </Text>
+          <WithAmount amount={amount}>
+            <Text variant="strong" numberOfLines={3}>
+              {title}
+            </Text>
+          </WithAmount>
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {subtitle}
           </Text>
         </Column>
-        {amount ? (
-          <Text variant="heading" tabular>
-            {amount}
-          </Text>
-        ) : null}
       </Row>
       <SyncBadge id={id} />
     </Card>

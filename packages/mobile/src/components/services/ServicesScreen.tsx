@@ -37,6 +37,8 @@ export function ServicesScreen(): ReactElement {
   const { t } = useTranslation(['services', 'common']);
   const [search, setSearch] = useState('');
   const services = useServices({ q: search });
+  const unsearched = useServices({ q: '' });
+  const canSearch = search !== '' || unsearched.isLoading || unsearched.items.length > 0;
 
   return (
     <Screen
@@ -50,7 +52,11 @@ export function ServicesScreen(): ReactElement {
         renderItem={renderService}
         filterKey={search}
         loadingLabel={t('loading')}
-        header={<SearchField label={t('search')} value={search} onChangeText={setSearch} />}
+        header={
+          canSearch ? (
+            <SearchField label={t('search')} value={search} onChangeText={setSearch} />
+          ) : undefined
+        }
         empty={
           search.trim() ? (
             <NoMatch search={search} />

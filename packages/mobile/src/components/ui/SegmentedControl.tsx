@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { haptics } from '@/lib/haptics';
 import { makeStyles, radius, space } from '@/theme';
 import { Text } from './Text';
@@ -27,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   disabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useWindowDimensions().fontScale > 1;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -42,7 +43,7 @@ export function SegmentedControl<Value extends string>({
               haptics.selection();
               onChange(option.value);
             }}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, isTextLarge && styles.fitted, isChosen && styles.chosen]}
           >
             <Text variant="label" color={isChosen ? 'onSolid' : 'neutral'} align="center">
               {option.label}
@@ -61,6 +62,14 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.button,
     backgroundColor: colors.neutralTint,
   },
-  segment: { flex: 1, paddingHorizontal: space.xs, borderRadius: radius.field },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.field,
+  },
+  // Equal shares would break the longest word.
+  fitted: { flexBasis: 'auto' },
   chosen: { backgroundColor: colors.accent },
 }));

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { textStyles, useTheme, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -24,6 +29,7 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...props}
       style={[
+        styles.text,
         textStyles[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
@@ -33,4 +39,8 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  // A browser would otherwise widen a row to fit a long word, where a phone breaks it.
+  text: Platform.OS === 'web' ? { minWidth: 0, maxWidth: '100%' } : {},
+  tabular: { fontVariant: ['tabular-nums'] },
+});

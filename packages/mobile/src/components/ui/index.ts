@@ -27,4 +27,5 @@ export * from './Text';
 export * from './TextField';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './WithAmount';
 export type * from './pickerProps';

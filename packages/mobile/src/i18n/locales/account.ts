@@ -44,7 +44,7 @@ const fr: typeof en = {
   business: 'Votre entreprise',
   app: 'Cet appareil',
   data: 'Vos données',
-  signedInAs: 'Compte {{email}}',
+  signedInAs: 'Identifiant\u00a0: {{email}}',
   theme: 'Thème',
   themes: { system: 'Système', light: 'Clair', dark: 'Sombre' },
   language: 'Langue',
@@ -64,7 +64,7 @@ const fr: typeof en = {
     unsyncedMessage:
       'Ce travail n’existe que sur cet appareil. Il ne sera synchronisé que si vous vous reconnectez ici avec la même adresse.',
     anyway: 'Se déconnecter quand même',
-    stay: 'Garder ma session',
+    stay: 'Annuler',
   },
   deletion: {
     title: 'Supprimer le compte',

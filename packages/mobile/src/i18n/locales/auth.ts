@@ -1,5 +1,5 @@
 const en = {
-  tagline: 'Say the job. Send the quote or invoice.',
+  tagline: 'Say the job.\nSend the quote or invoice.',
   email: 'E-mail',
   emailExample: 'you@example.com',
   sendCode: 'Send code',
@@ -19,7 +19,7 @@ const en = {
 };
 
 const fr: typeof en = {
-  tagline: 'Dictez le travail. Envoyez le devis ou la facture.',
+  tagline: 'Dictez la prestation.\nEnvoyez le devis ou la facture.',
   email: 'E-mail',
   emailExample: 'vous@exemple.fr',
   sendCode: 'Recevoir le code',
@@ -28,7 +28,7 @@ const fr: typeof en = {
   expired:
     'Votre session a pris fin. Reconnectez-vous\u00a0: les modifications en attente sur cet appareil seront synchronisées.',
   offline: 'Vous êtes hors ligne. Il faut du réseau pour vous connecter.',
-  checkMail: 'Consultez vos e-mails',
+  checkMail: 'Consultez votre messagerie',
   codeSentTo: 'Nous avons envoyé un code à {{email}}.\nIl est valable 10 minutes.',
   code: 'Code à 6 chiffres',
   verify: 'Valider',

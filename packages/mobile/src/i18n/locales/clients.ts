@@ -67,7 +67,7 @@ const fr: typeof en = {
   import: 'Importer un fichier CSV',
   noContact: 'Pas encore d’e-mail',
   empty: {
-    title: 'Aucun client pour l’instant',
+    title: 'Aucun client',
     message: 'Ajoutez un client ici, ou créez-le en préparant un devis ou une facture.',
   },
   noneArchived: {

@@ -135,7 +135,7 @@ const fr: typeof en = {
     hint: 'Le SIREN ou le SIRET en France.',
     doubt: 'Ce SIREN ou SIRET semble erroné. Vérifiez la saisie.',
   },
-  needsConnection: 'Cette modification demande une connexion.',
+  needsConnection: 'Cette modification nécessite une connexion.',
   noMatch: {
     title: 'Aucun résultat',
     message: 'Rien ne correspond à «\u00a0{{search}}\u00a0». Vérifiez l’orthographe.',

@@ -64,10 +64,10 @@ const en = {
 const fr: typeof en = {
   title: 'Nouveau document',
   forClient: 'Pour {{name}}',
-  describe: 'Décrivez le travail',
+  describe: 'Décrivez la prestation',
   example:
-    'La prestation, le prix, et pour qui.\n\n«\u00a0Peinture de 2 pièces, 3 jours à 250 par jour, client Dupont\u00a0»',
-  tooShort: 'Décrivez le travail en {{min}} caractères au moins.',
+    'Ce que vous faites, à quel prix et pour qui.\n\n«\u00a0Peinture de 2 pièces, 3 jours à 250 par jour, client Dupont\u00a0»',
+  tooShort: 'Décrivez la prestation en {{min}} caractères au moins.',
   tooLong_one:
     'Ce texte dépasse de {{count}} caractère la limite de {{max}}. Rien n’a été coupé\u00a0: raccourcissez-le.',
   tooLong_other:
@@ -87,7 +87,7 @@ const fr: typeof en = {
     service: 'Le nom d’une prestation, pour reprendre son prix',
   },
   progress: {
-    asking: 'Lecture de vos mots et contrôle de chaque chiffre',
+    asking: 'Lecture du texte et contrôle des chiffres',
     retrying: 'Le premier essai a échoué. Nouvel essai',
     matching: 'Recherche du client',
   },
@@ -97,11 +97,11 @@ const fr: typeof en = {
     prompt: 'Maintenez pour parler',
     hint: 'Ou touchez pour lancer, puis pour arrêter',
     recordingHint: 'Relâchez ou touchez pour terminer',
-    offline: 'La dictée et l’IA demandent une connexion',
+    offline: 'La dictée et l’IA nécessitent une connexion',
     transcribing: 'Transcription en cours…',
   },
   notices: {
-    silence: { title: 'Rien entendu', message: 'Parlez plus près du micro, ou écrivez.' },
+    silence: { title: 'Aucune voix détectée', message: 'Parlez plus près du micro, ou écrivez.' },
     just_allowed: { title: 'Le micro est prêt', message: 'Maintenez le bouton et parlez.' },
     failed: {
       title: 'Enregistrement impossible',

@@ -106,6 +106,8 @@ export const en = {
     amount: 'Amount',
     amountLabel: 'Amount, VAT included',
     tooLarge: 'At most {{amount}} is left.',
+    madeEarlier:
+      'Your first try had gone through, for {{amount}}. Delete this draft if that is wrong.',
     deposit: {
       title: 'Deposit invoice',
       left: 'Left to invoice',
@@ -128,17 +130,22 @@ export const en = {
   facturX: {
     incomplete: 'Factur-X needs more details',
     advice:
-      'A sent document never changes. Add what is missing to your account or to the client: the next documents will carry it, and so will a corrected invoice.',
+      'Fill in what is missing, then download the file again. The PDF that your client received doesn’t change.',
+    needsCorrection: 'A sent document can’t be changed, so this takes a corrected invoice.',
+    forms: {
+      business: 'Open business details',
+      legal: 'Open legal details',
+      client: 'Edit the client',
+    },
     details: {
       seller: {
         country: 'Your country',
         tax_id: 'Your VAT number',
-        registration_number: 'Your registration number',
+        registration_number: 'Your registration number (SIREN, company number or tax reference)',
       },
       buyer: {
         country: 'The client’s country',
         address: 'The client’s address',
-        tax_id: 'The client’s VAT number',
       },
       vat_reason: 'The reason for charging no VAT',
       currency: 'A currency with at most two decimals',

@@ -18,7 +18,7 @@ export const fr: typeof en = {
     issue_date: 'Date d’émission',
     valid_until: 'Valable jusqu’au',
     due_date: 'Échéance',
-    supply_date: 'Date de réalisation',
+    supply_date: 'Date de la prestation',
     work_site: 'Chantier',
     order_number: 'Numéro de commande',
     vat_reason: 'Motif d’exonération',
@@ -91,7 +91,7 @@ export const fr: typeof en = {
   correction: {
     title: 'Correction de {{number}} ({{step}}/2)',
     credit: {
-      message: 'Émettez un avoir pour sa totalité et envoyez-le d’abord.',
+      message: 'Émettez et envoyez d’abord un avoir du montant total.',
       open: 'Ouvrir la facture d’origine',
     },
     cancel: {
@@ -110,6 +110,8 @@ export const fr: typeof en = {
     amount: 'Montant',
     amountLabel: 'Montant TTC',
     tooLarge: 'Il reste au plus {{amount}}.',
+    madeEarlier:
+      'Votre premier essai avait abouti, pour {{amount}}. Supprimez ce brouillon s’il est erroné.',
     deposit: {
       title: 'Facture d’acompte',
       left: 'Reste à facturer',
@@ -132,7 +134,14 @@ export const fr: typeof en = {
   facturX: {
     incomplete: 'Factur-X exige d’autres informations',
     advice:
-      'Un document envoyé ne change plus. Complétez votre compte ou la fiche client\u00a0: vos prochains documents en profiteront, tout comme une facture corrigée.',
+      'Complétez ce qui manque, puis relancez le téléchargement. Le PDF reçu par votre client ne change pas.',
+    needsCorrection:
+      'Un document envoyé ne se modifie pas\u00a0: il faut pour cela corriger la facture.',
+    forms: {
+      business: 'Ouvrir vos coordonnées',
+      legal: 'Ouvrir vos mentions légales',
+      client: 'Modifier le client',
+    },
     details: {
       seller: {
         country: 'Votre pays',
@@ -142,7 +151,6 @@ export const fr: typeof en = {
       buyer: {
         country: 'Le pays du client',
         address: 'L’adresse du client',
-        tax_id: 'Le numéro de TVA du client',
       },
       vat_reason: 'Le motif d’exonération de TVA',
       currency: 'Une devise à deux décimales au plus',

@@ -52,7 +52,7 @@ const en = {
   },
   noMatch: {
     title: 'No matching documents',
-    message: 'Try another number or name, or clear the filters.',
+    message: 'Try another number or name.',
   },
   emptySelection: {
     title: 'Nothing here',
@@ -76,14 +76,14 @@ const en = {
 const fr: typeof en = {
   title: 'Documents',
   new: 'Nouveau',
-  search: 'Chercher un numéro ou un client',
+  search: 'Rechercher un n° ou un client',
   loading: 'Chargement des documents…',
   noClient: 'Sans client',
   balance: 'Reste dû\u00a0: {{amount}}',
   outOf: 'sur {{amount}}',
   standing: {
     draft: 'Brouillon',
-    undelivered: 'Pas encore remis',
+    undelivered: 'Envoi non confirmé',
     sent: 'Envoyé',
     accepted: 'Accepté',
     declined: 'Refusé',
@@ -94,7 +94,7 @@ const fr: typeof en = {
     paid: 'Payée',
     credited: 'Annulée par avoir',
     sent_invoice: 'Envoyée',
-    undelivered_invoice: 'Pas encore remise',
+    undelivered_invoice: 'Envoi non confirmé',
   },
   filters: {
     type: 'Type',
@@ -122,13 +122,13 @@ const fr: typeof en = {
     },
   },
   empty: {
-    title: 'Aucun document pour l’instant',
+    title: 'Aucun document',
     message:
       'Dictez ou écrivez ce que vous voulez facturer\u00a0: Saybill prépare le devis ou la facture, vous n’avez plus qu’à vérifier.',
   },
   noMatch: {
     title: 'Aucun document trouvé',
-    message: 'Essayez un autre numéro ou un autre nom, ou effacez les filtres.',
+    message: 'Essayez une autre recherche.',
   },
   emptySelection: {
     title: 'Rien à afficher',

@@ -32,8 +32,8 @@ const en = {
     title: 'Overview needs a connection',
     message: 'It adds up all your documents, not only those on this device.',
   },
-  invoiceCount_zero: 'No invoice',
-  quoteCount_zero: 'No quote',
+  invoiceCount_zero: 'No invoices',
+  quoteCount_zero: 'No quotes',
 };
 
 const fr: typeof en = {
@@ -45,7 +45,7 @@ const fr: typeof en = {
   nothingOverdue: 'Aucun retard',
   quotes: 'Devis',
   awaiting_answer: 'En attente de réponse',
-  expiring: 'Bientôt expirés',
+  expiring: 'Expirent bientôt',
   to_invoice: 'Acceptés, à facturer',
   invoiceCount_one: '{{count}} facture',
   invoiceCount_other: '{{count}} factures',
@@ -67,7 +67,7 @@ const fr: typeof en = {
   },
   stale: 'Ces chiffres n’ont pas pu être actualisés et datent peut-être.',
   offline: {
-    title: 'La synthèse demande une connexion',
+    title: 'La synthèse nécessite une connexion',
     message: 'Elle additionne tous vos documents, pas seulement ceux de cet appareil.',
   },
   invoiceCount_zero: 'Aucune facture',

@@ -37,9 +37,9 @@ const fr: typeof en = {
   add: 'Ajouter une prestation',
   import: 'Importer un fichier CSV',
   empty: {
-    title: 'Aucune prestation pour l’instant',
+    title: 'Aucune prestation',
     message:
-      'Enregistrez une fois ce que vous vendez, puis ajoutez-le à vos brouillons. Saybill reprend aussi son prix si vous n’en dites pas.',
+      'Enregistrez une fois ce que vous vendez, puis ajoutez-le à vos brouillons. Si vous ne dictez pas de prix, Saybill reprend celui-ci.',
   },
   per: 'Par {{unit}}',
   vat: 'TVA {{rate}}',

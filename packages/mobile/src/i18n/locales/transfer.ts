@@ -48,7 +48,7 @@ const en = {
       help: 'Save your client list as CSV from your spreadsheet or your previous app. Only the name is required.',
       submit_one: 'Import 1 client',
       submit_other: 'Import {{count}} clients',
-      done_zero: 'No new client',
+      done_zero: 'No new clients',
       done_one: '1 client imported',
       done_other: '{{count}} clients imported',
       see: 'See your clients',
@@ -59,7 +59,7 @@ const en = {
       help: 'Save your price list as CSV from your spreadsheet or your previous app: name, price excluding VAT, and if you have them, unit and VAT rate.',
       submit_one: 'Import 1 service',
       submit_other: 'Import {{count}} services',
-      done_zero: 'No new service',
+      done_zero: 'No new services',
       done_one: '1 service imported',
       done_other: '{{count}} services imported',
       see: 'See your services',
@@ -175,7 +175,8 @@ const fr: typeof en = {
   import: {
     what: 'Que voulez-vous importer\u00a0?',
     intro: 'Partez d’un fichier CSV',
-    limits: 'Jusqu’à 5 Mo et 20 000 lignes. Rien n’est enregistré avant votre vérification.',
+    limits:
+      'Jusqu’à 5\u00a0Mo et 20\u00a0000 lignes. Rien n’est enregistré avant votre vérification.',
     clients: {
       name: 'Clients',
       title: 'Importer des clients',
@@ -254,13 +255,13 @@ const fr: typeof en = {
     leftOut_one: '1 ligne a été écartée, en doublon ou en erreur.',
     leftOut_other: '{{count}} lignes ont été écartées, en doublon ou en erreur.',
     unreadable: 'Fichier illisible',
-    atRow: '{{cause}} Voyez la ligne {{row}}.',
+    atRow: '{{cause}} Voir la ligne {{row}}.',
     refusals: {
-      too_large: 'Il dépasse 5 Mo. Répartissez-le en plusieurs fichiers.',
+      too_large: 'Il dépasse 5\u00a0Mo. Répartissez-le en plusieurs fichiers.',
       empty: 'Il est vide.',
       not_csv:
         'Ce n’est pas du texte CSV. Dans votre tableur, choisissez «\u00a0Enregistrer sous\u00a0», puis CSV UTF-8.',
-      too_many_rows: 'Il compte plus de 20 000 lignes. Répartissez-le en plusieurs fichiers.',
+      too_many_rows: 'Il compte plus de 20\u00a0000 lignes. Répartissez-le en plusieurs fichiers.',
       too_many_columns: 'Il compte plus de 200 colonnes. Supprimez celles qui sont inutiles.',
       broken_quotes: 'Un guillemet n’est jamais refermé.',
       bad_row: 'Une ligne est en erreur\u00a0: rien n’a été enregistré.',
