@@ -15,7 +15,7 @@ import {
   type Line,
   type Service,
 } from '@saybill/shared';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '@/lib/new-id';
 import { NO_CLIENT, type Draft, type DraftLine } from './draft';
 
 export interface DraftContext {
@@ -32,7 +32,7 @@ export interface Notation {
 
 export function blankLine(): DraftLine {
   return {
-    id: randomUUID(),
+    id: newId(),
     description: '',
     quantity: '1',
     unit: 'unit',
@@ -147,6 +147,6 @@ export function asNewDraft(draft: Draft): Draft {
   return {
     ...draft,
     saved: null,
-    lines: draft.lines.map((line) => ({ ...line, id: randomUUID() })),
+    lines: draft.lines.map((line) => ({ ...line, id: newId() })),
   };
 }

@@ -5,7 +5,6 @@ import {
   type BillingDocument,
   type PaymentInput,
 } from '@saybill/shared';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -22,6 +21,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
 import { useToday } from '@/hooks/useToday';
 import { useLanguage } from '@/i18n';
+import { newId } from '@/lib/new-id';
 
 const TYPED_FIELDS = ['amount_cents', 'paid_on', 'method'] as const;
 
@@ -39,7 +39,7 @@ export function PaymentSheet({ invoice, onClose }: PaymentSheetProps): ReactElem
   const format = useFormat();
   const balance = format.money(balance_cents, currency);
   // One id for the whole sheet: saving again after a lost reply records no second payment.
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const record = useDocumentAction<PaymentInput>((api, payment) =>
     api.payments.record(invoice.id, payment),
   );
