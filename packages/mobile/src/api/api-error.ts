@@ -1,4 +1,9 @@
-import type { ErrorCode, FieldErrors } from '@saybill/shared';
+import {
+  documentSchema,
+  type BillingDocument,
+  type ErrorCode,
+  type FieldErrors,
+} from '@saybill/shared';
 
 /** The server's codes, and the failures that happen on this side of the network. */
 export type FailureCode =
@@ -38,4 +43,14 @@ export function hasCode<Code extends FailureCode>(
   ...codes: Code[]
 ): error is ApiError & { code: Code } {
   return error instanceof ApiError && codes.some((code) => code === error.code);
+}
+
+/** No answer came from our server, so the same request may well succeed later. */
+export function isOutOfReach(error: unknown): boolean {
+  return hasCode(error, 'unreachable', 'timeout', 'unavailable');
+}
+
+/** The server's copy of the document that a refusal is about. */
+export function documentIn(error: unknown): BillingDocument | undefined {
+  return documentSchema.safeParse(error instanceof ApiError && error.current).data;
 }

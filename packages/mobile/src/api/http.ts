@@ -1,11 +1,21 @@
 import { ERROR_CODES, toFieldErrorCode } from '@saybill/shared';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig, type Method } from 'axios';
 import { z } from 'zod';
-import { ApiError } from './api-error';
+import { ApiError, isOutOfReach } from './api-error';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 /** For files, and for mail: longer than the server waits for its mail server. */
 export const SLOW_TIMEOUT_MS = 90_000;
+
+/** For a form that holds a file. */
+export const AS_UPLOAD = {
+  // On a phone axios would label the form as URL-encoded, which Android refuses to send.
+  headers: { 'Content-Type': 'multipart/form-data' },
+  timeout: SLOW_TIMEOUT_MS,
+};
+
+/** A browser's file, or a file on the phone as React Native's FormData takes it. */
+export type Upload = Blob | { uri: string; name: string; type: string };
 
 export interface Credentials {
   token: string;
@@ -77,7 +87,7 @@ export function createHttp({ baseUrl, credentials, onNoAnswer }: HttpSettings): 
     } catch (cause) {
       const error = toApiError(cause);
       if (error.code === 'unauthorized') credentials?.onUnauthorized();
-      if (['unreachable', 'timeout', 'unavailable'].includes(error.code)) onNoAnswer?.();
+      if (isOutOfReach(error)) onNoAnswer?.();
       throw error;
     }
   };

@@ -1,6 +1,6 @@
 import type { AiDraft, Client } from '@saybill/shared';
 import { useState } from 'react';
-import { hasCode } from '@/api/api-error';
+import { hasCode, isOutOfReach } from '@/api/api-error';
 import type { CallOptions } from '@/api/http';
 import { haptics } from '@/lib/haptics';
 import { useAbortable } from './useAbortable';
@@ -20,7 +20,7 @@ export interface AiRequest {
 
 /** The model failed, stalled or made no sense, as opposed to a refusal that would only be repeated. */
 export function isModelFailure(error: unknown): boolean {
-  return hasCode(error, 'ai_failed', 'timeout', 'internal', 'unavailable', 'unreachable');
+  return hasCode(error, 'ai_failed', 'internal') || isOutOfReach(error);
 }
 
 /** Asks the AI, and once more if the model fails. The server itself never retries. */

@@ -1,13 +1,8 @@
-import {
-  documentSchema,
-  type BillingDocument,
-  type DocumentQuery,
-  type DocumentSummary,
-} from '@saybill/shared';
+import type { BillingDocument, DocumentQuery, DocumentSummary } from '@saybill/shared';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { ApiClient } from '@/api/api-client';
-import { ApiError } from '@/api/api-error';
+import { documentIn } from '@/api/api-error';
 import { useAccount } from './useAccount';
 import {
   useDeleteRecord,
@@ -70,7 +65,7 @@ export function useDocumentAction<Variables = void>(
     mutationFn: (variables) => act(api, variables),
     onSuccess: (document) => store(document),
     onError: (error) => {
-      const current = documentSchema.safeParse(error instanceof ApiError && error.current).data;
+      const current = documentIn(error);
       if (current) store(current);
     },
   });

@@ -1,6 +1,6 @@
 import { LIMITS } from '@saybill/shared';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { ApiError } from '@/api/api-error';
+import { hasCode } from '@/api/api-error';
 import { useLanguage } from '@/i18n';
 import { useApi } from './useApi';
 
@@ -22,7 +22,7 @@ export function useRequestCode(): UseMutationResult<CodeOnItsWay, Error, string>
         await api.auth.requestCode({ email, language });
         return { isNew: true, resendAt: after() };
       } catch (error) {
-        if (!(error instanceof ApiError && error.code === 'code_cooldown')) throw error;
+        if (!hasCode(error, 'code_cooldown')) throw error;
         return { isNew: false, resendAt: after(error.retryAfterSeconds) };
       }
     },

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
-import type { AudioUpload } from '@/api/endpoints/ai';
+import type { Upload } from '@/api/http';
 
-export async function recordingAsUpload(uri: string): Promise<AudioUpload> {
+export async function recordingAsUpload(uri: string): Promise<Upload> {
   return { uri, name: 'dictation.m4a', type: 'audio/mp4' };
 }
 

@@ -1,6 +1,6 @@
-import { documentSchema, type BillingDocument, type MailRequest } from '@saybill/shared';
+import type { BillingDocument, MailRequest } from '@saybill/shared';
 import type { ApiClient } from '@/api/api-client';
-import { ApiError, hasCode } from '@/api/api-error';
+import { ApiError, documentIn, hasCode } from '@/api/api-error';
 import { addressed, type Addressed, type DocumentPdfs } from '@/pdf/document-pdfs';
 import { bringUpToDate } from './mail-text';
 
@@ -13,11 +13,6 @@ export interface SendTools {
   /** Given every copy of the document that the server returns. */
   store: (document: BillingDocument) => void;
   onStep: (step: SendStep) => void;
-}
-
-/** The server's copy that came with a refusal. */
-export function copyIn(error: unknown): BillingDocument | undefined {
-  return documentSchema.safeParse(error instanceof ApiError && error.current).data;
 }
 
 async function takeNumber(
@@ -68,7 +63,7 @@ export async function sendByMail(
   } catch (error) {
     // After these, the server has already settled what becomes of the number.
     if (hasCode(error, 'mail_refused', 'mail_uncertain', 'send_in_progress')) throw error;
-    const latest = await api.sending.releaseNumber(id).catch(copyIn);
+    const latest = await api.sending.releaseNumber(id).catch(documentIn);
     // The mail went out, and only its reply was lost.
     if (latest && latest.status !== 'draft') return latest;
     if (latest) store(latest);

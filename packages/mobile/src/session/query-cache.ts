@@ -1,6 +1,6 @@
 import type { Day, Page } from '@saybill/shared';
 import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import { hasCode } from '../api/api-error';
+import { isOutOfReach } from '@/api/api-error';
 import { listLocally, mergeRows } from '../offline/local-lists';
 import type { Filters, RecordKind, Records, Rows } from '../offline/record-kinds';
 
@@ -33,8 +33,7 @@ export function createQueryClient(): QueryClient {
         // Another device may have changed anything while this one was away.
         refetchOnWindowFocus: 'always',
         refetchOnReconnect: 'always',
-        retry: (failures, error) =>
-          failures < 2 && hasCode(error, 'unreachable', 'timeout', 'unavailable'),
+        retry: (failures, error) => failures < 2 && isOutOfReach(error),
       },
       // A paused mutation would fire on its own later: nothing is sent without the user's tap.
       mutations: { networkMode: 'always' },

@@ -1,8 +1,13 @@
-import { portionOf, type BillingDocument, type Portion } from '@saybill/shared';
+import {
+  DOCUMENT_TYPES,
+  formatNumber,
+  portionOf,
+  yearOf,
+  type BillingDocument,
+  type Portion,
+} from '@saybill/shared';
 import { ApiError } from '../../src/api/api-error';
 import type { MemoryApi } from './memory-api';
-
-const PREFIXES = { quote: 'Q', invoice: 'F', credit_note: 'A' };
 
 const bytes = (text: string) => new TextEncoder().encode(text).buffer;
 
@@ -13,7 +18,7 @@ export function memoryRoutes(api: MemoryApi) {
   const series = (type) => {
     const taken = api.profile[`${type}_seq`];
     const in_use = documents.all().some((document) => document.type === type && document.number);
-    return { type, year: Number(api.today.slice(0, 4)), next_number: taken + 1, in_use };
+    return { type, year: yearOf(api.today), next_number: taken + 1, in_use };
   };
 
   function record(id: string, to_status, details = {}) {
@@ -32,7 +37,7 @@ export function memoryRoutes(api: MemoryApi) {
     const { year, next_number } = series(document.type);
     setProfile({ [`${document.type}_seq`]: next_number });
     return documents.patch(id, {
-      number: `${PREFIXES[document.type]}-${year}-${String(next_number).padStart(4, '0')}`,
+      number: formatNumber(document.type, year, next_number),
       seller: api.profile,
       buyer: api.clients.get(document.client_id),
     });
@@ -89,7 +94,7 @@ export function memoryRoutes(api: MemoryApi) {
       logo: () => ({ data_uri: api.logo }),
     },
     series: {
-      list: () => Object.keys(PREFIXES).map(series),
+      list: () => DOCUMENT_TYPES.map(series),
       update: (type, { next_number }) => {
         setProfile({ [`${type}_seq`]: next_number - 1 });
         return series(type);
@@ -100,7 +105,6 @@ export function memoryRoutes(api: MemoryApi) {
     documents: {
       ...documents,
       listWhole: documents.list,
-      events: (id) => documents.get(id).history,
       setStatus: (id, { status }) =>
         status === 'paid'
           ? pay(id, { amount_cents: documents.get(id).balance_cents })

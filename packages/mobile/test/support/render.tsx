@@ -92,17 +92,9 @@ export async function press(
   await settle();
 }
 
-async function renderWith(element: ReactElement, options: Parameters<typeof createHarness>[0]) {
+export async function renderSignedIn(element: ReactElement, options: Options = {}) {
   const harness = await createHarness(options);
   const view = render(element, { wrapper: harness.wrapper });
   await settle();
   return { ...view, ...harness };
-}
-
-export function renderSignedIn(element: ReactElement, options: Options = {}) {
-  return renderWith(element, options);
-}
-
-export function renderSignedOut(element: ReactElement, options: Options = {}) {
-  return renderWith(element, { ...options, signedIn: false });
 }

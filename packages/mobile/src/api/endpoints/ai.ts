@@ -11,19 +11,12 @@ import {
 } from '@saybill/shared';
 import type { z } from 'zod';
 import { ApiError } from '../api-error';
-import { SLOW_TIMEOUT_MS, type CallOptions, type Http } from '../http';
-
-/** A browser's recording, or a file on the phone as React Native's FormData takes it. */
-export type AudioUpload = Blob | { uri: string; name: string; type: string };
+import { AS_UPLOAD, type CallOptions, type Http, type Upload } from '../http';
 
 export interface AiApi {
   draft(request: DraftRequest, options?: CallOptions): Promise<AiDraft>;
   revise(request: ReviseRequest, options?: CallOptions): Promise<AiRevision>;
-  transcribe(
-    audio: AudioUpload,
-    request: TranscribeRequest,
-    options?: CallOptions,
-  ): Promise<Transcript>;
+  transcribe(audio: Upload, request: TranscribeRequest, options?: CallOptions): Promise<Transcript>;
 }
 
 export function aiApi(http: Http): AiApi {
@@ -43,13 +36,7 @@ export function aiApi(http: Http): AiApi {
       const data = new FormData();
       if (language) data.append('language', language);
       data.append('audio', audio as Blob);
-      return http('POST', '/ai/transcribe', {
-        data,
-        // On a phone axios would label the form as URL-encoded, which Android refuses to send.
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: SLOW_TIMEOUT_MS,
-        ...options,
-      });
+      return http('POST', '/ai/transcribe', { data, ...AS_UPLOAD, ...options });
     },
   };
 }

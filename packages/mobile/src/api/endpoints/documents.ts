@@ -7,7 +7,6 @@ import type {
   DocumentQuery,
   DocumentSummary,
   Page,
-  StatusEvent,
   StatusRequest,
 } from '@saybill/shared';
 import { SLOW_TIMEOUT_MS, type CallOptions, type Http } from '../http';
@@ -21,7 +20,6 @@ export interface DocumentsApi extends RecordsApi<
 > {
   listWhole(query: Partial<DocumentQuery>, options?: CallOptions): Promise<Page<BillingDocument>>;
   setStatus(id: string, request: StatusRequest): Promise<BillingDocument>;
-  events(id: string): Promise<StatusEvent[]>;
   convert(id: string): Promise<BillingDocument>;
   duplicate(id: string): Promise<BillingDocument>;
   deposit(id: string, request: DepositRequest): Promise<BillingDocument>;
@@ -44,8 +42,6 @@ export function documentsApi(http: Http): DocumentsApi {
         ...options,
       }),
     setStatus: (id, data) => http('POST', documentPath(id, 'status'), { data }),
-    events: async (id) =>
-      (await http<{ items: StatusEvent[] }>('GET', documentPath(id, 'events'))).items,
     convert: (id) => http('POST', documentPath(id, 'convert')),
     duplicate: (id) => http('POST', documentPath(id, 'duplicate')),
     deposit: (id, data) => http('POST', documentPath(id, 'deposit'), { data }),

@@ -7,10 +7,14 @@ import type {
   Language,
   PeriodExportQuery,
 } from '@saybill/shared';
-import { SLOW_TIMEOUT_MS, type CallOptions, type Http, type HttpSettings } from '../http';
-
-/** A browser's file, or a file on the phone as React Native's FormData takes it. */
-export type Upload = Blob | { uri: string; name: string; type: string };
+import {
+  AS_UPLOAD,
+  SLOW_TIMEOUT_MS,
+  type CallOptions,
+  type Http,
+  type HttpSettings,
+  type Upload,
+} from '../http';
 
 export interface ImportRequest {
   kind: ImportKind;
@@ -40,8 +44,7 @@ export function transferApi(http: Http, settings: HttpSettings): TransferApi {
     const data = new FormData();
     data.append('options', JSON.stringify(request.options));
     data.append('file', request.file as Blob);
-    const headers = { 'Content-Type': 'multipart/form-data' };
-    return http('POST', path, { data, headers, timeout: SLOW_TIMEOUT_MS, ...options });
+    return http('POST', path, { data, ...AS_UPLOAD, ...options });
   }
 
   return {

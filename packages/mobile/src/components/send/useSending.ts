@@ -1,5 +1,6 @@
 import type { BillingDocument, MailRequest } from '@saybill/shared';
 import { useRef, useState } from 'react';
+import { documentIn } from '@/api/api-error';
 import { useApi } from '@/hooks/useApi';
 import { useFinishSync, useStoreDocument } from '@/hooks/useDocuments';
 import { useOnline } from '@/hooks/useOnline';
@@ -7,7 +8,6 @@ import { usePdfs } from '@/hooks/usePdfs';
 import { useShareFile } from '@/hooks/useShareFile';
 import { pdfFile, withoutUnsentNumber, type Addressed } from '@/pdf/document-pdfs';
 import {
-  copyIn,
   markShared,
   numberForSharing,
   sendByMail,
@@ -60,7 +60,7 @@ export function useSending(subject: Addressed, { onSent, onFailure }: Outcomes):
       store(sent);
       onSent(sent, request);
     } catch (error) {
-      const current = copyIn(error);
+      const current = documentIn(error);
       if (current) store(current);
       setFailure({ error, channel: request ? 'email' : 'share' });
       onFailure(error);
