@@ -8,9 +8,7 @@ try {
   app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
   await app.listen(settings.PORT, settings.HOST);
   Logger.log(`Listening on ${await app.getUrl()}`, 'Start');
-  await systems.pdfPrinter
-    .warmUp()
-    .catch((error: Error) => Logger.error(error.message, 'Chromium'));
+  await systems.pdfPrinter.warmUp();
 } catch (error) {
   console.error(explainStartFailure(error));
   process.exit(1);

@@ -14,10 +14,6 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof QueryFailedError && errorCodeOf(error) === '23503';
 }
 
-export function isUniqueViolation(error: unknown): boolean {
-  return error instanceof QueryFailedError && errorCodeOf(error) === '23505';
-}
-
 /** The name of the constraint that refused a write. */
 export function violatedConstraint(error: unknown): string {
   return error instanceof QueryFailedError && 'constraint' in error ? String(error.constraint) : '';

@@ -1,4 +1,4 @@
-import { outgrowsWhole, type BillingDocument, type Totals } from '@saybill/shared';
+import { outgrowsWhole, wholeIdOf, type BillingDocument, type Totals } from '@saybill/shared';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { ApiError } from '@/api/api-error';
@@ -24,8 +24,7 @@ export function useDraftActions(): DraftActions {
 
   /** The server refuses it too, but only at the next sync, when the editor has closed. */
   function requirePartFits(part: BillingDocument, totals: Totals): void {
-    const wholeId = part.is_deposit ? part.source_quote_id : part.credited_invoice_id;
-    const whole = wholeId && records.find('document', wholeId);
+    const whole = records.find('document', wholeIdOf(part));
     if (whole && outgrowsWhole({ ...part, ...totals }, whole))
       throw new ApiError(part.is_deposit ? 'deposit_too_large' : 'credit_too_large');
   }

@@ -4,6 +4,7 @@ import {
   EXPIRING_WITHIN_DAYS,
   isOverdue,
   isOwed,
+  isWithin,
   relatedAs,
   searchKey,
   statusOn,
@@ -54,12 +55,9 @@ function hasStatus(document: BillingDocument, filter: Filters['document'], today
   }
 }
 
-function isInPeriod(
-  { issue_date: day }: BillingDocument,
-  { status, from, to }: Filters['document'],
-): boolean {
+function isInPeriod({ issue_date }: BillingDocument, filter: Filters['document']): boolean {
   // Money received goes by the dates of its payments instead.
-  return status === 'received' || (day >= (from ?? day) && day <= (to ?? day));
+  return filter.status === 'received' || isWithin(issue_date, filter);
 }
 
 /** The server's filters and order, for the records that are on the device. */

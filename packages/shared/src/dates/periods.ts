@@ -6,6 +6,11 @@ export interface DayRange {
   to: Day;
 }
 
+/** An end that is left out is open. */
+export function isWithin(day: Day, { from = day, to = day }: Partial<DayRange>): boolean {
+  return day >= from && day <= to;
+}
+
 interface Periods extends Record<'month' | 'quarter' | 'year', DayRange> {
   /** Oldest first, ending with `month`. */
   twelveMonths: DayRange[];

@@ -111,10 +111,6 @@ export function allowedActions(document: ActionSubject, today: Day): DocumentAct
   return ACTIONS.filter((action) => isAllowed(action, document, today));
 }
 
-export function statusAfter(action: DocumentAction): DocumentStatus | undefined {
-  return RULES[action].to;
-}
-
 export function canMoveTo(status: DocumentStatus, document: ActionSubject, today: Day): boolean {
-  return allowedActions(document, today).some((action) => statusAfter(action) === status);
+  return allowedActions(document, today).some((action) => RULES[action].to === status);
 }

@@ -1,3 +1,4 @@
+import { isWithin } from '../dates/index.ts';
 import { sum } from '../money/arithmetic.ts';
 import type { BillingDocument, DocumentQuery, DocumentSummary } from '../schemas/document.ts';
 
@@ -12,9 +13,7 @@ export function countedCents(
   if (counted_cents !== undefined) return counted_cents;
   if (status === 'owed' || status === 'overdue') return balance_cents;
   if (status === 'received') {
-    const within = payments.filter(
-      ({ paid_on: day }) => day >= (from ?? day) && day <= (to ?? day),
-    );
+    const within = payments.filter(({ paid_on }) => isWithin(paid_on, { from, to }));
     return sum(within.map((payment) => payment.amount_cents));
   }
   if (status !== 'to_invoice') return total_cents;

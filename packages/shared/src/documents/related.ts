@@ -7,6 +7,17 @@ export function relatedAs(
   return document.related.find((other) => other.relation === relation);
 }
 
+/** The quote that a deposit is a part of, or the invoice that a credit note is. */
+export function wholeIdOf(part: BillingDocument): string | null {
+  return part.is_deposit ? part.source_quote_id : part.credited_invoice_id;
+}
+
+/** A correction is not sent before the credit note that cancels its original. */
+export function awaitsCreditNote(draft: Pick<BillingDocument, 'related'>): boolean {
+  const original = relatedAs('replaces', draft);
+  return original !== undefined && original.credited_cents < original.total_cents;
+}
+
 /** The fields that a draft cannot change, because of the document it was made from. */
 export function inheritedFields(draft: BillingDocument): ('type' | 'client_id' | 'currency')[] {
   const sharesAnAmount =

@@ -1,9 +1,9 @@
 import { minorDigits } from './currencies.ts';
 
-export const WHOLE_BP = 10_000;
+const WHOLE_BP = 10_000;
 
 /** amount × numerator ÷ denominator, exactly, with halves rounded away from zero. */
-export function scale(amount: number, numerator: number, denominator: number): number {
+function scale(amount: number, numerator: number, denominator: number): number {
   const product = BigInt(amount) * BigInt(numerator);
   const divisor = BigInt(denominator);
   return Number((2n * product + (product < 0n ? -divisor : divisor)) / (2n * divisor));

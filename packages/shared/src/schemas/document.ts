@@ -41,7 +41,7 @@ export const SUPPLY_KINDS = ['services', 'goods', 'both'] as const;
 export type SupplyKind = (typeof SUPPLY_KINDS)[number];
 
 export const documentTypeField = z.enum(DOCUMENT_TYPES);
-export const documentStatusField = z.enum(DOCUMENT_STATUSES);
+const documentStatusField = z.enum(DOCUMENT_STATUSES);
 
 export const lineInputSchema = z.object({
   id: idField.optional(),

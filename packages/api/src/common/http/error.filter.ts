@@ -33,7 +33,7 @@ function toApiError(error: unknown): ApiError {
 }
 
 /** Leaves out the message, which may quote what the user typed. */
-export function describeForLog(error: unknown): string {
+function describeForLog(error: unknown): string {
   if (!(error instanceof Error)) return typeof error;
   const frames = error.stack?.replace(error.message, '').match(/^ {4}at .*/gm) ?? [];
   return [`${error.name} ${errorCodeOf(error)}`, ...frames].join('\n');

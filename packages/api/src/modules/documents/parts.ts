@@ -4,6 +4,7 @@ import {
   ratesLeft,
   relatedAs,
   repinVat,
+  wholeIdOf,
   type BillingDocument,
   type Priced,
   type RateTotal,
@@ -45,7 +46,7 @@ export async function fitPart(
   part: BillingDocument,
   content: Priced = part,
 ): Promise<RateTotal[]> {
-  const wholeId = part.is_deposit ? part.source_quote_id : part.credited_invoice_id;
+  const wholeId = wholeIdOf(part);
   if (wholeId === null) return [];
   const whole = await books.get(wholeId);
   // A correction takes the share of the deposit that it replaces.

@@ -1,4 +1,5 @@
 import {
+  awaitsCreditNote,
   isLateDeposit,
   relatedAs,
   sendBlockers,
@@ -42,10 +43,7 @@ export function requireDateInOrder(draft: BillingDocument, today: Day, lastOfSer
 export async function requireLinksSettled(books: Books, draft: BillingDocument): Promise<void> {
   if (isLateDeposit(draft)) throw conflict('already_converted', draft);
 
-  const original = relatedAs('replaces', draft);
-  if (original && original.credited_cents < original.total_cents) {
-    throw conflict('original_not_credited', draft);
-  }
+  if (awaitsCreditNote(draft)) throw conflict('original_not_credited', draft);
 
   if (draft.source_quote_id !== null && !draft.is_deposit) {
     const deposits = await depositsOf(books, draft.source_quote_id);

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  isWithin,
   periodsAround,
   sum,
   type CurrencyOverview,
@@ -46,11 +47,9 @@ function overviewOf(currency: string, { tallies, days }: Sums, today: Day): Curr
     return { count: found?.count ?? 0, cents: found?.cents ?? 0 };
   }
 
-  function receivedIn({ from, to }: DayRange): Receipts {
-    const within = days.filter(
-      (day) => day.currency === currency && day.paid_on >= from && day.paid_on <= to,
-    );
-    return { from, to, cents: sum(within.map((day) => day.cents)) };
+  function receivedIn(period: DayRange): Receipts {
+    const within = days.filter((day) => day.currency === currency && isWithin(day.paid_on, period));
+    return { ...period, cents: sum(within.map((day) => day.cents)) };
   }
 
   const { month, quarter, year, twelveMonths } = periodsAround(today);

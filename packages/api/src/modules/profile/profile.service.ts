@@ -31,12 +31,9 @@ export class ProfileService {
     return id;
   }
 
-  /** The stored row. Inside a transaction, pass its manager. */
-  async load(
-    ownerId: string,
-    manager: EntityManager = this.database.manager,
-  ): Promise<ProfileEntity> {
-    const profile = await manager.findOneBy(ProfileEntity, { id: ownerId });
+  /** The stored row. */
+  async load(ownerId: string): Promise<ProfileEntity> {
+    const profile = await this.database.manager.findOneBy(ProfileEntity, { id: ownerId });
     if (!profile) throw ApiError.unauthorized();
     return profile;
   }

@@ -1,5 +1,6 @@
 import {
   isLateDeposit,
+  relatedAs,
   type BillingDocument,
   type RelatedDocument,
   type Relation,
@@ -35,10 +36,7 @@ function unsent(
 /** A correction takes two sends, in order. All three of its documents point to the next one. */
 function CorrectionNotice({ document }: { document: BillingDocument }): ReactElement | null {
   const { t } = useTranslation('detail');
-  const replaced =
-    document.status === 'draft'
-      ? document.related.find(({ relation }) => relation === 'replaces')
-      : undefined;
+  const replaced = document.status === 'draft' ? relatedAs('replaces', document) : undefined;
   const { data: original } = useDocument(
     document.credited_invoice_id ?? replaced?.id ?? document.id,
   );

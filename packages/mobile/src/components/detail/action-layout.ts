@@ -1,5 +1,6 @@
 import {
   allowedActions,
+  awaitsCreditNote,
   isOverdue,
   type BillingDocument,
   type Day,
@@ -45,11 +46,8 @@ export const ACTION_LOOKS: Record<DetailAction, ActionLook> = {
 
 const TILES = 3;
 
-/** A corrected invoice waits for the credit note that cancels the original. */
-function isReadyToSend({ client_id, lines, related }: BillingDocument): boolean {
-  const original = related.find(({ relation }) => relation === 'replaces');
-  const awaitsCredit = original !== undefined && original.credited_cents < original.total_cents;
-  return client_id !== null && lines.length > 0 && !awaitsCredit;
+function isReadyToSend(document: BillingDocument): boolean {
+  return document.client_id !== null && document.lines.length > 0 && !awaitsCreditNote(document);
 }
 
 function availableActions(document: BillingDocument, today: Day): DetailAction[] {
