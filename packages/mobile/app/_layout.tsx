@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { DataProvider } from '@/components/DataProvider';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { DialogHost, ToastHost } from '@/components/ui';
+import { TapShield } from '@/components/ui/TapShield';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
 import { retryFailedFonts } from '@/theme/retry-fonts';
 
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactElement {
       <DataProvider>
         <RootNavigator />
       </DataProvider>
+      <TapShield />
       <DialogHost />
       <ToastHost />
     </AppThemeProvider>

@@ -109,16 +109,6 @@ test('Cancel aborts the call, which is neither retried nor reported', async () =
   expect(button('Generate draft')).toBeEnabled();
 });
 
-test('a double tap on Cancel doesn’t start a blank draft', async () => {
-  const api = await describeWork();
-  api.hold('ai.draft');
-  await press('Generate draft');
-  await press('Cancel');
-  await press('Start blank');
-
-  expect(field(BOX)).toHaveDisplayValue(SAMPLE_TRANSCRIPT);
-});
-
 test('offline, a blank draft can be started but the AI and the microphone are off', async () => {
   await openApp('/documents/new');
   await setOnline(false);

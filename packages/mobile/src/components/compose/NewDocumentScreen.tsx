@@ -15,7 +15,6 @@ import { useApi } from '@/hooks/useApi';
 import { useClient } from '@/hooks/useClients';
 import { useDraftContext } from '@/hooks/useDraftContext';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSinglePress } from '@/hooks/useSinglePress';
 import { useUnfinished, useUnfinishedStore } from '@/hooks/useUnfinished';
 import { haptics } from '@/lib/haptics';
 import { space } from '@/theme';
@@ -73,7 +72,6 @@ function DescriptionForm(): ReactElement {
     if (problem && problem !== 'too_short') return void form.trigger('text', { shouldFocus: true });
     openEditor({ ...blankDraft(type, context), ai_source_text: text.trim() });
   }
-  const cancelOrStartBlank = useSinglePress(ai.stage ? ai.cancel : startBlank);
 
   return (
     <Screen
@@ -93,7 +91,7 @@ function DescriptionForm(): ReactElement {
           <Button
             variant="secondary"
             label={ai.stage ? t('common:actions.cancel') : t('startBlank')}
-            onPress={cancelOrStartBlank}
+            onPress={ai.stage ? ai.cancel : startBlank}
             style={styles.minor}
           />
           <Button

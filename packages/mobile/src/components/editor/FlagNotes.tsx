@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
 import { confirmFlag } from '@/draft/edit-draft';
 import { useDraft } from '@/hooks/useDraft';
-import { useSinglePress } from '@/hooks/useSinglePress';
 import { haptics } from '@/lib/haptics';
 import { makeStyles, radius, space } from '@/theme';
 
@@ -15,10 +14,11 @@ function FlagNote({ flag, lineId }: { flag: Flag; lineId?: string }): ReactEleme
   const currency = useDraft((state) => state.draft.currency);
   const reason = flag.field === 'lines' && flag.reason === 'unclear' ? 'left_out' : flag.reason;
   const subject = t(`flags.subjects.${flag.field}`);
-  const confirm = useSinglePress(() => {
+
+  function confirm(): void {
     haptics.selection();
     edit((draft) => confirmFlag(draft, flag, lineId));
-  });
+  }
 
   return (
     <Row gap="sm" testID="flag" style={styles.note}>
@@ -33,6 +33,7 @@ function FlagNote({ flag, lineId }: { flag: Flag; lineId?: string }): ReactEleme
       </Column>
       <Touchable
         label={t('flags.confirmSubject', { subject })}
+        singleTap
         onPress={confirm}
         style={styles.confirm}
       >

@@ -47,6 +47,7 @@ export function Button({
   return (
     <Touchable
       label={accessibilityLabel}
+      singleTap
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => void onPress()}

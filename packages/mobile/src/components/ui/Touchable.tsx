@@ -8,10 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/theme';
+import { shieldTappedSpot } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
+  /** A double tap counts once, whatever takes this one's place in between. */
+  singleTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,13 +28,23 @@ function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
 const choiceKeys: object = Platform.OS === 'web' ? { onKeyDown: clickOnSpace } : {};
 
 /** The base of everything that can be tapped: named, thumb-sized, and dimmed while pressed. */
-export function Touchable({ label, style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  singleTap,
+  onPress,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...('aria-checked' in props && choiceKeys)}
       {...props}
+      onPress={(event) => {
+        if (singleTap) shieldTappedSpot(event);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
