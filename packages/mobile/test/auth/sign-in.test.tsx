@@ -32,6 +32,23 @@ test('a wrong code is refused inline, and a pasted one opens Documents', async (
   expect(await screen.findByText('No documents yet')).toBeVisible();
 });
 
+test.each([
+  ['typed', ['6543211', '123456']],
+  ['pasted', ['654321123456']],
+  ['pasted with the time of its mail', ['09:41 Your Saybill sign-in code is 123456.']],
+])('the right code replaces a refused one when it is %s', async (_how, texts) => {
+  const { api } = await askForCode();
+  await fill('6-digit code', '654321');
+  await screen.findByText('This code is wrong or has expired.');
+
+  for (const text of texts) {
+    await fill('6-digit code', text);
+    expect(screen.queryByDisplayValue('654321')).toBeNull();
+  }
+  expect(await screen.findByText('No documents yet')).toBeVisible();
+  expect(api.calls('auth.verify')).toHaveLength(2);
+});
+
 test('a malformed address never reaches the server', async () => {
   const { api } = await openApp('/', { signedIn: false });
   await fill('E-mail', 'ana@atelier');

@@ -16,6 +16,12 @@ const CODE_LENGTH = 6;
 const isComplete = (code: string): boolean =>
   verifyRequestSchema.shape.code.safeParse(code).success;
 
+/** A pasted code may be spaced, or come with the rest of the mail and its other figures. */
+function digitsIn(text: string): string {
+  const code = /\b\d{3}\s?\d{3}\b/.exec(text)?.[0] ?? text;
+  return code.replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
+
 export function VerifyScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const errorText = useErrorText();
@@ -38,8 +44,9 @@ export function VerifyScreen(): ReactElement {
   }
 
   function type(text: string): void {
-    // A pasted code may come with spaces or words around it.
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    // A refused code stays in view, and the next one takes its place without any deleting.
+    const isRefused = error !== undefined && isComplete(code);
+    const digits = digitsIn(isRefused && text !== code ? text.replace(code, '') : text);
     if (digits === code) return;
     setCode(digits);
     setError(undefined);
