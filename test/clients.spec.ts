@@ -38,7 +38,6 @@ test('a client with documents shows them, and is archived rather than deleted', 
   await expect(button(page, /Q-2026-0001/)).toBeVisible();
   await tap(page, 'Edit client');
   await tap(page, 'Delete client');
-  await tap(page, 'Delete');
   await expect(page.getByText('Garage Oriol can’t be deleted')).toBeVisible();
   await tap(page, 'Archive');
   await expect(page.getByText('No clients yet')).toBeVisible();

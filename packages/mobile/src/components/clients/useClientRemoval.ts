@@ -5,13 +5,15 @@ import { hasCode } from '@/api/api-error';
 import type { Removal } from '@/components/form/FormScreen';
 import { confirm, toast } from '@/components/ui';
 import { useDeleteClient, useSaveClient } from '@/hooks/useClients';
+import { useDocuments } from '@/hooks/useDocuments';
 
 /** Deletes a client, or offers to archive one that documents refer to. */
 export function useClientRemoval(client: Client | undefined): Removal | undefined {
   const { t } = useTranslation(['clients', 'common']);
   const deleteClient = useDeleteClient();
   const saveClient = useSaveClient();
-  if (!client) return undefined;
+  const hasDocuments = useDocuments({ client_id: client?.id }).items.length > 0;
+  if (!client || (client.archived && hasDocuments)) return undefined;
   const { name } = client;
 
   const offerArchiving = async (): Promise<boolean> => {
@@ -26,19 +28,21 @@ export function useClientRemoval(client: Client | undefined): Removal | undefine
     return true;
   };
 
+  const button = { label: t('removal.action'), onRemoved: () => router.dismissTo('/clients') };
+  if (hasDocuments) return { ...button, run: offerArchiving };
   return {
-    label: t('removal.action'),
+    ...button,
     question: { title: t('removal.title', { name }), message: t('removal.message') },
     run: async () => {
       try {
         await deleteClient.mutateAsync(client);
       } catch (error) {
+        // The server may know of documents that this device doesn't.
         if (hasCode(error, 'client_in_use') && !client.archived) return offerArchiving();
         throw error;
       }
       toast.success(t('removal.done'));
       return true;
     },
-    onRemoved: () => router.dismissTo('/clients'),
   };
 }

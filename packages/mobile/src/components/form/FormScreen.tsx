@@ -11,7 +11,8 @@ import { useSubmit } from './useSubmit';
 
 export interface Removal {
   label: string;
-  question: { title: string; message: string };
+  /** Left out when `run` asks a question of its own. */
+  question?: { title: string; message: string };
   /** Resolves to whether the record left its list. */
   run: () => Promise<boolean>;
   onRemoved: () => void;
@@ -54,6 +55,13 @@ export function FormScreen<Typed extends FieldValues, Parsed>({
     onError: (error) => toast.error(errorText(error)),
   });
 
+  async function remove(chosen: Removal): Promise<void> {
+    const { question } = chosen;
+    const confirmLabel = t('actions.delete');
+    if (!question || (await confirm({ ...question, confirmLabel, destructive: true })))
+      deletion.mutate(chosen);
+  }
+
   return (
     <Screen
       title={title}
@@ -81,16 +89,7 @@ export function FormScreen<Typed extends FieldValues, Parsed>({
           icon="trash-outline"
           label={removal.label}
           loading={deletion.isPending}
-          onPress={async () => {
-            if (
-              await confirm({
-                ...removal.question,
-                confirmLabel: t('actions.delete'),
-                destructive: true,
-              })
-            )
-              deletion.mutate(removal);
-          }}
+          onPress={() => remove(removal)}
         />
       )}
     </Screen>
