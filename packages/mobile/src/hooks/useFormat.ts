@@ -4,6 +4,7 @@ import {
   formatPercent,
   formatQuantity,
   type Day,
+  type Line,
   type Unit,
 } from '@saybill/shared';
 import { useMemo } from 'react';
@@ -16,6 +17,8 @@ export interface Format {
   day: (day: Day, pattern?: string) => string;
   /** "3", or "3 days" when given a unit. */
   quantity: (quantity: number, unit?: Unit) => string;
+  /** "3 days × €250.00". */
+  pricing: (line: Pick<Line, 'quantity' | 'unit' | 'unit_price_cents'>, currency: string) => string;
 }
 
 /** French groups digits with a narrow space, which all but vanishes in the app's typeface. */
@@ -28,9 +31,9 @@ export function useFormat(): Format {
   const { t } = useTranslation();
   const language = useLanguage();
 
-  return useMemo(
-    () => ({
-      money: (cents, currency) => widenSpaces(formatMoney(cents, currency, language)),
+  return useMemo(() => {
+    const format: Format = {
+      money: (cents, currency) => formatMoney(cents, currency, language),
       percent: (basisPoints) => formatPercent(basisPoints, language),
       day: (day, pattern) => formatDay(day, language, pattern),
       quantity: (quantity, unit) => {
@@ -40,7 +43,9 @@ export function useFormat(): Format {
         const isSingular = language === 'fr' ? quantity < 2 : quantity === 1;
         return `${figure} ${t(isSingular ? `unitSingular.${unit}` : `unitPlural.${unit}`)}`;
       },
-    }),
-    [language, t],
-  );
+      pricing: ({ quantity, unit, unit_price_cents }, currency) =>
+        `${format.quantity(quantity, unit)} × ${format.money(unit_price_cents, currency)}`,
+    };
+    return format;
+  }, [language, t]);
 }

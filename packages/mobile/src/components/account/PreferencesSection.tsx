@@ -1,13 +1,14 @@
-import { LANGUAGES } from '@saybill/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguageOptions } from '@/components/form/useOptions';
 import { Card, Column, Section, SegmentedControl, Text } from '@/components/ui';
 import { usePreferences, type Preferences } from '@/stores/preferences.store';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
 export function PreferencesSection(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
+  const languages = useLanguageOptions();
   const preferences = usePreferences();
   return (
     <Section title={t('app')}>
@@ -29,10 +30,7 @@ export function PreferencesSection(): ReactElement {
           </Text>
           <SegmentedControl<Preferences['language']>
             label={t('language')}
-            options={[
-              { value: 'system', label: t('deviceLanguage') },
-              ...LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) })),
-            ]}
+            options={[{ value: 'system', label: t('deviceLanguage') }, ...languages]}
             value={preferences.language}
             onChange={(language) => usePreferences.setState({ language })}
           />

@@ -1,5 +1,4 @@
 import {
-  LANGUAGES,
   registrationNumberLooksWrong,
   vatNumberLooksWrong,
   type ClientInput,
@@ -9,6 +8,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, FormText } from '@/components/form';
 import { useCountryOptions } from '@/components/form/useCountryOptions';
+import { useLanguageOptions } from '@/components/form/useOptions';
 import { Disclosure } from '@/components/ui';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -19,7 +19,7 @@ export function ClientLegalFields({ initiallyOpen }: { initiallyOpen: boolean })
   const { errors } = useFormState({ control });
   const country = useWatch({ control, name: 'country' }) ?? profile.country;
   const countries = useCountryOptions(t('fields.likeMine'));
-  const languages = LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }));
+  const languages = useLanguageOptions();
 
   return (
     <Disclosure

@@ -23,10 +23,9 @@ export function LinesSection({ document }: { document: BillingDocument }): React
             <Text variant="strong">{line.description}</Text>
             <WithAmount variant="body" amount={format.money(lineTotalCents(line), currency)}>
               <Row wrap gap="none" style={styles.working}>
-                <Text
-                  variant="caption"
-                  color="secondary"
-                >{`${format.quantity(line.quantity, line.unit)} × ${format.money(line.unit_price_cents, currency)}`}</Text>
+                <Text variant="caption" color="secondary">
+                  {format.pricing(line, currency)}
+                </Text>
                 {hasSeveralRates && (
                   <Text variant="caption" color="secondary">
                     {t('documents:totals.vatAt', {

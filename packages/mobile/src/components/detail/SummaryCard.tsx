@@ -2,10 +2,9 @@ import { daysBetween, isOwed, type BillingDocument } from '@saybill/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BigAmount } from '@/components/documents/BigAmount';
-import { ProgressBar } from '@/components/documents/ProgressBar';
 import { StatusChip } from '@/components/documents/StatusChip';
 import { useDocumentName } from '@/components/documents/useDocumentName';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { Card, Column, ProgressBar, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 

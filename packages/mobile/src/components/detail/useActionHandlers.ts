@@ -2,7 +2,7 @@ import { statusOn, type BillingDocument, type StatusRequest } from '@saybill/sha
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ApiClient } from '@/api/api-client';
-import { openDocument } from '@/components/documents/links';
+import { openDocument, openSend } from '@/components/documents/links';
 import { confirm, toast } from '@/components/ui';
 import {
   useDeleteDocument,
@@ -35,10 +35,6 @@ export function useActionHandlers(
   );
   const { id } = document;
 
-  function openSend(mode?: 'resend' | 'remind' | 'share'): void {
-    router.push({ pathname: '/documents/send', params: mode ? { id, mode } : { id } });
-  }
-
   async function move(
     step: 'accepted' | 'declined' | 'paid' | 'reopened',
     extra?: Partial<StatusRequest>,
@@ -53,11 +49,11 @@ export function useActionHandlers(
     edit: () => router.push({ pathname: '/documents/edit', params: { id } }),
     pdf: () => router.push({ pathname: '/documents/preview', params: { id } }),
     open_invoice: () => document.final_invoice_id && openDocument(document.final_invoice_id),
-    send: () => openSend(),
-    retry: () => openSend(),
-    share: () => openSend('share'),
-    resend: () => openSend('resend'),
-    remind: () => openSend('remind'),
+    send: () => openSend(id),
+    retry: () => openSend(id),
+    share: () => openSend(id, 'share'),
+    resend: () => openSend(id, 'resend'),
+    remind: () => openSend(id, 'remind'),
     deposit: () => openSheet('portion'),
     credit: () => openSheet('portion'),
     record_payment: () => openSheet('payment'),

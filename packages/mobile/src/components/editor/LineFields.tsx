@@ -1,7 +1,8 @@
-import { UNITS, type Unit } from '@saybill/shared';
+import type { Unit } from '@saybill/shared';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { useUnitOptions } from '@/components/form/useOptions';
 import { Button, ChoiceField, Row, Text, type TextFieldProps } from '@/components/ui';
 import { editLine } from '@/draft/edit-draft';
 import { useDraft } from '@/hooks/useDraft';
@@ -47,14 +48,15 @@ const LineUnit = memo(function LineUnit({
   value: Unit;
   warning?: string;
 }): ReactElement {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
+  const units = useUnitOptions();
   const edit = useDraft((state) => state.edit);
   const widths = useFigureWidths();
   return (
     <ChoiceField
       {...props}
       label={t('fields.unit')}
-      options={UNITS.map((value) => ({ value, label: t(`common:units.${value}`) }))}
+      options={units}
       onChange={(unit) => edit((draft) => editLine(draft, lineId, { unit }))}
       style={widths.unit}
     />

@@ -17,12 +17,11 @@ export function LineSummary({ view, number, onOpen }: LineSummaryProps): ReactEl
   const format = useFormat();
   const { input, currency, withVat, total, tone } = view;
   const title = input.description || t('lines.numbered', { number });
-  const sum = `${format.quantity(input.quantity, input.unit)} × ${format.money(input.unit_price_cents, currency)}`;
   const rate =
     withVat && input.vat_bp !== null
       ? ` · ${t('lines.atRate', { rate: format.percent(input.vat_bp) })}`
       : '';
-  const detail = total === null ? t('lines.incomplete') : sum + rate;
+  const detail = total === null ? t('lines.incomplete') : format.pricing(input, currency) + rate;
 
   return (
     <Card

@@ -48,9 +48,11 @@ function ChangeRow({ change, revision }: { change: Change; revision: Revision })
     switch (change.kind) {
       case 'added':
       case 'removed': {
-        const { quantity, unit, description } = readLine(change.line, after.currency, true).input;
-        const sum = `${format.quantity(quantity, unit)} × ${lineValue(change.line, 'unit_price')}`;
-        return [t(`change.${change.kind}`, { description }), sum];
+        const { input } = readLine(change.line, after.currency, true);
+        return [
+          t(`change.${change.kind}`, { description: input.description }),
+          format.pricing(input, after.currency),
+        ];
       }
       case 'edited':
         return [

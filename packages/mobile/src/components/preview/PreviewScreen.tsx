@@ -1,7 +1,8 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { openSend } from '@/components/documents/links';
 import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
 import { Button, Row, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/useDocuments';
@@ -30,10 +31,7 @@ export function PreviewScreen(): ReactElement {
 
   const canGetPdf = isOnline || pdfs.printsOffline;
   const toggleZoom = (): void => setZoomed((zoomed) => !zoomed);
-  const openSend = (mode?: 'share'): unknown =>
-    id
-      ? router.push({ pathname: '/documents/send', params: { id, ...(mode && { mode }) } })
-      : draft?.send(mode);
+  const goToSend = (mode?: 'share'): unknown => (id ? openSend(id, mode) : draft?.send(mode));
 
   return (
     <Screen
@@ -53,7 +51,7 @@ export function PreviewScreen(): ReactElement {
               label={t('actions.share')}
               icon="share-outline"
               variant="secondary"
-              onPress={() => openSend('share')}
+              onPress={() => goToSend('share')}
               style={styles.action}
             />
           ) : (
@@ -69,7 +67,7 @@ export function PreviewScreen(): ReactElement {
             label={t(subject.document.status === 'draft' ? 'actions.send' : 'actions.resend')}
             icon="paper-plane"
             disabled={!isOnline}
-            onPress={() => openSend()}
+            onPress={() => goToSend()}
             style={styles.action}
           />
         </Row>

@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@saybill/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChoice, useZodForm } from '@/components/form';
+import { useLanguageOptions } from '@/components/form/useOptions';
 import { Card } from '@/components/ui';
 import { useProfile } from '@/hooks/useProfile';
 import { DefaultsFields } from './DefaultsFields';
@@ -9,7 +9,8 @@ import { defaultsSchema, typedDefaults } from './profile-forms';
 import { ProfileFormScreen } from './ProfileFormScreen';
 
 export function DefaultsScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation('profile');
+  const languages = useLanguageOptions();
   const form = useZodForm(defaultsSchema, typedDefaults(useProfile()));
   return (
     <ProfileFormScreen part="defaults" form={form}>
@@ -20,7 +21,7 @@ export function DefaultsScreen(): ReactElement {
           name="language"
           label={t('defaults.language')}
           hint={t('defaults.languageHint')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+          options={languages}
         />
       </Card>
     </ProfileFormScreen>

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Card, Icon, Row, Text } from '@/components/ui';
+import { Card, ProgressStep } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SendStep } from '@/sending/send-steps';
-import { useTheme } from '@/theme';
 import type { Channel } from './useSending';
 
-const MARK_SIZE = 24;
 const STEPS: Record<Channel, SendStep[]> = {
   email: ['syncing', 'numbering', 'printing', 'mailing'],
   share: ['syncing', 'numbering', 'printing'],
@@ -21,37 +18,18 @@ export function SendProgress({
   step: SendStep;
 }): ReactElement {
   const { t } = useTranslation('send');
-  const { colors } = useTheme();
   const reached = STEPS[channel].indexOf(step);
   useAnnouncement(t(`steps.${step}`));
 
   return (
     <Card testID="send-progress">
       {STEPS[channel].map((name, index) => (
-        <Row key={name} aria-busy={index === reached}>
-          {index === reached ? (
-            <ActivityIndicator aria-hidden color={colors.accent} style={styles.mark} />
-          ) : (
-            <Icon
-              name={index < reached ? 'checkmark-circle' : 'ellipse-outline'}
-              color={index < reached ? 'success' : 'placeholder'}
-              size={MARK_SIZE}
-            />
-          )}
-          <Text
-            variant={index === reached ? 'strong' : 'body'}
-            color={index > reached ? 'secondary' : 'text'}
-            style={styles.words}
-          >
-            {t(`steps.${name}`)}
-          </Text>
-        </Row>
+        <ProgressStep
+          key={name}
+          label={t(`steps.${name}`)}
+          state={index < reached ? 'done' : index === reached ? 'busy' : 'next'}
+        />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  mark: { width: MARK_SIZE, height: MARK_SIZE },
-  words: { flex: 1 },
-});

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SendMode } from '@/components/documents/links';
 import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
 import { useDocument } from '@/hooks/useDocuments';
 import { useAddressed } from '@/hooks/usePdfs';
@@ -8,10 +9,7 @@ import { SendForm } from './SendForm';
 
 export function SendScreen(): ReactElement {
   const { t } = useTranslation('send');
-  const { id, mode } = useLocalSearchParams<{
-    id?: string;
-    mode?: 'resend' | 'remind' | 'share';
-  }>();
+  const { id, mode } = useLocalSearchParams<{ id?: string; mode?: SendMode }>();
   const saved = useDocument(id);
   const parties = useAddressed(saved.data);
 

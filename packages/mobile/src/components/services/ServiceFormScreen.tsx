@@ -1,10 +1,4 @@
-import {
-  amountToInput,
-  percentToInput,
-  serviceInputSchema,
-  UNITS,
-  type Service,
-} from '@saybill/shared';
+import { amountToInput, percentToInput, serviceInputSchema, type Service } from '@saybill/shared';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +12,7 @@ import {
   useZodForm,
 } from '@/components/form';
 import { FormScreen, type Removal } from '@/components/form/FormScreen';
+import { useUnitOptions } from '@/components/form/useOptions';
 import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
 import { useFirstLoaded } from '@/components/records/useFirstLoaded';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -28,7 +23,8 @@ import { useLanguage } from '@/i18n';
 import { goBack } from '@/lib/navigation';
 
 function ServiceForm({ service }: { service?: Service }): ReactElement {
-  const { t } = useTranslation(['services', 'common']);
+  const { t } = useTranslation('services');
+  const units = useUnitOptions();
   const language = useLanguage();
   const { currency, vat_regime } = useProfile();
   const saveService = useSaveService();
@@ -80,12 +76,7 @@ function ServiceForm({ service }: { service?: Service }): ReactElement {
           placeholder={t('fields.nameExample')}
           autoFocus={!service}
         />
-        <FormChoice
-          control={control}
-          name="unit"
-          label={t('fields.unit')}
-          options={UNITS.map((value) => ({ value, label: t(`common:units.${value}`) }))}
-        />
+        <FormChoice control={control} name="unit" label={t('fields.unit')} options={units} />
         <FormAmount
           control={control}
           name="unit_price_cents"

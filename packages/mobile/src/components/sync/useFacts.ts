@@ -30,8 +30,7 @@ export function useFacts(): <Kind extends RecordKind>(kind: Kind, record: Record
     value === null ? null : format.percent(value);
 
   function lineFact(line: Line, index: number, currency: string): Fact {
-    const price = format.money(line.unit_price_cents, currency);
-    const figures = `${format.quantity(line.quantity, line.unit)} × ${price}`;
+    const figures = format.pricing(line, currency);
     return {
       path: `lines.${index}`,
       label: t('line', { number: index + 1 }),

@@ -1,13 +1,14 @@
-import { LANGUAGES } from '@saybill/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguageOptions } from '@/components/form/useOptions';
 import { ChoiceField, Screen, Section } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { ArchiveExport } from './ArchiveExport';
 import { PeriodExport } from './PeriodExport';
 
 export function ExportScreen(): ReactElement {
-  const { t } = useTranslation(['transfer', 'common']);
+  const { t } = useTranslation('transfer');
+  const languages = useLanguageOptions();
   const [language, setLanguage] = useState(useLanguage());
 
   return (
@@ -15,7 +16,7 @@ export function ExportScreen(): ReactElement {
       <ChoiceField
         label={t('export.language')}
         hint={t(`export.formats.${language}`)}
-        options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+        options={languages}
         value={language}
         onChange={setLanguage}
       />

@@ -16,6 +16,8 @@ export * from './IconButton';
 export * from './Layout';
 export * from './ListRow';
 export * from './Notice';
+export * from './ProgressBar';
+export * from './ProgressStep';
 export * from './Screen';
 export * from './SearchField';
 export * from './Section';

@@ -1,0 +1,13 @@
+import { LANGUAGES, UNITS, type Language, type Unit } from '@saybill/shared';
+import { useTranslation } from 'react-i18next';
+import type { Option } from '@/components/ui';
+
+export function useLanguageOptions(): Option<Language>[] {
+  const { t } = useTranslation();
+  return LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }));
+}
+
+export function useUnitOptions(): Option<Unit>[] {
+  const { t } = useTranslation();
+  return UNITS.map((value) => ({ value, label: t(`units.${value}`) }));
+}
