@@ -1,53 +1,18 @@
-import { draftRequestSchema, idField, isEditable, type BillingDocument } from '@saybill/shared';
+import type { BillingDocument } from '@saybill/shared';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasCode } from '@/api/api-error';
 import { ErrorState, LoadingState, Notice, Screen } from '@/components/ui';
-import type { Draft } from '@/draft/draft';
-import { chooseClient } from '@/draft/edit-draft';
-import { asNewDraft, blankDraft, draftFromDocument, type DraftContext } from '@/draft/open-draft';
+import { draftFromDocument } from '@/draft/open-draft';
 import { useDocument } from '@/hooks/useDocuments';
 import { DraftStoreContext, useDraft } from '@/hooks/useDraft';
 import { useDraftContext } from '@/hooks/useDraftContext';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useUnfinished, useUnfinishedStore } from '@/hooks/useUnfinished';
-import { createDraftStore, type DraftOpening } from '@/stores/draft.store';
+import { createDraftStore } from '@/stores/draft.store';
 import { Editor } from './Editor';
-
-/** `id` names a saved draft. `draft` is the key of an unsaved one, which `type` starts blank. */
-type EditorParams = { id?: string; draft?: string; type?: string; client_id?: string };
-
-/** Edits outlive their record as a new draft, but a credit note can only be made from an invoice. */
-function canStandAlone(unsaved: Draft | undefined): boolean {
-  return unsaved !== undefined && unsaved.type !== 'credit_note';
-}
-
-function opening(
-  params: EditorParams,
-  document: BillingDocument | undefined,
-  unsaved: Draft | undefined,
-  context: DraftContext,
-): DraftOpening | null {
-  const stored = document && isEditable(document) ? document : undefined;
-  if (unsaved && (stored || canStandAlone(unsaved))) {
-    return {
-      draft: unsaved.saved && !stored ? asNewDraft(unsaved) : unsaved,
-      untouched: null,
-      stored,
-    };
-  }
-  if (document) {
-    const draft = draftFromDocument(document, context);
-    return { draft, untouched: draft, stored: document };
-  }
-  const type = draftRequestSchema.shape.type.safeParse(params.type).data;
-  if (!type) return null;
-  const clientId = idField.safeParse(params.client_id).data;
-  const blank = blankDraft(type, context);
-  const draft = clientId ? chooseClient(blank, clientId) : blank;
-  return { draft, untouched: draft, stored: undefined };
-}
+import { canStandAlone, opening, type EditorParams } from './opening';
 
 /** Over edits to a saved draft that were found on the device, until they are saved or dropped. */
 function RestoredNotice(): ReactElement | null {

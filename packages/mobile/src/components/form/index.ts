@@ -1,4 +1,4 @@
 export * from './FormFields';
-export * from './typedNumbers';
+export * from './typed-numbers';
 export * from './useZodForm';
 export * from './useSubmit';

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { useRefusedCount, useUnsyncedCount } from '@/hooks/useOutbox';
 import { column, space, useTheme, type Tone } from '@/theme';
-import { reviewChanges } from './reviewChanges';
+import { reviewChanges } from './links';
 
 const BACK_ONLINE_MS = 3000;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import { reviewChanges } from './reviewChanges';
+import { reviewChanges } from './links';
 import { useChangeStatus } from './useChangeStatus';
 import { useVisibleChange } from './useVisibleChange';
 

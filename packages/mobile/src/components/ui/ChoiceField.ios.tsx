@@ -5,7 +5,7 @@ import { useTheme } from '@/theme';
 import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
 import { FieldOpener } from './FieldOpener';
-import type { ChoiceFieldProps } from './pickerProps';
+import type { ChoiceFieldProps } from './picker-props';
 import { Sheet } from './Sheet';
 
 /** The iOS picker is a tall wheel that is always open, so it lives in a sheet. */

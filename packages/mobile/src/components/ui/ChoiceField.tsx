@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { radius, space, useTheme } from '@/theme';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
-import type { ChoiceFieldProps } from './pickerProps';
+import type { ChoiceFieldProps } from './picker-props';
 
 /** Android and browsers open their own list from an inline picker. */
 export function ChoiceField<Value extends string>({

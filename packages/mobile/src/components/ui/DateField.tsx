@@ -11,7 +11,7 @@ import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
 import { FieldOpener } from './FieldOpener';
 import { IconButton } from './IconButton';
-import type { DateFieldProps } from './pickerProps';
+import type { DateFieldProps } from './picker-props';
 import { Sheet } from './Sheet';
 
 export function DateField({

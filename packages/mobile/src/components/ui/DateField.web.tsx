@@ -2,7 +2,7 @@ import { dayField } from '@saybill/shared';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { space, textStyles, useTheme } from '@/theme';
 import { FieldFrame } from './FieldFrame';
-import type { DateFieldProps } from './pickerProps';
+import type { DateFieldProps } from './picker-props';
 
 export function DateField({
   value,

@@ -30,4 +30,4 @@ export * from './TextField';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './WithAmount';
-export type * from './pickerProps';
+export type * from './picker-props';

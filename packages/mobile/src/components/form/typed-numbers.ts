@@ -11,7 +11,7 @@ import { z } from 'zod';
 type TypedNumber = z.ZodType<number, string>;
 
 /** Reads a field's text as people type numbers, then applies the rule that the server applies. */
-export function typedNumber(
+function typedNumber(
   parse: (text: string) => Parsed,
   rule: z.ZodType<number, number>,
 ): TypedNumber {
