@@ -17,7 +17,7 @@ export type Step =
 /** Each step, with the days since the job's first. */
 type Story = [Step, number][];
 
-export interface Job {
+interface Job {
   daysAgo: number;
   client: keyof typeof CLIENTS;
   /** Quantities of the saved services. */

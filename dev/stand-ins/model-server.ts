@@ -14,7 +14,7 @@ export interface ChatRequest {
   [setting: string]: unknown;
 }
 
-export interface Call<Body> {
+interface Call<Body> {
   body: Body;
   authorization: string | undefined;
   /** Settles when the reply has been sent or the caller has hung up. */

@@ -13,7 +13,7 @@ const WRONG_ANSWERS = {
   proxy_not_found: [404, '<html>No such site</html>'],
 } as const;
 
-export type Fault = keyof typeof WRONG_ANSWERS | 'none' | 'lost_request' | 'lost_reply';
+type Fault = keyof typeof WRONG_ANSWERS | 'none' | 'lost_request' | 'lost_reply';
 export const FAULTS = ['lost_request', 'lost_reply', ...Object.keys(WRONG_ANSWERS)] as Fault[];
 
 /** A proxy in front of the test's own API. Each request meets the next of `faults`. */

@@ -9,7 +9,7 @@ export * from '../../packages/api/test/support/account.ts';
 export { expect };
 
 /** Puts the account's sign-in in the browser's storage, as if it had signed in there earlier. */
-export async function signInAs(context: BrowserContext, account: TestAccount) {
+async function signInAs(context: BrowserContext, account: TestAccount) {
   const { token, email, apiUrl } = account;
   const session = { version: 1, token, email, profile: await account.get('/profile') };
   const localStorage = [{ name: 'saybill/session', value: JSON.stringify(session) }];

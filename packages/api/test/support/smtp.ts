@@ -8,7 +8,7 @@ import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
  * `stall` and `hang-up` take the whole message and give no answer, so the sender can't know.
  * `stall-early` and `hang-up-early` do so before the message, and `hang-up-midway` during it.
  */
-export type SmtpBehaviour =
+type SmtpBehaviour =
   | 'accept'
   | 'refuse'
   | 'refuse-message'
@@ -18,7 +18,7 @@ export type SmtpBehaviour =
   | 'hang-up-early'
   | 'hang-up-midway';
 
-export type ReceivedMail = ParsedMail & { recipients: string[] };
+type ReceivedMail = ParsedMail & { recipients: string[] };
 export type TestSmtp = Awaited<ReturnType<typeof startSmtp>>;
 
 const refusal = (responseCode: number) => Object.assign(new Error('Refused'), { responseCode });

@@ -2,7 +2,7 @@ import { daysBetween, plusDays, type Flag } from '@saybill/shared';
 import { isBlank, type Draft, type DraftLine } from './draft';
 
 export type SettingsPatch = Partial<Omit<Draft, 'saved' | 'client' | 'lines' | 'flags'>>;
-export type LinePatch = Partial<Omit<DraftLine, 'id' | 'flags'>>;
+type LinePatch = Partial<Omit<DraftLine, 'id' | 'flags'>>;
 
 export const CLIENT_FLAG_FIELDS = ['client_name', 'client_email'] as const;
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-export interface Abortable {
+interface Abortable {
   /** Aborts the previous call, and gives the signal for the next. */
   nextSignal: () => AbortSignal;
   abort: () => void;

@@ -8,7 +8,7 @@ import { useAccount } from './useAccount';
 import { useSaveDocument } from './useDocuments';
 import { useErrorText } from './useErrorText';
 
-export interface DraftActions {
+interface DraftActions {
   /** Gives null if the draft was not saved, in which case the user has been told why. */
   save: (store: DraftStore) => Promise<BillingDocument | null>;
   saveAndSend: (store: DraftStore, mode?: 'share') => Promise<void>;

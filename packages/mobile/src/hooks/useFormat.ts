@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n';
 
-export interface Format {
+interface Format {
   money: (cents: number, currency: string) => string;
   percent: (basisPoints: number) => string;
   day: (day: Day, pattern?: string) => string;

@@ -31,7 +31,7 @@ export interface Meter {
   levels: number[];
 }
 
-export interface Recorder {
+interface Recorder {
   phase: RecorderPhase;
   meter: Meter;
   start: () => Promise<void>;

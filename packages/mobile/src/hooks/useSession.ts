@@ -3,9 +3,9 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useSessionContext } from './useAccount';
 
-export type SessionStatus = 'loading' | 'signed_out' | 'needs_setup' | 'signed_in';
+type SessionStatus = 'loading' | 'signed_out' | 'needs_setup' | 'signed_in';
 
-export interface SessionControls {
+interface SessionControls {
   status: SessionStatus;
   /** The address that is signed in, or whose sign-in has expired. */
   email: string | null;

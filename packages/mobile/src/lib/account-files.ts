@@ -1,7 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 
 /** The system may clear `temporary` files when it needs the space. */
-export type Lifetime = 'kept' | 'temporary';
+type Lifetime = 'kept' | 'temporary';
 
 function folderOf(profileId: string, lifetime: Lifetime): Directory {
   return new Directory(lifetime === 'kept' ? Paths.document : Paths.cache, 'accounts', profileId);

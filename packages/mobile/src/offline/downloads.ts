@@ -11,7 +11,7 @@ import type { Download } from './offline-copy';
 import type { RecordKind, Records } from './record-kinds';
 
 /** Every draft is kept too, however old. */
-export const NEWEST_DOCUMENTS = 300;
+const NEWEST_DOCUMENTS = 300;
 /** Past this many changed documents, whole pages cost less than a request for each. */
 const MOST_SINGLE_REQUESTS = 20;
 const DOCUMENTS_PER_PAGE = 100;

@@ -1,4 +1,4 @@
-export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** A queue that starts each piece of work once the one before has ended, well or badly. */
 export function takeTurns(): InTurn {

@@ -2,7 +2,7 @@ import { isChangeOf, type Change } from './outbox/entries';
 import type { RecordKind, Records } from './record-kinds';
 
 /** What another device did to the record that a refused change was made from. */
-export type Conflict = 'changed' | 'sent' | 'deleted';
+type Conflict = 'changed' | 'sent' | 'deleted';
 
 export function conflictOf({ refusal }: Change): Conflict | undefined {
   switch (refusal?.code) {

@@ -13,7 +13,7 @@ import { pendingRecords, withPending } from './pending-view';
 import { prepareSave } from './prepare-save';
 import { routesOf, type Edits, type RecordKind, type Records } from './record-kinds';
 
-export interface SyncDependencies {
+interface SyncDependencies {
   device: Device;
   api: ApiClient;
   profile: () => Profile;

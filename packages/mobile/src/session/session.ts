@@ -9,7 +9,7 @@ import { keepInSync } from './keep-in-sync';
 import { createQueryClient } from './query-cache';
 import { readSession, SESSION_KEY, writeSession, type StoredSession } from './stored-session';
 
-export interface SessionState {
+interface SessionState {
   phase: 'loading' | 'closed' | 'open';
   /** It stays after signing out, for the screens that are still on their way out. */
   account: Account | null;

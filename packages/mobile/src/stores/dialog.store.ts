@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export interface Answer<Value extends string> {
+interface Answer<Value extends string> {
   value: Value;
   label: string;
   variant?: 'primary' | 'secondary' | 'ghost' | 'danger';

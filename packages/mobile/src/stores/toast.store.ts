@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { haptics } from '@/lib/haptics';
 
-export interface Toast {
+interface Toast {
   kind: 'success' | 'error';
   message: string;
 }

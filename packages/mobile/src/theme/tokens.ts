@@ -21,7 +21,7 @@ export const shadow = {
 } as const;
 
 /** Android picks a bundled weight by family name alone, so no style sets `fontWeight`. */
-export const font = {
+const font = {
   regular: 'Figtree_400Regular',
   semibold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',

@@ -11,7 +11,7 @@ import {
 import { relatedAs } from './related.ts';
 import { isEditable, isOwed, statusOn } from './status.ts';
 
-export type ActionSubject = Pick<
+type ActionSubject = Pick<
   BillingDocument,
   | 'type'
   | 'status'

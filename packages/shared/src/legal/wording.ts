@@ -5,7 +5,7 @@ export type Phrase = Record<Language, string>;
 /** Keyed by the subject code that each note has in an electronic invoice. */
 export type PaymentNoteCode = 'AAB' | 'PMD' | 'PMT';
 
-export interface CountryWording {
+interface CountryWording {
   netTotal: Phrase;
   grossTotal: Phrase;
   smallBusiness: Phrase;

@@ -7,7 +7,7 @@ import type { Language } from '../schemas/fields.ts';
 import { documentLanguage, type Printable } from '../schemas/printing.ts';
 import type { MailRequest } from '../schemas/sending.ts';
 
-export type MailText = Pick<MailRequest, 'subject' | 'message'>;
+type MailText = Pick<MailRequest, 'subject' | 'message'>;
 
 interface MailWording {
   nouns: Record<PrintedKind, string>;

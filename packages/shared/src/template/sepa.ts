@@ -3,7 +3,7 @@ import { fromCents } from '../money/arithmetic.ts';
 
 const MAX_NAME_CHARS = 70;
 
-export interface Transfer {
+interface Transfer {
   name: string;
   iban: string;
   bic: string | null;

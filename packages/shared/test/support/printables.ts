@@ -23,7 +23,7 @@ export const SELLER: Seller = {
   logo_id: null,
 };
 
-export const BUYER: Buyer = {
+const BUYER: Buyer = {
   name: 'Lina Morvan',
   email: 'lina@morvan.example',
   phone: null,

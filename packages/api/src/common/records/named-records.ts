@@ -8,7 +8,7 @@ import { containing, readCursor, toPage } from '../paging.ts';
 import { refuseRetiredId, retireId } from './deleted-ids.ts';
 import { show, type NamedRecordEntity, type Shown } from './named-record.entity.ts';
 
-export interface NamedInput {
+interface NamedInput {
   id?: string;
   revision?: number;
   name: string;

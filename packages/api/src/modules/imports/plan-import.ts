@@ -10,7 +10,7 @@ export interface Upload {
   options: ImportOptions;
 }
 
-export interface ImportPlan<Input> {
+interface ImportPlan<Input> {
   report: ImportReport;
   toAdd: Input[];
 }

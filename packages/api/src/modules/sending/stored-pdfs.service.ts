@@ -7,7 +7,7 @@ import { DocumentPdfEntity } from '../documents/document-pdf.entity.ts';
 import { conflict, requireRevision } from '../documents/refusals.ts';
 import { requireUnclaimed } from '../numbering/attempts.ts';
 
-export interface PdfFile {
+interface PdfFile {
   filename: string;
   content: Buffer;
 }

@@ -61,7 +61,7 @@ function availableActions(document: BillingDocument, today: Day): DetailAction[]
   return (Object.keys(ACTION_LOOKS) as DetailAction[]).filter((action) => actions.has(action));
 }
 
-export interface ActionLayout {
+interface ActionLayout {
   /** The likeliest next step. A settled document has none. */
   main: DetailAction | undefined;
   tiles: DetailAction[];

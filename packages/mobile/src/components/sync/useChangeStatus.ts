@@ -6,7 +6,7 @@ import { waitsFor } from '@/offline/outbox/next-change';
 import { conflictOf } from '@/offline/pending-view';
 import type { Tone } from '@/theme';
 
-export interface ChangeStatus {
+interface ChangeStatus {
   tone: Tone;
   icon: IconName;
   label: string;

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { textStyles, useTheme, type ColorName, type TextVariant } from '@/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';

@@ -10,7 +10,7 @@ import {
 import { size } from '@/theme';
 import { shieldTappedSpot } from './TapShield';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
   /** A double tap counts once, whatever takes this one's place in between. */

@@ -6,11 +6,7 @@ import { FIRST_REVISION, UNKNOWN_REVISION } from './entries';
 import type { Attempt, Outbox } from './outbox';
 
 /** Told what the server now holds for a record; null if nothing. */
-export type Learn = (
-  kind: RecordKind,
-  id: string,
-  record: Records[RecordKind] | null,
-) => Promise<void>;
+type Learn = (kind: RecordKind, id: string, record: Records[RecordKind] | null) => Promise<void>;
 
 interface Outcome {
   record: Records[RecordKind] | null;
