@@ -2,6 +2,7 @@ import { outgrowsWhole, wholeIdOf, type BillingDocument, type Totals } from '@sa
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { ApiError } from '@/api/api-error';
+import { sendRoute } from '@/lib/navigation';
 import { selectIsUnsaved, selectReading, type DraftStore } from '@/stores/draft.store';
 import { toast } from '@/stores/toast.store';
 import { useAccount } from './useAccount';
@@ -50,11 +51,7 @@ export function useDraftActions(): DraftActions {
 
   async function saveAndSend(store: DraftStore, mode?: 'share'): Promise<void> {
     const document = await save(store);
-    if (document)
-      router.navigate({
-        pathname: '/documents/send',
-        params: { id: document.id, ...(mode && { mode }) },
-      });
+    if (document) router.navigate(sendRoute(document.id, mode));
   }
 
   return { save, saveAndSend };

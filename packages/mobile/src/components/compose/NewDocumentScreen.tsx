@@ -1,5 +1,4 @@
 import { draftRequestSchema, idField, LIMITS } from '@saybill/shared';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,6 +16,7 @@ import { useDraftContext } from '@/hooks/useDraftContext';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUnfinished, useUnfinishedStore } from '@/hooks/useUnfinished';
 import { haptics } from '@/lib/haptics';
+import { newId } from '@/lib/new-id';
 import { space } from '@/theme';
 import { PromptFields } from './PromptFields';
 import { SayingTips } from './SayingTips';
@@ -49,7 +49,7 @@ function DescriptionForm(): ReactElement {
 
   /** Without a draft, the editor starts a blank one, which there is no need to keep. */
   function openEditor(draft?: Draft): void {
-    const key = randomUUID();
+    const key = newId();
     if (draft) keepDraft(key, clientId ? chooseClient(draft, clientId) : draft);
     keepDescription(null);
     const blank = draft ? {} : { type, ...(clientId && { client_id: clientId }) };

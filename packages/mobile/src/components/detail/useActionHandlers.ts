@@ -2,7 +2,7 @@ import { statusOn, type BillingDocument, type StatusRequest } from '@saybill/sha
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { ApiClient } from '@/api/api-client';
-import { openDocument, openSend } from '@/components/documents/links';
+import { openDocument } from '@/components/documents/links';
 import { confirm, toast } from '@/components/ui';
 import {
   useDeleteDocument,
@@ -12,7 +12,7 @@ import {
 } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { goBack } from '@/lib/navigation';
+import { goBack, sendRoute } from '@/lib/navigation';
 import type { DetailAction } from './action-layout';
 import { useFacturX } from './useFacturX';
 
@@ -49,11 +49,11 @@ export function useActionHandlers(
     edit: () => router.push({ pathname: '/documents/edit', params: { id } }),
     pdf: () => router.push({ pathname: '/documents/preview', params: { id } }),
     open_invoice: () => document.final_invoice_id && openDocument(document.final_invoice_id),
-    send: () => openSend(id),
-    retry: () => openSend(id),
-    share: () => openSend(id, 'share'),
-    resend: () => openSend(id, 'resend'),
-    remind: () => openSend(id, 'remind'),
+    send: () => router.push(sendRoute(id)),
+    retry: () => router.push(sendRoute(id)),
+    share: () => router.push(sendRoute(id, 'share')),
+    resend: () => router.push(sendRoute(id, 'resend')),
+    remind: () => router.push(sendRoute(id, 'remind')),
     deposit: () => openSheet('portion'),
     credit: () => openSheet('portion'),
     record_payment: () => openSheet('payment'),

@@ -2,13 +2,13 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { openSend } from '@/components/documents/links';
 import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
 import { Button, Row, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/useDocuments';
 import { useDraftInProgress } from '@/hooks/useDraftInProgress';
 import { useOnline } from '@/hooks/useOnline';
 import { useAddressed, usePdfs } from '@/hooks/usePdfs';
+import { sendRoute } from '@/lib/navigation';
 import { PreviewPages } from './PreviewPages';
 
 /** Shows a saved document given its id, and otherwise the editor's draft without saving it. */
@@ -31,7 +31,8 @@ export function PreviewScreen(): ReactElement {
 
   const canGetPdf = isOnline || pdfs.printsOffline;
   const toggleZoom = (): void => setZoomed((zoomed) => !zoomed);
-  const goToSend = (mode?: 'share'): unknown => (id ? openSend(id, mode) : draft?.send(mode));
+  const openSend = (mode?: 'share'): unknown =>
+    id ? router.push(sendRoute(id, mode)) : draft?.send(mode);
 
   return (
     <Screen
@@ -51,7 +52,7 @@ export function PreviewScreen(): ReactElement {
               label={t('actions.share')}
               icon="share-outline"
               variant="secondary"
-              onPress={() => goToSend('share')}
+              onPress={() => openSend('share')}
               style={styles.action}
             />
           ) : (
@@ -67,7 +68,7 @@ export function PreviewScreen(): ReactElement {
             label={t(subject.document.status === 'draft' ? 'actions.send' : 'actions.resend')}
             icon="paper-plane"
             disabled={!isOnline}
-            onPress={() => goToSend()}
+            onPress={() => openSend()}
             style={styles.action}
           />
         </Row>

@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SendMode } from '@/components/documents/links';
 import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
 import { useDocument } from '@/hooks/useDocuments';
 import { useAddressed } from '@/hooks/usePdfs';
+import type { SendMode } from '@/lib/navigation';
 import { SendForm } from './SendForm';
 
 export function SendScreen(): ReactElement {
