@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
-import { answer, fill, openApp, toggle } from '../support/app';
+import { openApp } from '../support/app';
 import { MemoryApi } from '../support/memory-api';
-import { press } from '../support/render';
+import { answer, fill, press, toggle } from '../support/render';
 
 test('the theme reaches the system’s own controls, and the language applies at once', async () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');

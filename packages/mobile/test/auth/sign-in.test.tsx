@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { fill, openApp } from '../support/app';
+import { openApp } from '../support/app';
 import { MemoryApi } from '../support/memory-api';
-import { press } from '../support/render';
+import { fill, press } from '../support/render';
 
 async function askForCode(api = new MemoryApi()) {
   const app = await openApp('/', { api, signedIn: false });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { answer, fill, openApp, toggle } from '../support/app';
+import { openApp } from '../support/app';
 import { choose } from '../support/fields';
 import { MemoryApi } from '../support/memory-api';
-import { press, settle } from '../support/render';
+import { answer, fill, press, settle, toggle } from '../support/render';
 
 test('a client is added once from the empty list, however fast Save is tapped', async () => {
   const { api } = await openApp('/clients');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { fill, openApp, toggle } from '../support/app';
-import { press } from '../support/render';
+import { openApp } from '../support/app';
+import { fill, press, toggle } from '../support/render';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({

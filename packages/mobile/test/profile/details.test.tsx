@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fill, openApp } from '../support/app';
+import { openApp } from '../support/app';
 import { choose } from '../support/fields';
 import { MemoryApi } from '../support/memory-api';
-import { press, setOnline } from '../support/render';
+import { fill, press, setOnline } from '../support/render';
 
 test('a failed checksum warns but still saves, and the rest of the profile stays', async () => {
   const api = new MemoryApi({ payment_terms: '30 days', currency: 'CHF', tax_id: 'FR44732829320' });

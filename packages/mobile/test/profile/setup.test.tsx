@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fill, openApp, toggle } from '../support/app';
+import { openApp } from '../support/app';
 import { choose } from '../support/fields';
 import { MemoryApi } from '../support/memory-api';
-import { press } from '../support/render';
+import { fill, press, toggle } from '../support/render';
 
 async function startSetup() {
   const api = new MemoryApi({ business_name: '', address: '', country: null, default_vat_bp: 0 });

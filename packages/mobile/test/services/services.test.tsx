@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { fill, openApp } from '../support/app';
+import { openApp } from '../support/app';
 import { choose } from '../support/fields';
 import { MemoryApi } from '../support/memory-api';
-import { press } from '../support/render';
+import { fill, press } from '../support/render';
 
 test.each([
   ['EUR', '19.99', 1999],

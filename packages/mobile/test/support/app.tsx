@@ -1,6 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { createHarness, press, settle } from './render';
+import { createHarness, settle } from './render';
 
 let mockSession;
 
@@ -20,18 +19,4 @@ export async function openApp(initialUrl, options = {}) {
   const view = renderRouter('./app', { initialUrl });
   await settle();
   return { ...harness, pathname: view.getPathname };
-}
-
-export async function fill(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await settle();
-}
-
-export async function toggle(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
-
-export async function answer(name) {
-  await press(name, within(await screen.findByTestId('dialog')));
 }

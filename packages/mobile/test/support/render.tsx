@@ -1,5 +1,5 @@
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SessionProvider } from '@/components/SessionProvider';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
@@ -90,6 +90,21 @@ export async function press(
 ) {
   fireEvent.press(await scope.findByRole('button', { name }));
   await settle();
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+export async function toggle(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+/** Presses a button of the open dialog. */
+export async function answer(name) {
+  await press(name, within(await screen.findByTestId('dialog')));
 }
 
 export async function renderSignedIn(element: ReactElement, options: Options = {}) {
