@@ -42,6 +42,23 @@ test('3 × 250.00 and 1 × 85.50 at 20 % come to 1,002.60', async ({ page, accou
   await expect(page.getByTestId('total-ttc')).toContainText('1,002.60');
 });
 
+test('a draft is saved without what browsers withhold over plain HTTP', async ({
+  page,
+  account,
+}) => {
+  await page.addInitScript(() => {
+    Reflect.deleteProperty(Crypto.prototype, 'randomUUID');
+    Reflect.deleteProperty(Navigator.prototype, 'locks');
+  });
+  await page.goto('/documents/new');
+  await button(page, 'Start blank').click();
+  await fillLine(page, 'Replace kitchen tap', '1', '85,5');
+  await button(page, 'Save draft').click();
+  await expect
+    .poll(() => account.get('/documents'))
+    .toMatchObject({ items: [{ total_cents: 10_260 }] });
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Europe/Paris', 'Pacific/Auckland']) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ timezoneId });
