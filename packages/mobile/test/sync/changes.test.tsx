@@ -1,8 +1,8 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ChangesScreen } from '@/components/sync/ChangesScreen';
 import { MemoryApi } from '../support/memory-api';
-import { press, renderSignedIn, setOnline } from '../support/render';
+import { answer, press, renderSignedIn, setOnline } from '../support/render';
 import { SAMPLE_LINE } from '../support/samples';
 
 jest.mock('expo-router', () => ({
@@ -11,7 +11,7 @@ jest.mock('expo-router', () => ({
 
 async function pressAndConfirm(name: string) {
   await press(name);
-  await press(name, within(await screen.findByTestId('dialog')));
+  await answer(name);
 }
 
 /** Makes a change offline, lets `meanwhile` happen on the server, and reconnects. */
