@@ -25,18 +25,21 @@ function keepReplaying(records: SyncedRecords): Stop {
 
   async function replay(): Promise<void> {
     if (isStopped || !onlineManager.isOnline()) return;
+    const waiting = records.outbox.changes.getState().length;
     try {
       await records.sync();
-      failures = 0;
     } catch (error) {
+      // On a weak signal every replay ends in a failure, however much it got through.
+      if (records.outbox.changes.getState().length < waiting) failures = 0;
       const asked = error instanceof ApiError ? error.retryAfterSeconds : undefined;
       const seconds = asked ?? Math.min(2 ** failures++, LONGEST_BACKOFF_SECONDS);
       clearTimeout(retry);
-      if (!isStopped) retry = setTimeout(start, seconds * 1000);
+      if (!isStopped) retry = setTimeout(() => void replay(), seconds * 1000);
     }
   }
 
   function start(): void {
+    failures = 0;
     void replay();
   }
 

@@ -122,3 +122,20 @@ it('waits as long as a 429 asks before it replays again', async () => {
     jest.useRealTimers();
   }
 });
+
+it('backs off while nothing gets through, and hurries again once something does', async () => {
+  const { api, account } = await withUnsyncedClient();
+  await account().records.save('document', { type: 'quote' });
+  jest.useFakeTimers();
+  try {
+    api.failNext('clients.create', 0, { times: 4 });
+    api.failNext('documents.create', 0);
+    await setOnline(true);
+    await jest.advanceTimersByTimeAsync(14_000);
+    expect(api.calls('clients.create')).toHaveLength(4);
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(api.documents.all()).toHaveLength(1);
+  } finally {
+    jest.useRealTimers();
+  }
+});
