@@ -20,7 +20,7 @@ export function usePdfs(): DocumentPdfs {
         files: createPdfFiles(profileId),
         server: api.pdfs,
         loadLogo,
-        isOnline: () => onlineManager.isOnline(),
+        connection: onlineManager,
       }),
     [api, profileId, loadLogo],
   );

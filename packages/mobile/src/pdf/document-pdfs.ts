@@ -4,6 +4,7 @@ import {
   type BillingDocument,
   type Printable,
 } from '@saybill/shared';
+import type { onlineManager } from '@tanstack/react-query';
 import { hasCode } from '@/api/api-error';
 import type { PdfsApi } from '@/api/endpoints/pdfs';
 import type { SharedFile } from '@/lib/share-sheet.types';
@@ -19,7 +20,7 @@ export interface PdfSources {
   files: PdfFiles;
   server: PdfsApi;
   loadLogo: (logoId: string | null) => Promise<string | null>;
-  isOnline: () => boolean;
+  connection: Pick<typeof onlineManager, 'isOnline' | 'subscribe'>;
 }
 
 export function addressed(
@@ -81,21 +82,27 @@ export class DocumentPdfs {
   async withLogo(subject: Printable): Promise<Printable> {
     const logo = await this.sources.loadLogo(subject.seller.logo_id).catch((error: unknown) => {
       // Only the current logo is on the device, and an offline reprint may be from before it.
-      if (this.sources.isOnline()) throw error;
+      if (this.sources.connection.isOnline()) throw error;
       return null;
     });
     return { ...subject, logo };
   }
 
   private async download(documentId: string): Promise<ArrayBuffer | null> {
-    if (!this.sources.isOnline()) return null;
+    const { connection, server } = this.sources;
+    if (!connection.isOnline()) return null;
+    // A dead signal is noticed long before a file's download would time out.
+    const request = new AbortController();
+    const stopWatching = connection.subscribe(() => request.abort());
     try {
-      const pdf = await this.sources.server.download(documentId);
+      const pdf = await server.download(documentId, { signal: request.signal });
       await this.keep(documentId, pdf);
       return pdf;
     } catch (error) {
-      if (hasCode(error, 'unreachable', 'timeout', 'unavailable')) return null;
+      if (hasCode(error, 'unreachable', 'timeout', 'unavailable', 'cancelled')) return null;
       throw error;
+    } finally {
+      stopWatching();
     }
   }
 }

@@ -65,6 +65,16 @@ it('shares a sent document’s own PDF, or offline without one, a reprint of its
   expect((await shareCopy()).content).toBe('%PDF-stored');
 });
 
+it('reprints a sent document as soon as the connection dies during its download', async () => {
+  const { api } = await open('send', { mode: 'share', document: SENT_INVOICE });
+  api.hold('pdfs.download');
+  await press('Share PDF');
+  expect(api.calls('pdfs.download')).toHaveLength(1);
+  await setOnline(false);
+
+  await waitFor(() => expect(phone.shared[0]?.content).toContain('F-2026-0001'));
+});
+
 describe('the preview', () => {
   const viewer = async () => (await screen.findByTestId('pdf-pages')).props;
   const shownPdf = async () => textOf(new Uint8Array(await (await viewer()).readPdf()));
