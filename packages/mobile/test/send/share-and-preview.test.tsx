@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { press, setOnline } from '../support/render';
+import { answer, press, setOnline } from '../support/render';
 import { phone, textOf } from './native-files';
-import { answer, open, SENT_INVOICE } from './send-app';
+import { open, SENT_INVOICE } from './send-app';
 
 async function shareCopy() {
   phone.shared = [];
