@@ -1,11 +1,12 @@
 import type { BillingDocument } from '@saybill/shared';
-import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/new-id';
 import { buildDocument } from '@/offline/local-records';
 import { selectReading, useFrontDraftStore } from '@/stores/draft.store';
 import { useClient } from './useClients';
 import { useDraftActions } from './useDraftActions';
+import { useNamedClient } from './useNamedClient';
 import { useProfile } from './useProfile';
 
 export interface DraftInProgress {
@@ -16,11 +17,12 @@ export interface DraftInProgress {
 
 /** For a screen above the editor: the draft as it was left there, or null if no editor is open. */
 export function useDraftInProgress(): DraftInProgress | null {
-  const store = useFrontDraftStore((front) => front.store);
-  const state = useMemo(() => store?.getState(), [store]);
+  const [{ store }] = useState(useFrontDraftStore.getState);
+  const [state, setState] = useState(() => store?.getState());
   const profile = useProfile();
   const name = useClient(state?.draft.client.id).data?.name;
   const { saveAndSend } = useDraftActions();
+  const offerClient = useNamedClient();
 
   const document = useMemo(
     () =>
@@ -28,7 +30,7 @@ export function useDraftInProgress(): DraftInProgress | null {
       buildDocument(selectReading(state).input, {
         profile,
         now: new Date(),
-        newId: randomUUID,
+        newId,
         stored: state.stored,
         client: name === undefined ? null : { name },
       }),
@@ -38,6 +40,11 @@ export function useDraftInProgress(): DraftInProgress | null {
   if (!store || !document) return null;
   return {
     document,
-    send: async (mode) => (store.getState().check('send') ? saveAndSend(store, mode) : goBack()),
+    send: async (mode) => {
+      if (!(await offerClient(store, 'send'))) return;
+      setState(store.getState());
+      if (store.getState().check('send')) await saveAndSend(store, mode);
+      else goBack();
+    },
   };
 }

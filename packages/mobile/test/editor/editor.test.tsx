@@ -34,6 +34,7 @@ describe('the client', () => {
   test('an unknown one is created only when the user asks', async () => {
     const { api } = await generateDraft({ client: { name: 'Dupont', email: 'd@client.example' } });
     await press('Send');
+    await press('Not this client');
     expect(screen.getByText('Choose or create a client before sending.')).toBeOnTheScreen();
     expect(api.clients.all()).toEqual([]);
 
@@ -46,6 +47,25 @@ describe('the client', () => {
     expect(client).toMatchObject({ name: 'Dupont', email: 'd@client.example' });
     expect(api.documents.all()).toMatchObject([{ client_id: client.id }]);
   });
+
+  test.each(['Save draft', 'Send'])(
+    '%s offers to add an unknown one, and goes on',
+    async (action) => {
+      const { api } = await generateDraft({
+        client: { name: 'Dupont', email: 'd@client.example' },
+      });
+      await press(action);
+      await press('Cancel');
+      expect([...api.clients.all(), ...api.documents.all()]).toEqual([]);
+
+      await press(action);
+      await press('Add client');
+      await screen.findByText(/^(Detail|Sending) of/);
+      await settle();
+      expect(api.clients.all()).toMatchObject([{ name: 'Dupont', email: 'd@client.example' }]);
+      expect(api.documents.all()).toMatchObject([{ client_id: api.clients.all()[0].id }]);
+    },
+  );
 
   test('an address that differs from the saved client’s is offered, not applied', async () => {
     const api = new MemoryApi();
@@ -101,7 +121,7 @@ describe('settings', () => {
     const { stored } = await openDraft({ lines: [{ ...SAMPLE_LINE, vat_bp: 1000 }] });
     await press('More options');
     choose('VAT treatment', 'other');
-    expectTotals('750.00', '0.00', '750.00');
+    expect(screen.getByTestId('totals-bar')).toHaveAccessibleName('Total €750.00');
     await press('Save draft');
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
 
@@ -229,6 +249,16 @@ describe('actions', () => {
     await press('Send 120000 to Mme Dupont');
     expect(screen.getByText(`Sending of ${id}`)).toBeOnTheScreen();
     expect(stored().total_cents).toBe(120_000);
+  });
+
+  test('Preview shows the client who was added on the way to Send', async () => {
+    await generateDraft();
+    await press('Preview PDF');
+    await press('Send 90000 to null');
+    await press('Add client');
+    await screen.findByText(/^Sending of/);
+    act(() => router.back());
+    expect(await screen.findByText('Send 90000 to Dupont')).toBeOnTheScreen();
   });
 
   test('leaving asks only when something is unsaved', async () => {

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { Button, Icon, Row, Text, toast, Touchable, type Action } from '@/components/ui';
 import { useDraftStore } from '@/hooks/useDraft';
 import { useDraftActions } from '@/hooks/useDraftActions';
+import { useNamedClient } from '@/hooks/useNamedClient';
 import { useOnline } from '@/hooks/useOnline';
 import { haptics } from '@/lib/haptics';
 import type { Purpose } from '@/stores/draft.store';
@@ -14,7 +15,7 @@ import { makeStyles, radius, space } from '@/theme';
 function StackedButton({ icon, label, onPress }: Required<Action>): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} onPress={() => void onPress()} style={styles.stacked}>
+    <Touchable label={label} singleTap onPress={() => void onPress()} style={styles.stacked}>
       <Icon name={icon} color="accent" />
       <Text variant="badge" color="accent" align="center" maxFontSizeMultiplier={1.3}>
         {label}
@@ -28,6 +29,7 @@ export function EditorActions({ onSaved }: { onSaved: (id: string) => void }): R
   const styles = useStyles();
   const store = useDraftStore();
   const { save, saveAndSend } = useDraftActions();
+  const offerClient = useNamedClient();
   const isOnline = useOnline();
 
   function isFitTo(purpose: Purpose): boolean {
@@ -38,19 +40,20 @@ export function EditorActions({ onSaved }: { onSaved: (id: string) => void }): R
   }
 
   async function saveAndClose(): Promise<void> {
+    if (!isFitTo('save') || !(await offerClient(store, 'save'))) return;
     const document = await save(store);
     if (!document) return;
     toast.success(t('actions.saved'));
     onSaved(document.id);
   }
 
+  async function send(): Promise<void> {
+    if ((await offerClient(store, 'send')) && isFitTo('send')) await saveAndSend(store);
+  }
+
   return (
     <Row gap="sm" align="stretch">
-      <StackedButton
-        icon="save-outline"
-        label={t('actions.save')}
-        onPress={() => isFitTo('save') && saveAndClose()}
-      />
+      <StackedButton icon="save-outline" label={t('actions.save')} onPress={saveAndClose} />
       <StackedButton
         icon="eye-outline"
         label={t('actions.preview')}
@@ -60,7 +63,7 @@ export function EditorActions({ onSaved }: { onSaved: (id: string) => void }): R
         icon="send"
         label={t('actions.send')}
         disabled={!isOnline}
-        onPress={() => isFitTo('send') && saveAndSend(store)}
+        onPress={send}
         style={styles.send}
       />
     </Row>

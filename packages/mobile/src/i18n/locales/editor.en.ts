@@ -51,6 +51,15 @@ export const en = {
     email: 'E-mail',
     address: 'Address',
     save: 'Save client',
+    offer: {
+      title: 'Add {{name}} to your clients?',
+      why: {
+        save: 'Otherwise the draft is saved with no client.',
+        send: 'A document needs a client before it can be sent.',
+      },
+      add: 'Add client',
+      skip: { save: 'Save with no client', send: 'Not this client' },
+    },
   },
   lines: {
     title: 'Lines',

@@ -58,6 +58,15 @@ export const fr: typeof en = {
     email: 'E-mail',
     address: 'Adresse',
     save: 'Enregistrer le client',
+    offer: {
+      title: 'Ajouter {{name}} à vos clients\u00a0?',
+      why: {
+        save: 'Sinon, le brouillon sera enregistré sans client.',
+        send: 'Il faut un client pour envoyer un document.',
+      },
+      add: 'Ajouter ce client',
+      skip: { save: 'Enregistrer sans client', send: 'Pas ce client' },
+    },
   },
   lines: {
     title: 'Lignes',
