@@ -101,6 +101,15 @@ describe('before numbering', () => {
     await sent();
   });
 
+  it('leads back to the editor from a price of zero', async () => {
+    const lines = [{ ...SAMPLE_LINE, unit_price_cents: 0 }];
+    const { api, id, path } = await open('send', { document: { lines } });
+    await press('Send');
+    await answer('Review the draft');
+    expect(path()).toBe(`/documents/edit?id=${id}`);
+    expect(api.calls('sending.takeNumber')).toEqual([]);
+  });
+
   it.each([
     ['Use today’s date', '2026-03-01', '2026-03-16', '16 March 2026'],
     ['Keep 10 Feb 2026', '2026-02-10', '2026-02-25', '25 February 2026'],

@@ -8,3 +8,8 @@ export function openDocument(id: string): void {
 export function openSelection(params: DocumentListFilter): void {
   router.push({ pathname: '/documents/list', params });
 }
+
+/** Goes back to the editor if it is underneath, and otherwise opens it in this screen's place. */
+export function returnToEditor({ id }: { id: string }, field?: string): void {
+  router.dismissTo({ pathname: '/documents/edit', params: { id, ...(field && { field }) } });
+}

@@ -8,17 +8,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { returnToEditor } from '@/components/documents/links';
 import { Card, Column, Disclosure, ListRow, Notice } from '@/components/ui';
 import type { Addressed } from '@/pdf/document-pdfs';
 import { space } from '@/theme';
 
-/** Goes back to the editor if it is underneath, and otherwise opens it in this screen's place. */
-function openEditor({ id }: BillingDocument, field?: string): void {
-  router.dismissTo({ pathname: '/documents/edit', params: { id, ...(field && { field }) } });
-}
-
 function openFormFor({ holder, field }: MissingDetail, document: BillingDocument): void {
-  if (holder === 'document' || document.client_id === null) openEditor(document, field);
+  if (holder === 'document' || document.client_id === null) returnToEditor(document, field);
   else if (holder === 'buyer') router.push(`/clients/${document.client_id}/edit?legal=1`);
   else router.push(field === 'tax_id' ? '/account/business' : '/account/legal');
 }
@@ -28,7 +24,7 @@ export function SendBlockers({ subject }: { subject: Addressed }): ReactElement 
   const { t } = useTranslation('send');
   const { client_id, lines } = sendBlockers(subject);
   if (client_id ?? lines) {
-    const edit = { label: t('blocked.edit'), onPress: () => openEditor(subject.document) };
+    const edit = { label: t('blocked.edit'), onPress: () => returnToEditor(subject.document) };
     return (
       <Notice
         tone="danger"

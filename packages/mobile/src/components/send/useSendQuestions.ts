@@ -1,6 +1,7 @@
 import { isEditable, type BillingDocument } from '@saybill/shared';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { returnToEditor } from '@/components/documents/links';
 import { ask, confirm } from '@/components/ui';
 import { useSaveDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,7 +23,7 @@ export function useSendQuestions(): SendQuestions {
   // What the user has let pass, so that a retry doesn't ask it again.
   const accepted = useRef(new Set<string>());
 
-  async function acceptsDoubts({ lines, flags }: BillingDocument): Promise<boolean> {
+  async function acceptsDoubts({ id, lines, flags }: BillingDocument): Promise<boolean> {
     const flagged =
       flags.length + lines.filter((line) => line.ai_flagged || line.flags.length > 0).length;
     const free = lines.filter((line) => line.unit_price_cents === 0).length;
@@ -34,13 +35,17 @@ export function useSendQuestions(): SendQuestions {
       .join(' ');
     if (message === '' || accepted.current.has(message)) return true;
 
-    const agreed = await confirm({
+    const answer = await ask({
       title: t('doubts.title'),
       message,
-      confirmLabel: t('doubts.goOn'),
+      answers: [
+        { value: 'review', label: t('doubts.review') },
+        { value: 'send', label: t('doubts.goOn'), variant: 'secondary' },
+      ],
     });
-    if (agreed) accepted.current.add(message);
-    return agreed;
+    if (answer === 'review') returnToEditor({ id });
+    if (answer === 'send') accepted.current.add(message);
+    return answer === 'send';
   }
 
   async function settlesDate(document: BillingDocument): Promise<boolean> {

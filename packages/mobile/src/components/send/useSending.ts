@@ -82,6 +82,7 @@ export function useSending(subject: Addressed, { onSent, onFailure }: Outcomes):
     if (!(await questions.review(document))) return null;
     const { numbered, pdf } = await numberForSharing(tools, subject);
     await shareFile(pdfFile(numbered, pdf));
+    setStep(null);
     const wentOut = await questions.wentOut(numbered.document);
     return wentOut ? markShared(tools, numbered.document, pdf) : null;
   }

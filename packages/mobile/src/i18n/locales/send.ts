@@ -63,6 +63,7 @@ const en = {
     flagged_other: '{{count}} items are still marked “check”.',
     free_one: '{{count}} line has a price of zero.',
     free_other: '{{count}} lines have a price of zero.',
+    review: 'Review the draft',
     goOn: 'Send anyway',
   },
   date: {
@@ -200,6 +201,7 @@ const fr: typeof en = {
     flagged_other: '{{count}} éléments restent «\u00a0à vérifier\u00a0».',
     free_one: '{{count}} ligne a un prix nul.',
     free_other: '{{count}} lignes ont un prix nul.',
+    review: 'Revoir le brouillon',
     goOn: 'Envoyer quand même',
   },
   date: {
