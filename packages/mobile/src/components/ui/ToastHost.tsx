@@ -11,7 +11,7 @@ const LOOKS = {
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6000 },
 } as const;
 
-/** Toasts sit over the header, clear of the keyboard and main buttons, and let taps through. */
+/** Toasts sit under the header, clear of Back, the keyboard and main buttons, and let taps through. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -25,9 +25,9 @@ export function ToastHost(): ReactElement {
   useEffect(() => toast.dismiss, []);
 
   return (
-    <View role="status" style={[styles.layer, { top: top + space.xs }]}>
+    <View role="status" style={[styles.layer, { top: top + size.header + space.xs }]}>
       {shown && (
-        <View style={styles.toast}>
+        <View style={[styles.toast, styles[shown.kind]]}>
           <Icon name={LOOKS[shown.kind].icon} color={LOOKS[shown.kind].color} />
           <Text variant="label" style={styles.message}>
             {shown.message}
@@ -54,10 +54,10 @@ const useStyles = makeStyles(({ colors }) => ({
     maxWidth: size.column,
     padding: space.md,
     borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radius.card,
-    backgroundColor: colors.card,
     boxShadow: shadow.raised,
   },
+  success: { borderColor: colors.success, backgroundColor: colors.successTint },
+  error: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
   message: { flexShrink: 1 },
 }));
