@@ -1,10 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { PreviewScreen } from '@/components/preview/PreviewScreen';
 import { SendScreen } from '@/components/send/SendScreen';
 import { MemoryApi } from '../support/memory-api';
-import { createHarness, press, settle } from '../support/render';
+import { createHarness, settle } from '../support/render';
 import { phone } from './native-files';
 
 jest.mock('expo-file-system', () => jest.requireActual('./native-files').fileSystem);
@@ -58,8 +57,4 @@ export async function open(route: 'send' | 'preview', { document, client, mode }
     path: () => view.getPathnameWithParams(),
     stored: () => api.documents.get(id),
   };
-}
-
-export async function answer(name: string) {
-  await press(name, within(await screen.findByTestId('dialog')));
 }

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@/api/api-error';
-import { press, setOnline, settle } from '../support/render';
+import { answer, press, setOnline, settle } from '../support/render';
 import { SAMPLE_LINE } from '../support/samples';
 import { phone, print, textOf } from './native-files';
-import { answer, open, SENT_INVOICE } from './send-app';
+import { open, SENT_INVOICE } from './send-app';
 
 const type = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
