@@ -34,6 +34,20 @@ describe('the template', () => {
     expect(page.match(/<\/(style|title)>/g)).toEqual(['</title>', '</style>']);
   });
 
+  it('names each country once, and only across a border', () => {
+    const countries = (buyer) => renderDocument(printable({ buyer })).match(/France|Germany/g);
+    expect(countries({ country: 'FR' })).toBeNull();
+    for (const address of ['20457 Hamburg', '20457 Hamburg, Germany'])
+      expect(countries({ country: 'DE', address })).toEqual(['France', 'Germany']);
+  });
+
+  it('places work on a home at the client’s address, unless the quote gives another', () => {
+    const quote = (work_site) =>
+      renderDocument(printable({ document: { type: 'quote', vat_bp: 1000, work_site } }));
+    expect(quote(null)).toContain('The client’s address');
+    expect(quote('2 quai Bas')).not.toContain('The client’s address');
+  });
+
   it('leaves the margins to a printer that sets its own', () => {
     expect(renderDocument(printable())).toContain('@page');
     expect(renderDocument(printable(), { marginsFrom: 'printer' })).not.toContain('@page');

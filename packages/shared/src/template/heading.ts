@@ -1,5 +1,7 @@
+import { countryLine } from '../countries.ts';
 import { checkVatNumber, frenchRegistrationDigits } from '../legal/identifiers.ts';
 import { buyerCountry } from '../legal/mentions.ts';
+import type { Buyer } from '../schemas/client.ts';
 import type { Seller } from '../schemas/profile.ts';
 import { html, typed, type Content, type Markup } from './html.ts';
 import type { Labels } from './labels.ts';
@@ -58,12 +60,15 @@ function paragraphs(...texts: (string | null)[]): Content {
 
 export function parties(sheet: Sheet): Markup {
   const { document, seller, buyer, labels } = sheet;
+  const crossesBorder = buyerCountry(sheet) !== seller.country;
+  const countryOf = ({ address, country }: Pick<Buyer, 'address' | 'country'>): string | null =>
+    crossesBorder && country ? countryLine(address ?? '', country, sheet.language) : null;
   const contact = [seller.email, seller.phone].filter(Boolean).join(' · ');
   return html`<section class="columns parties">
     <div>
       <h2>${labels.from}</h2>
       <p class="name">${typed(seller.business_name)}</p>
-      ${paragraphs(legalIdentity(seller), seller.address)}
+      ${paragraphs(legalIdentity(seller), seller.address, countryOf(seller))}
       <div class="details">
         ${paragraphs(contact)}${identifiers(seller, seller.country, labels)}
       </div>
@@ -74,7 +79,7 @@ export function parties(sheet: Sheet): Markup {
         buyer === null
           ? html`<p class="quiet">${labels.noClient}</p>`
           : html`<p class="name">${typed(buyer.name)}</p>
-              ${paragraphs(buyer.address)}
+              ${paragraphs(buyer.address, countryOf(buyer))}
               <div class="details">
                 ${paragraphs(buyer.email)}${identifiers(buyer, buyerCountry(sheet), labels)}
               </div>`

@@ -1,3 +1,4 @@
+import { countryName } from '@saybill/shared/countries';
 import type { Client } from '@saybill/shared';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
@@ -16,7 +17,6 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useLanguage } from '@/i18n';
-import { countryName } from '@/lib/countries';
 import { space } from '@/theme';
 
 interface FactProps {

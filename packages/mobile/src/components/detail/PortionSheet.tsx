@@ -5,7 +5,7 @@ import {
   type BillingDocument,
   type Portion,
 } from '@saybill/shared';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -20,10 +20,11 @@ import {
   useSubmit,
   useZodForm,
 } from '@/components/form';
-import { Button, Column, Notice, Sheet, Text } from '@/components/ui';
+import { Button, Column, Notice, Sheet, Text, toast } from '@/components/ui';
 import { useDocumentAction } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
+import { newId } from '@/lib/new-id';
 
 const MODES = { deposit: ['percent', 'amount'], credit: ['all', 'amount', 'percent'] } as const;
 const USUAL_DEPOSIT_PERCENT = '30';
@@ -68,19 +69,24 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
     amount: '',
   });
   const { control, setError, formState } = form;
+  // One id for the whole sheet: trying again after a lost reply makes no second draft.
+  const [id] = useState(newId);
   const creation = useDocumentAction<Portion | undefined>((api, portion) =>
     part === 'deposit' && portion
-      ? api.documents.deposit(source.id, portion)
-      : api.documents.creditNote(source.id, portion),
+      ? api.documents.deposit(source.id, { ...portion, id })
+      : api.documents.creditNote(source.id, { ...portion, id }),
   );
 
   const typed = useWatch({ control });
   const { data: asked } = schema.safeParse(typed);
-  const left = centsLeft(source);
+  // If an earlier try went through unseen, its draft must not use up what this one may ask for.
+  const whole = { ...source, related: source.related.filter((other) => other.id !== id) };
+  const left = centsLeft(whole);
   const money = (cents: number): string => format.money(cents, source.currency);
 
   const { submit, failure } = useSubmit(form, async ({ portion }) => {
-    if (partCents(source, portion) > left) {
+    const cents = partCents(whole, portion);
+    if (cents > left) {
       setError(typed.mode === 'percent' ? 'percent' : 'amount', {
         type: 'server',
         message: t('portion.tooLarge', { amount: money(left) }),
@@ -90,6 +96,8 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
     const draft = await creation.mutateAsync(portion);
     onClose();
     openDocument(draft.id);
+    if (creation.isError && draft.total_cents !== cents)
+      toast.error(t('portion.madeEarlier', { amount: money(draft.total_cents) }));
   });
 
   return (
@@ -139,7 +147,7 @@ export function PortionSheet({ source, onClose }: PortionSheetProps): ReactEleme
           closing
           testID="portion"
           label={t(`portion.${part}.result`)}
-          amount={asked ? money(partCents(source, asked.portion)) : '–'}
+          amount={asked ? money(partCents(whole, asked.portion)) : '–'}
         />
         <Text variant="caption" color="secondary">
           {t(`portion.${part}.note`)}

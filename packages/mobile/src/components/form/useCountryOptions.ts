@@ -1,7 +1,7 @@
+import { countryOptions } from '@saybill/shared/countries';
 import { useMemo } from 'react';
 import type { Option } from '@/components/ui';
 import { useLanguage } from '@/i18n';
-import { countryOptions } from '@/lib/countries';
 
 /** Every country by name, after an option for none. */
 export function useCountryOptions(noneLabel: string): Option<string>[] {

@@ -1,3 +1,4 @@
+import { isCountry } from '@saybill/shared/countries';
 import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useSubmit, useZodForm } from '@/components/form';
 import { Button, Card, Notice, Row, Screen, Section, Text } from '@/components/ui';
 import { useProfile, useSaveProfile } from '@/hooks/useProfile';
 import { useLanguage } from '@/i18n';
-import { isCountry } from '@/lib/countries';
 import { BusinessFields } from './BusinessFields';
 import { DefaultsFields } from './DefaultsFields';
 import { HomeCurrencyOffer } from './HomeCurrencyOffer';
