@@ -17,7 +17,14 @@ function StackedButton({ icon, label, onPress }: Required<Action>): ReactElement
   return (
     <Touchable label={label} singleTap onPress={() => void onPress()} style={styles.stacked}>
       <Icon name={icon} color="accent" />
-      <Text variant="badge" color="accent" align="center" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="badge"
+        color="accent"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,8 +3,7 @@ const en = {
   email: 'E-mail',
   emailExample: 'you@example.com',
   sendCode: 'Send code',
-  noPassword:
-    'No password needed. We e-mail you a 6-digit code, and create your account if you’re new.',
+  noPassword: 'No password needed. We e-mail you a code, and create your account if you’re new.',
   expired:
     'Your sign-in has ended. Sign in again, and any changes waiting on this device will sync.',
   offline: 'You’re offline. Signing in needs a connection.',
@@ -24,7 +23,7 @@ const fr: typeof en = {
   emailExample: 'vous@exemple.fr',
   sendCode: 'Recevoir le code',
   noPassword:
-    'Pas de mot de passe\u00a0: nous vous envoyons un code à 6 chiffres, et créons votre compte si besoin.',
+    'Pas de mot de passe\u00a0: nous vous envoyons un code, et créons votre compte si besoin.',
   expired:
     'Votre session a pris fin. Reconnectez-vous\u00a0: les modifications en attente sur cet appareil seront synchronisées.',
   offline: 'Vous êtes hors ligne. Il faut du réseau pour vous connecter.',

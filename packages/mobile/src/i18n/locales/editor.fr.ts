@@ -93,8 +93,8 @@ export const fr: typeof en = {
     search: 'Rechercher une prestation',
     none: 'Aucune prestation enregistrée',
     noneHint:
-      'Touchez «\u00a0Garder en prestation\u00a0» sur une ligne pour ne plus avoir à la saisir.',
-    save: 'Garder en prestation',
+      'Touchez «\u00a0Ajouter aux prestations\u00a0» sur une ligne pour ne plus avoir à la saisir.',
+    save: 'Ajouter aux prestations',
     isSaved: 'Prestation enregistrée',
     added: 'Ajoutée à vos prestations',
     incomplete: 'Complétez d’abord la désignation et les chiffres de la ligne.',
@@ -119,7 +119,7 @@ export const fr: typeof en = {
     inUse: 'Renseigné\u00a0: {{names}}',
     percentage: 'Pourcentage',
     amount: 'Montant HT',
-    notConverted: 'En changer ne convertit pas les prix.',
+    notConverted: 'Changer de devise ne convertit pas les prix.',
     workSiteHint: 'Si elle diffère de celle du client',
     regimeHints: {
       small_business: 'Aucune ligne ne porte de TVA, et la mention légale est imprimée.',
@@ -163,13 +163,13 @@ export const fr: typeof en = {
       lines: 'les lignes',
     },
     reasons: {
-      not_said: 'Cela ne figure pas dans vos mots.',
+      not_said: 'Votre description n’en parle pas.',
       unclear: 'Plusieurs lectures sont possibles.',
-      no_price: 'Ni vos mots ni vos prestations n’en donnent.',
+      no_price: 'Vous ne l’avez pas précisé, et aucune prestation ne correspond.',
       left_out: 'Un élément ne figure sur aucune ligne.',
       unused_price: 'Un montant ne figure sur aucune ligne.',
       other_currency: 'Ce document est en {{currency}}, et rien n’a été converti.',
-      rounded: 'L’arrondi décale un peu le total.',
+      rounded: 'L’arrondi modifie légèrement le total.',
     },
   },
   change: {
@@ -192,7 +192,7 @@ export const fr: typeof en = {
     keep: 'Garder',
   },
   origin: {
-    words: 'Vos mots',
+    words: 'Votre description',
     deposit: 'Acompte sur le devis {{number}}',
     final: 'Facture du devis {{number}}',
     credit: 'Avoir sur la facture {{number}}',

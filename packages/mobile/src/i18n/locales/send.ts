@@ -150,7 +150,7 @@ const fr: typeof en = {
     remind: 'Envoyer la relance',
     share: 'Partager',
     sharePdf: 'Partager le PDF',
-    shareInstead: 'Partager plutôt',
+    shareInstead: 'Partager à la place',
     print: 'Imprimer',
   },
   preview: {
@@ -169,7 +169,7 @@ const fr: typeof en = {
     message: 'Message',
     noAddress: 'Ce client n’a pas encore d’adresse e-mail. Saisissez-en une, ou partagez le PDF.',
     keepAddress: 'Garder cette adresse pour ce client',
-    needsConnection: 'L’envoi par e-mail demande une connexion.',
+    needsConnection: 'L’envoi par e-mail nécessite une connexion.',
     numberToCome: 'Le numéro du document est ajouté à l’envoi.',
   },
   sharing: {
@@ -227,7 +227,7 @@ const fr: typeof en = {
     no: 'Pas encore',
   },
   undelivered: {
-    title: 'Pas encore remis',
+    title: 'Envoi non confirmé',
     message:
       'Le document {{number}} garde son numéro et reste verrouillé. Envoyez-le par e-mail ou partagez-le.',
   },
@@ -238,7 +238,7 @@ const fr: typeof en = {
     share: 'Document {{number}} marqué comme envoyé',
   },
   blocked: {
-    title: 'Pas encore prêt à partir',
+    title: 'Document incomplet',
     incomplete: 'Il faut un client et au moins une ligne.',
     edit: 'Modifier le brouillon',
     reverseCharge: 'L’autoliquidation exige les deux numéros de TVA.',
@@ -246,8 +246,8 @@ const fr: typeof en = {
     addClientNumber: 'Ajouter le n° de TVA du client',
   },
   missing: {
-    title_one: '{{count}} mention légale manque',
-    title_other: '{{count}} mentions légales manquent',
+    title_one: 'Il manque {{count}} mention légale',
+    title_other: 'Il manque {{count}} mentions légales',
     summary: 'L’envoi reste possible.',
     places: {
       seller: 'À ajouter dans votre compte',
