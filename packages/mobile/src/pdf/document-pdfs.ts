@@ -5,7 +5,7 @@ import {
   type Printable,
 } from '@saybill/shared';
 import type { onlineManager } from '@tanstack/react-query';
-import { hasCode } from '@/api/api-error';
+import { hasCode, isOutOfReach } from '@/api/api-error';
 import type { PdfsApi } from '@/api/endpoints/pdfs';
 import type { SharedFile } from '@/lib/share-sheet.types';
 import type { PdfFiles, Printer } from './types';
@@ -15,7 +15,7 @@ export interface Addressed extends Printable {
   document: BillingDocument;
 }
 
-export interface PdfSources {
+interface PdfSources {
   printer: Printer;
   files: PdfFiles;
   server: PdfsApi;
@@ -99,7 +99,7 @@ export class DocumentPdfs {
       await this.keep(documentId, pdf);
       return pdf;
     } catch (error) {
-      if (hasCode(error, 'unreachable', 'timeout', 'unavailable', 'cancelled')) return null;
+      if (isOutOfReach(error) || hasCode(error, 'cancelled')) return null;
       throw error;
     } finally {
       stopWatching();

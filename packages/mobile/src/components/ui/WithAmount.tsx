@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, type TextVariant } from '@/theme';
 import { Row } from './Layout';
-import { Text, type TextVariant } from './Text';
+import { Text } from './Text';
 
 interface WithAmountProps {
   amount?: string | null;
