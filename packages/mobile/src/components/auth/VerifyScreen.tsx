@@ -65,6 +65,8 @@ export function VerifyScreen(): ReactElement {
         error={error}
         autoFocus
         kind="integer"
+        // A browser selects a moment after focusing, which would catch a quick first digit.
+        selectTextOnFocus={code !== ''}
         autoComplete="one-time-code"
         placeholder={'•'.repeat(CODE_LENGTH)}
         maxFontSizeMultiplier={1.4}
