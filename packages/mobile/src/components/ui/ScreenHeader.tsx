@@ -57,5 +57,5 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.xs,
   },
   title: { flex: 1 },
-  inset: { padding: space.md },
+  inset: { paddingHorizontal: space.md },
 }));
