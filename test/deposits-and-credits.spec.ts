@@ -1,3 +1,4 @@
+import { pdfText } from '../packages/api/test/support/pdf.ts';
 import {
   button,
   downloadBy,
@@ -50,7 +51,9 @@ test('a corrected invoice is cancelled by a credit note, then replaced', async (
   account,
   server,
 }) => {
-  await page.goto(`/documents/${(await account.createSent({ type: 'invoice' })).id}`);
+  const { id } = await account.createSent({ type: 'invoice' });
+  await account.post(`/documents/${id}/payments`, { paid_on: '2026-03-01', amount_cents: 50_000 });
+  await page.goto(`/documents/${id}`);
   await tap(page, 'Correct this invoice');
   await tap(page, 'Prepare both');
   await sendFromDetail(page, 'A-2026-0001');
@@ -60,8 +63,13 @@ test('a corrected invoice is cancelled by a credit note, then replaced', async (
   await tap(page, 'Edit');
   await page.getByLabel('Unit price').fill('200');
   await tap(page, 'Save draft');
-  await sendFromDetail(page, 'F-2026-0002');
+  await sendFromDetail(page, 'F-2026-0002', 'Part paid');
   await expect(shown(page, 'summary')).toContainText('€720.00');
+  const { text, attachments } = server.smtp.mailsTo('dupont@client.example').at(-1);
+  expect(text).toContain('After your payment of €500.00, €220.00 is left to pay.');
+  expect(await pdfText(attachments[0].content)).toContain(
+    'Already paid −€500.00 Amount due €220.00',
+  );
 
   await tap(page, /Replaces invoice, F-2026-0001/);
   await expectStatus(page, 'Credited');
@@ -85,7 +93,24 @@ test('a partial credit note reduces the balance once it is sent', async ({ page,
   await expect(shown(page, 'balance')).toContainText('€780.00');
 });
 
-test('Factur-X names what is missing, and downloads once an invoice has it', async ({
+test('a deposit whose reply was lost is made once, and a changed retry says so', async ({
+  page,
+  account,
+}) => {
+  const quote = await account.setStatus(await account.createSent(), 'accepted');
+  await page.goto(`/documents/${quote.id}`);
+  await page.route('**/deposit', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await tap(page, 'Ask for a deposit');
+  await tap(page, 'Create deposit invoice');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+
+  await page.getByLabel('Percentage of the quote').fill('40');
+  await tap(page, 'Create deposit invoice');
+  await expect(page.getByText('Your first try had gone through, for €270.00.')).toBeVisible();
+  expect((await account.get('/documents?type=invoice')).items).toHaveLength(1);
+});
+
+test('Factur-X leads to the detail that a sent invoice lacks, then downloads', async ({
   page,
   account,
 }) => {
@@ -94,9 +119,24 @@ test('Factur-X names what is missing, and downloads once an invoice has it', asy
   await tap(page, 'Download Factur-X');
   await expect(page.getByRole('dialog')).toContainText('Your VAT number');
 
-  await account.updateProfile({ tax_id: 'FR44732829320' });
-  await page.goto(`/documents/${(await account.createSent({ type: 'invoice' })).id}`);
+  await tap(page, 'Open business details');
+  await page.getByLabel('Tax ID').fill('FR44732829320');
+  await tap(page, 'Save');
   const file = await downloadBy(page, 'Download Factur-X');
-  expect(file.name).toBe('F-2026-0002-factur-x.pdf');
+  expect(file.name).toBe('F-2026-0001-factur-x.pdf');
   expect(file.bytes.includes('factur-x.xml')).toBe(true);
+});
+
+test('a credit note edited beyond its invoice stays in the editor', async ({ page, account }) => {
+  await page.goto(`/documents/${(await account.createSent({ type: 'invoice' })).id}`);
+  await tap(page, 'Issue a credit note');
+  await tap(page, 'Create credit note');
+  await tap(page, 'Edit');
+  await page.getByLabel('Unit price').fill('260');
+  await tap(page, 'Save draft');
+  await expect(page.getByText('This is more than what is left to credit')).toBeVisible();
+
+  await page.getByLabel('Unit price').fill('100');
+  await tap(page, 'Save draft');
+  await expect(shown(page, 'summary')).toContainText('€360.00');
 });

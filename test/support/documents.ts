@@ -15,12 +15,12 @@ export async function expectStatus(page: Page, status: string) {
 }
 
 /** Mails the draft whose detail is open, and comes back to it. */
-export async function sendFromDetail(page: Page, number: string) {
+export async function sendFromDetail(page: Page, number: string, status = 'Sent') {
   await expectStatus(page, 'Draft');
   await tap(page, 'Send');
   await expect(page.getByLabel('Subject')).toBeVisible();
   await tap(page, 'Send');
-  await expectStatus(page, 'Sent');
+  await expectStatus(page, status);
   await expect(page.getByRole('heading', { name: number })).toBeVisible();
 }
 
