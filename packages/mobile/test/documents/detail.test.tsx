@@ -201,7 +201,9 @@ it('credits all that is left by default, and never more', async () => {
 
   await type('Amount, VAT included', '120,50');
   await press('Create credit note');
-  expect(api.calls('documents.creditNote')).toEqual([[id, { amount_cents: 12_050 }]]);
+  expect(api.calls('documents.creditNote')).toEqual([
+    [id, { amount_cents: 12_050, id: expect.any(String) }],
+  ]);
 });
 
 it('names what Factur-X lacks, and shares the file when nothing is missing', async () => {
@@ -210,7 +212,8 @@ it('names what Factur-X lacks, and shares the file when nothing is missing', asy
   api.failNext('pdfs.facturX', 409, { code: 'factur_x_incomplete', fields });
   await press('Download Factur-X');
   expect(screen.getByTestId('dialog')).toHaveTextContent(/Your VAT number.+The client’s address/s);
-  await press('Close');
+  await press('Open business details');
+  expect(router.push).toHaveBeenLastCalledWith('/account/business');
 
   await press('Download Factur-X');
   expect(mockShare.mock.calls).toEqual([
