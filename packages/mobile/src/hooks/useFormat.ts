@@ -33,7 +33,7 @@ export function useFormat(): Format {
 
   return useMemo(() => {
     const format: Format = {
-      money: (cents, currency) => formatMoney(cents, currency, language),
+      money: (cents, currency) => widenSpaces(formatMoney(cents, currency, language)),
       percent: (basisPoints) => formatPercent(basisPoints, language),
       day: (day, pattern) => formatDay(day, language, pattern),
       quantity: (quantity, unit) => {
