@@ -149,6 +149,7 @@ describe('the draft points out', () => {
     ['Tap 85\ntwo hours of labour', { field: 'lines', reason: 'unclear', words: 'two hours' }],
     ['Tap 85, with 10% off', { field: 'lines', reason: 'unclear', words: '10%' }],
     ['Tap 85 and the tiling', { field: 'lines', reason: 'unclear', words: 'Tiling' }],
+    ['Tap 85, reverse charge', { field: 'vat_rate', reason: 'unclear', words: 'reverse charge' }],
     ['Tap £85', { field: 'currency', reason: 'other_currency', words: '£85' }],
     [
       'Tap 85, valid for 400 days',

@@ -1,11 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { AudioSample, AudioSampleSource, BufferTarget, Output, WavOutputFormat } from 'mediabunny';
 import { describe, expect, it } from 'vitest';
 import { withoutInventions } from '../../src/modules/ai/dictation/invented-phrases.ts';
 import { toVocabulary } from '../../src/modules/ai/dictation/vocabulary.ts';
-import { useServerWithModels } from './support.ts';
-
-const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
+import { fixture, recordingForm, useServerWithModels } from './support.ts';
 
 async function wavOf(seconds) {
   const output = new Output({ format: new WavOutputFormat(), target: new BufferTarget() });
@@ -20,13 +17,6 @@ async function wavOf(seconds) {
   return output.target.buffer;
 }
 
-function upload(bytes, fields = {}) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  if (bytes) form.set('audio', new Blob([bytes]), 'recording');
-  return form;
-}
-
 describe('POST /ai/transcribe', () => {
   const { server, models } = useServerWithModels({
     SPEECH_MODEL: 'whisper',
@@ -39,7 +29,7 @@ describe('POST /ai/transcribe', () => {
   ])('passes %s on unchanged, named for what it holds', async (file, name, type) => {
     models.speech.next.push({ text: ' Replace the tap,\n 85 euros.\n' });
     const ana = await server.newAccount();
-    expect(await ana.post('/ai/transcribe', upload(fixture(file)))).toEqual({
+    expect(await ana.post('/ai/transcribe', recordingForm(fixture(file)))).toEqual({
       text: 'Replace the tap, 85 euros.',
     });
 
@@ -56,8 +46,8 @@ describe('POST /ai/transcribe', () => {
 
   it("sends the request's language, or else the profile's", async () => {
     const ana = await server.newAccount({ language: 'fr' });
-    await ana.post('/ai/transcribe', upload(fixture('tone.m4a'), { language: 'en' }));
-    await ana.post('/ai/transcribe', upload(fixture('tone.m4a')));
+    await ana.post('/ai/transcribe', recordingForm(fixture('tone.m4a'), { language: 'en' }));
+    await ana.post('/ai/transcribe', recordingForm(fixture('tone.m4a')));
     expect(models.speech.calls.map(({ body }) => body.get('language'))).toEqual(['en', 'fr']);
   });
 
@@ -72,27 +62,27 @@ describe('POST /ai/transcribe', () => {
     server.clock.advance({ days: 1 });
     await ana.createDraft({ client_id: regular.id });
 
-    await ana.post('/ai/transcribe', upload(fixture('tone.webm')));
+    await ana.post('/ai/transcribe', recordingForm(fixture('tone.webm')));
     expect(models.speech.calls[0].body.get('prompt')).toBe('Łucja Żak, Ragréage, Garage Oriol.');
   });
 
   it.each([
-    ['a PDF', () => upload('%PDF-1.7 not audio at all'), 400, 'invalid_audio'],
-    ['an empty file', () => upload(Buffer.alloc(0)), 400, 'invalid_audio'],
+    ['a PDF', () => recordingForm('%PDF-1.7 not audio at all'), 400, 'invalid_audio'],
+    ['an empty file', () => recordingForm(Buffer.alloc(0)), 400, 'invalid_audio'],
     [
       'a recording cut short',
-      () => upload(fixture('tone.m4a').subarray(0, 900)),
+      () => recordingForm(fixture('tone.m4a').subarray(0, 900)),
       400,
       'invalid_audio',
     ],
-    ['a video without sound', () => upload(fixture('no-sound.webm')), 400, 'invalid_audio'],
-    ['over two minutes', async () => upload(await wavOf(125)), 400, 'audio_too_long'],
-    ['over 10 MB', () => upload(Buffer.alloc(10 * 1024 * 1024 + 1)), 413, 'too_large'],
-    ['no file', () => upload(null, { language: 'en' }), 400, 'invalid_input'],
+    ['a video without sound', () => recordingForm(fixture('no-sound.webm')), 400, 'invalid_audio'],
+    ['over two minutes', async () => recordingForm(await wavOf(125)), 400, 'audio_too_long'],
+    ['over 10 MB', () => recordingForm(Buffer.alloc(10 * 1024 * 1024 + 1)), 413, 'too_large'],
+    ['no file', () => recordingForm(null, { language: 'en' }), 400, 'invalid_input'],
     ['JSON', () => ({ audio: 'hello' }), 400, 'invalid_input'],
     [
       'an unknown language',
-      () => upload(fixture('tone.m4a'), { language: 'xx' }),
+      () => recordingForm(fixture('tone.m4a'), { language: 'xx' }),
       400,
       'invalid_input',
     ],
@@ -105,8 +95,10 @@ describe('POST /ai/transcribe', () => {
 
   it('takes a recording that ran a second over, and hears nothing in a blip', async () => {
     const ana = await server.newAccount();
-    expect((await ana.post('/ai/transcribe', upload(await wavOf(121)))).text).toContain('Sample');
-    expect(await ana.post('/ai/transcribe', upload(await wavOf(0.1)))).toEqual({ text: '' });
+    expect((await ana.post('/ai/transcribe', recordingForm(await wavOf(121)))).text).toContain(
+      'Sample',
+    );
+    expect(await ana.post('/ai/transcribe', recordingForm(await wavOf(0.1)))).toEqual({ text: '' });
   });
 
   it.each(['fail', 'nonsense'])('answers 502 when the speech server replies: %s', async (reply) => {
@@ -115,7 +107,7 @@ describe('POST /ai/transcribe', () => {
     const { status, body } = await ana.request(
       'POST',
       '/ai/transcribe',
-      upload(fixture('tone.m4a')),
+      recordingForm(fixture('tone.m4a')),
     );
     expect([status, body.code, models.speech.calls.length]).toEqual([502, 'speech_failed', 1]);
   });

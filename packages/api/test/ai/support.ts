@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { aiDraftSchema, aiRevisionSchema } from '@saybill/shared';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startModelServer, type ModelServer } from '../../../../dev/stand-ins/model-server.ts';
@@ -53,3 +54,12 @@ export async function revised(draft, text, edits, { type = 'quote', ...account }
 
 export const reasons = ({ flags }) => flags.map(({ field, reason }) => `${field}: ${reason}`);
 export const amounts = ({ quantity, unit, unit_price }) => [quantity, unit, unit_price];
+
+export const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
+
+export function recordingForm(bytes = fixture('tone.webm'), fields = {}) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.set(name, value);
+  if (bytes) form.set('audio', new Blob([bytes]), 'recording');
+  return form;
+}

@@ -45,7 +45,12 @@ export function documentRate(
   otherwise: number,
 ): { bp: number; flags: Flag[] } {
   const [rate, another] = saidRates(reading);
-  if (!rate) return { bp: otherwise, flags: [] };
+  if (!rate) {
+    // Reverse charge needs both VAT numbers and its own wording, so the user sets it by hand.
+    const mentions = spansOf(reading.folded, /reverse[ -]charge|auto-?liquidation/);
+    const flags = mentions.map((words) => flag('vat_rate', 'unclear', quote(reading, words)));
+    return { bp: otherwise, flags };
+  }
   // A lone rate in the middle of the list may be meant for its own line only.
   const isLast = traces.every(({ core }) => !core || core.start < rate.start);
   const isGeneral =
