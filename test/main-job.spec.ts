@@ -159,7 +159,7 @@ test.describe('an exempt designer', () => {
     }
     await tap(page, /legal details are missing/);
     await tap(page, /^The date of supply/);
-    await page.getByLabel('Date of supply', { exact: true }).fill('2026-02-27');
+    await page.getByLabel('Supply date', { exact: true }).fill('2026-02-27');
     await tap(page, 'Send');
     await expect(button(page, '3 legal details are missing')).toBeVisible();
     await tap(page, 'Send');

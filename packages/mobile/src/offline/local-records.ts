@@ -56,6 +56,7 @@ export function buildService(input: ServiceInput, context: BuildContext<Service>
 const BLANK_DRAFT = {
   is_deposit: false,
   paid_cents: 0,
+  prepaid_cents: 0,
   credited_cents: 0,
   balance_cents: 0,
   source_quote_id: null,

@@ -126,7 +126,7 @@ describe('settings', () => {
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
 
     type('Reason for no VAT', 'Vocational training');
-    pickDate('Date of supply', '2026-02-20');
+    pickDate('Supply date', '2026-02-20');
     choose('What is supplied', 'both');
     type('Work site', '4 rue des Saules');
     type('Order number', 'PO-17');

@@ -47,7 +47,7 @@ const en = {
     km: ['km', 'km'],
     month: ['month', 'months'],
   } satisfies Record<Unit, [one: string, many: string]>,
-  isPlural: (quantity: number): boolean => quantity > 1,
+  isPlural: (quantity: number): boolean => quantity !== 1,
   subtotal: 'Subtotal',
   discount: 'Discount',
   deposit: 'Deposit',

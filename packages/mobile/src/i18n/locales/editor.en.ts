@@ -27,7 +27,7 @@ export const en = {
     vat_regime: 'VAT treatment',
     vat_reason: 'Reason for no VAT',
     currency: 'Currency',
-    supply_date: 'Date of supply',
+    supply_date: 'Supply date',
     supply_kind: 'What is supplied',
     work_site: 'Work site',
     order_number: 'Order number',
