@@ -41,7 +41,7 @@ test('the theme and the language are remembered', async ({ page, account }) => {
   await page.getByRole('radio', { name: 'Français' }).press('Space');
   await page.reload();
 
-  await expect(page.getByText(`Compte ${account.email}`)).toBeVisible();
+  await expect(page.getByText(`Identifiant : ${account.email}`)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Sombre' })).toBeChecked();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 });
