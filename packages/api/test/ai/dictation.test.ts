@@ -10,9 +10,15 @@ async function wavOf(seconds) {
   output.addAudioTrack(source);
   await output.start();
   const data = new Uint8Array(seconds * 1000);
-  await source.add(
-    new AudioSample({ data, format: 'u8', numberOfChannels: 1, sampleRate: 1000, timestamp: 0 }),
-  );
+  const sample = new AudioSample({
+    data,
+    format: 'u8',
+    numberOfChannels: 1,
+    sampleRate: 1000,
+    timestamp: 0,
+  });
+  await source.add(sample);
+  sample.close();
   await output.finalize();
   return output.target.buffer;
 }

@@ -150,3 +150,9 @@ it('says so when a full draft has no room for a new line', async () => {
     [{ field: 'lines', reason: 'unclear', words: 'Travel' }],
   ]);
 });
+
+it('leaves alone the lines that a model spreads a new price to', async () => {
+  const edits = ['Painting', 'Brushes', 'Fix the gate'].map((work) => edit('set', work, 0, 260));
+  const { lines } = await revised(draft, 'the painting is 260 a day', edits);
+  expect(lines).toEqual([expect.objectContaining({ unit_price: 260, flags: [] }), brushes, gate]);
+});

@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  type AiLine,
   type AiRevision,
   type Flag,
   type FlagField,
@@ -17,7 +16,8 @@ import { traceLines, type Trace } from '../drafting/traces.ts';
 import { toBasisPoints } from '../drafting/vat.ts';
 import type { LanguageModel } from '../models/language-model.ts';
 import { readText, type Reading } from '../reading/reading.ts';
-import { changeFigures, rename, withFlags } from './change-line.ts';
+import { askedEdits } from './asked-edits.ts';
+import { changeFigures, rename } from './change-line.ts';
 import type { Edit } from './edit-schema.ts';
 import { reviseVat } from './revise-vat.ts';
 import { revisionQuestion } from './revision-question.ts';
@@ -61,21 +61,6 @@ function reviseLines(
   return [...kept, ...added];
 }
 
-/** Small models repeat the figures that a line already has. Those are no change. */
-function withoutRepeatedFigures(edit: Edit, lines: readonly AiLine[], reading: Reading): Edit {
-  if (edit.action === 'add') return { ...edit, quantity: edit.quantity || 1 };
-  const line = lineLabelled(edit.work, lines);
-  const unlessKept = (value: number, old?: number): number =>
-    !line || (value === old && !reading.figures.some((figure) => figure.value === value))
-      ? 0
-      : value;
-  return {
-    ...edit,
-    quantity: unlessKept(edit.quantity, line?.quantity),
-    price: unlessKept(edit.price, line?.unit_price),
-  };
-}
-
 /** In "take 20 off the painting" the amount is no discount: it goes into that line's price. */
 function readRequest(text: string): Reading {
   const reading = readText(text);
@@ -98,12 +83,7 @@ export async function reviseDraft(
   const services = mentionedServices(reading, account.services);
   const serviceNames = services.map(({ service }) => service.name);
   const answer = await model.answer(revisionQuestion(reading, draft.lines, serviceNames), signal);
-  const distinct = new Map(answer.edits.map((edit) => [JSON.stringify(edit), edit]));
-  const edits = [...distinct.values()]
-    .slice(0, LIMITS.maxLines)
-    .map((edit) =>
-      withoutRepeatedFigures({ work: '', quantity: 0, price: 0, ...edit }, draft.lines, reading),
-    );
+  const edits = askedEdits(answer, draft.lines, reading);
   const hasFigures = ({ action }: Edit): boolean =>
     !['remove', 'rename', 'client'].includes(action);
   const traces = traceLines(reading, edits.filter(hasFigures)).filter(
