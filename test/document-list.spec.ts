@@ -1,4 +1,5 @@
 import { button, expectStatus, shown, tap } from './support/documents.ts';
+import { generateDraft } from './support/editor.ts';
 import { expect, test } from './support/index.ts';
 
 test('filters by type and status, and searches numbers and names without accents', async ({
@@ -80,4 +81,17 @@ test('shows Paid on returning to the foreground after another device marked it',
   await expect(shown(page, 'document-row')).toContainText('Paid');
   await shown(page, 'document-row').click();
   await expectStatus(page, 'Paid');
+});
+
+test('a list under another screen fetches no further page', async ({ page, account }) => {
+  const { id: client_id } = await account.createClient();
+  for (let count = 0; count < 40; count++) await account.createDraft({ client_id });
+  const furtherPages = [];
+  page.on('request', (request) => {
+    if (request.url().includes('cursor=')) furtherPages.push(request.url());
+  });
+
+  await page.goto('/documents/new');
+  await generateDraft(page);
+  expect(furtherPages).toEqual([]);
 });

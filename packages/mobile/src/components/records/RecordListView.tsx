@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { MoreOnline } from '@/components/sync/MoreOnline';
@@ -38,6 +39,8 @@ export function RecordListView<Row extends { id: string }>({
   ...props
 }: RecordListViewProps<Row>): ReactElement {
   const errorText = useErrorText();
+  // Under another screen, a browser gives the rows no height, so the end is always in sight.
+  const isFocused = useIsFocused();
   const view = useRef<FlashListRef<Row>>(null);
 
   useEffect(() => {
@@ -65,7 +68,7 @@ export function RecordListView<Row extends { id: string }>({
           {list.needsConnection && <MoreOnline older={newestFirst} />}
         </>
       }
-      onEndReached={list.loadMore}
+      onEndReached={isFocused ? list.loadMore : undefined}
       onEndReachedThreshold={1}
       onRefresh={list.refresh}
       refreshing={list.isRefreshing}
