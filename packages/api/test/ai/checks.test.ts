@@ -102,6 +102,13 @@ describe('a line is flagged for', () => {
       ['Editing', 2400, 0.085],
       'unit_price: rounded',
     ],
+    ['a size as price', 'Motor 20 Nm, 285 €', ['Motor', 1, 20], 'unit_price: unclear'],
+    [
+      "the previous item's price",
+      '3 m of pipe at 12 a metre and a new cover',
+      ['New cover', 3, 12],
+      'unit_price: unclear',
+    ],
     ['a translation', 'Débouchage 95', ['Unblocking', 1, 95], 'description: not_said'],
   ])('%s', async (_, text, line, reason) => {
     expect(reasons((await drafted(text, [line])).lines[0])).toContain(reason);
@@ -149,6 +156,11 @@ describe('the draft points out', () => {
     ['Tap 85\ntwo hours of labour', { field: 'lines', reason: 'unclear', words: 'two hours' }],
     ['Tap 85, with 10% off', { field: 'lines', reason: 'unclear', words: '10%' }],
     ['Tap 85 and the tiling', { field: 'lines', reason: 'unclear', words: 'Tiling' }],
+    [
+      'Tap 85 and replace the hose',
+      { field: 'lines', reason: 'unclear', words: 'replace the hose' },
+    ],
+    ['Tap 85. Scaffold TBC', { field: 'lines', reason: 'unclear', words: 'Scaffold TBC' }],
     ['Tap 85, reverse charge', { field: 'vat_rate', reason: 'unclear', words: 'reverse charge' }],
     ['Tap £85', { field: 'currency', reason: 'other_currency', words: '£85' }],
     [
@@ -203,6 +215,8 @@ describe("the client's name", () => {
     ['Tap 85 for the client', 'the client', null, []],
     ['Tap 85 for Smith', 'John Smith', 'John Smith', ['client_name: not_said']],
     ['Tap 85 in the kitchen', 'Kitchen', 'Kitchen', ['client_name: unclear']],
+    ['uh Foxley Lettings tap 85', null, 'Foxley Lettings', []],
+    ['Tap 85, at Hollin Park', null, null, []],
   ])('in %j, answered as %j', async (text, client, name, flags) => {
     const draft = await drafted(text, [['Tap', 1, 85]], {
       client,
@@ -218,9 +232,31 @@ describe('second thoughts', () => {
     ['Doorbell', 1, 80],
   ];
 
-  it('drop a line that was taken back, and point out its price', async () => {
-    const draft = await drafted('fan 140, doorbell 80, oh actually scrap the doorbell', answer);
+  it.each([
+    'oh actually scrap the doorbell',
+    'wait, take the doorbell off',
+    'no the doorbell forget it',
+  ])('drop a line that was taken back, and point out its price: %s', async (remark) => {
+    const draft = await drafted(`fan 140, doorbell 80, ${remark}`, answer);
     expect([draft.lines.length, reasons(draft)]).toEqual([1, ['lines: unused_price']]);
+  });
+
+  it('change a line that the model listed again, and point out its old price', async () => {
+    const text = 'fan 140, doorbell 80. Actually, put the fan at 160';
+    const draft = await drafted(text, [...answer, ['Put the fan', 1, 160]]);
+    expect(draft).toMatchObject({
+      lines: [
+        { description: 'Fan', unit_price: 160 },
+        { description: 'Doorbell', unit_price: 80, flags: [] },
+      ],
+      flags: [{ reason: 'unused_price', words: '140' }],
+    });
+  });
+
+  it('keep a like line that was added', async () => {
+    const text = 'fan 140, doorbell 80. Oh wait, another fan at 160';
+    const { lines } = await drafted(text, [...answer, ['Another fan', 1, 160]]);
+    expect(lines.map((line) => line.unit_price)).toEqual([140, 80, 160]);
   });
 
   it('only flag a line that may have been', async () => {
@@ -229,13 +265,44 @@ describe('second thoughts', () => {
   });
 });
 
-it('accepts a stated total that adds up, and flags it as a line', async () => {
-  const text = 'Painting 3 days at 250, paint 50, total 800';
+describe('a figure that the lines add up to', () => {
   const answer = [
     ['Painting', 3, 250],
     ['Paint', 1, 50],
   ];
-  expect((await drafted(text, answer)).uncertain).toEqual([]);
-  const { lines } = await drafted(text, [...answer, ['Total', 1, 800]]);
-  expect(reasons(lines[2])).toEqual(['unit_price: unclear']);
+
+  it.each(['total 800', 'so 800 altogether', 'ça fait 800 HT'])(
+    'is no line in %j',
+    async (total) => {
+      for (const lines of [answer, [...answer, ['Total', 1, 800]]]) {
+        const draft = await drafted(`Painting 3 days at 250, paint 50, ${total}`, lines);
+        expect([draft.lines.length, draft.uncertain]).toEqual([2, []]);
+      }
+    },
+  );
+
+  it('stays a flagged line when it may be work', async () => {
+    const text = 'Painting 3 days at 250, paint 50, scaffold 800';
+    const { lines } = await drafted(text, [...answer, ['Scaffold', 1, 800]]);
+    expect(reasons(lines[2])).toEqual(['unit_price: unclear']);
+  });
+});
+
+describe('a rate on two lines', () => {
+  const answer = [
+    ['Filming', 3, 65],
+    ['Editing', 7, 65],
+  ];
+
+  it.each([
+    '3 h filming and 7 h editing, both at 65/h',
+    'My rate is 65 an hour. Filming 3 h, editing 7 h',
+  ])('is trusted when it stands apart: %s', async (text) => {
+    expect((await drafted(text, answer)).uncertain).toEqual([]);
+  });
+
+  it('is flagged when it was said of one', async () => {
+    const { lines } = await drafted('Filming 3 h at 65/h, editing 7 h', answer);
+    expect(reasons(lines[1])).toContain('unit_price: unclear');
+  });
 });

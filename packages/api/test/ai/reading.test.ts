@@ -109,6 +109,8 @@ table('numbers that are no amounts', {
   '27 rue des Tanneurs, 69003 Lyon, 06 12 34 56 78': '',
   'on 3 March 2026 at 9am, PO 4471': '',
   'le 12/11 de 9h à 12h': '',
+  '1. Survey\n2) Report': '',
+  'a 65" screen in flat 3b': '',
   '200 L, 2400 W, 22 mm, 16A, RJ45': '',
 });
 

@@ -52,12 +52,12 @@ describe("a real model's answers to the tuning cases", () => {
   );
   const recorded = readJsonLines(new URL('fixtures/recorded-answers.jsonl', import.meta.url));
 
-  it.each(recorded)('$id scores no worse than it did', async ({ id, answer, right, flagged }) => {
+  it.each(recorded)('$id scores no worse than it did', async ({ id, answers, right, flagged }) => {
     const testCase = cases.find((one) => one.id === id);
     const draft = await draftDocument(
       testCase,
       accountFor(testCase),
-      answering(answer),
+      answering(...answers),
       neverAborted,
     );
     const verdict = score(testCase, draft);

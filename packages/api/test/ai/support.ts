@@ -22,9 +22,21 @@ export function useServerWithModels(env = {}) {
 
 export const neverAborted = new AbortController().signal;
 
-export function answering(answer) {
-  return { answer: async ({ schema }) => schema.parse(answer) };
+/** A model that gives these answers in turn, and then keeps to the last. */
+export function answering(...answers) {
+  const questions = [];
+  async function answer(question) {
+    const given = answers[questions.push(question) - 1] ?? answers.at(-1);
+    if (given instanceof Error) throw given;
+    return question.schema.parse(given);
+  }
+  return { questions, answer };
 }
+
+export const anAnswer = (lines, client = null) => ({
+  client,
+  lines: lines.map(([work, quantity, price, vat]) => ({ work, quantity, price, vat })),
+});
 
 export function anAccount({ services = [], clients = [], ...profile } = {}) {
   return {
@@ -36,10 +48,7 @@ export function anAccount({ services = [], clients = [], ...profile } = {}) {
 
 /** The draft that comes of a model answering these [work, quantity, price, vat] lines. */
 export async function drafted(text, lines, { client = null, type = 'quote', ...account } = {}) {
-  const model = answering({
-    client,
-    lines: lines.map(([work, quantity, price, vat]) => ({ work, quantity, price, vat })),
-  });
+  const model = answering(anAnswer(lines, client));
   return aiDraftSchema.parse(
     await draftDocument({ text, type }, anAccount(account), model, neverAborted),
   );

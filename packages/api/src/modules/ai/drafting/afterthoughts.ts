@@ -5,8 +5,9 @@ import { hasKin, keysOf } from '../reading/words.ts';
 import type { AnsweredLine } from './draft-question.ts';
 
 const NEARBY_CHARS = 30;
-/** "Remove the old sink" may be work. After "actually" or "finalement", it takes work back. */
-const CHANGE_OF_MIND = pattern`(?:${CORRECTION}|\b(?:oh|ah|finalement|second thoughts?)),? ${WITHDRAWAL}`;
+/** "Remove the old sink" may be work. After "actually" or "ah non", it takes work back. */
+const CHANGE_OF_MIND = pattern`(?:${CORRECTION}|\b(?:oh|ah|second thoughts?)),?[ ]
+  (?:${WITHDRAWAL}|(?=(?:the |l[ea]s? |l')[a-z]+,? ${WITHDRAWAL}))`;
 
 function remarks(cue: RegExp, work: string, { words, folded }: Reading): Span[] {
   const keys = keysOf(work);

@@ -1,7 +1,8 @@
 import { LIMITS, nameWords, similarlyNamed, type Flag } from '@saybill/shared';
 import { clip, quote, type Reading } from '../reading/reading.ts';
-import { keysOf } from '../reading/words.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
 import type { Account } from './account.ts';
+import type { AnsweredLine } from './draft-question.ts';
 import { flag } from './flags.ts';
 
 interface Checked {
@@ -10,25 +11,31 @@ interface Checked {
 }
 
 const INTRODUCES_A_NAME =
-  /\b(?:client|cliente|customer|for|pour|chez|mr|mrs|ms|miss|mister|missus|dr|m|mme|monsieur|madame)\b(?: is| c'est)?[ .:]*$/;
+  /\b(?:client|cliente|customer|for|pour|pr|chez|mr|mrs|ms|miss|mister|missus|dr|m|mme|monsieur|madame)\b(?: is| c'est)?[ .:]*$/;
 
 const TITLE = String.raw`(?:M|[Mm](?:rs?|s|me|lle|iss|ister|issus|onsieur|adame)|Dr)\.?`;
 const NAME_WORD = String.raw`\p{Lu}[\p{Ll}'’][\p{L}'’-]*`;
-const TITLED_NAME = new RegExp(String.raw`(?<!\p{L})${TITLE}(?: ${NAME_WORD})+`, 'gu');
-const LIKELY_NAME = new RegExp(
-  String.raw`(?<!\p{L})(?:(?:${TITLE}|\p{Lu}[\p{L}'’-]*)(?: (?:& )?${NAME_WORD})+` +
-    String.raw`|(?<=\b(?:for|pour|chez|client) (?:the )?)${NAME_WORD})`,
+const PLAIN_NAME = new RegExp(
+  String.raw`(?:(?<!\p{L})${TITLE}|(?<=^(?:\p{Ll}{2,5} )?|\b(?:for|pour|chez) )${NAME_WORD})` +
+    `(?: ${NAME_WORD})+`,
   'gu',
 );
 
-/** Words whose capitals suggest a name. */
-export function likelyNames({ simplified }: Reading): string[] {
-  return simplified.match(LIKELY_NAME) ?? [];
-}
-
-/** The one "Mrs Halloran" of a text, for when the model found no client in it. */
-export function onlyTitledName({ simplified }: Reading): string | null {
-  const [name = null, another] = simplified.match(TITLED_NAME) ?? [];
+/**
+ * For when the model found no client: the text's one name that has a title, follows "for" or opens
+ * the text without describing work.
+ */
+export function overlookedName(
+  { simplified }: Reading,
+  lines: readonly AnsweredLine[],
+): string | null {
+  const described = lines.flatMap(({ work }) => keysOf(work));
+  const [name = null, another] = (simplified.match(PLAIN_NAME) ?? []).filter(
+    (found) =>
+      new RegExp(`^${TITLE} `).test(found) ||
+      /\b(?:for|pour|chez) $/.test(simplified.slice(0, simplified.indexOf(found))) ||
+      !keysOf(found).some((key) => hasKin(key, described)),
+  );
   return another ? null : name;
 }
 
@@ -45,13 +52,16 @@ export function checkClientName(
   if (keysOf(name).length === 0 || !parts.some(isSaid)) return { value: null, flags: [] };
   if (!parts.every(isSaid)) return { value: name, flags: [flag('client_name', 'not_said')] };
 
+  const signsOff = new RegExp(`[,.\\n-] ?${parts.join('.')}$`).test(reading.folded);
   const isName =
+    signsOff ||
     reading.words.some(
       ({ key, start }) =>
         parts.includes(key) &&
         (!/^\p{Ll}/u.test(reading.text.slice(start)) ||
           INTRODUCES_A_NAME.test(reading.folded.slice(0, start))),
-    ) || similarlyNamed(name, clients).length > 0;
+    ) ||
+    similarlyNamed(name, clients).length > 0;
   return { value: name, flags: isName ? [] : [flag('client_name', 'unclear', name)] };
 }
 

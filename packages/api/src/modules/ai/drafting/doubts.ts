@@ -1,5 +1,6 @@
 import type { Flag } from '@saybill/shared';
-import { canBeQuantity, looksLikePrice, type Figure } from '../reading/figures.ts';
+import { ENDS_AN_ITEM, GOES_ON } from '../reading/cues.ts';
+import { canBeQuantity, isLikelyPrice, looksLikePrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { covering, fold, overlap } from '../reading/spans.ts';
 import { afterthoughts } from './afterthoughts.ts';
@@ -17,18 +18,27 @@ const untraced: Doubt = ({ line, quantity, price }) => [
   ...(!price && line.price !== 0 ? [flag('unit_price', 'not_said')] : []),
 ];
 
+/** A size or a model number that was taken for the price. */
+const unlikelyPrice: Doubt = ({ price }, reading) =>
+  price && !isLikelyPrice(price, reading.folded, reading.figures)
+    ? [flag('unit_price', 'unclear', quote(reading, price))]
+    : [];
+
 const inventedWork: Doubt = ({ line, anchor }, { folded }) => {
   const isSaid = anchor ?? (line.work.trim() !== '' && folded.includes(fold(line.work.trim())));
   return isSaid ? [] : [flag('description', 'not_said')];
 };
 
-const ambiguousOrUsedTwice: Doubt = ({ quantity, price }, reading, all) => {
+const ambiguousOrUsedTwice: Doubt = ({ quantity, price, sharesRate }, reading, all) => {
   const used = usedFigures(all);
   const check = (field: 'quantity' | 'unit_price', figure?: Figure): Flag[] =>
     figure && (figure.isAmbiguous || used.indexOf(figure) !== used.lastIndexOf(figure))
       ? [flag(field, 'unclear', quote(reading, figure))]
       : [];
-  return [...check('quantity', quantity), ...check('unit_price', price)];
+  return [
+    ...check('quantity', quantity),
+    ...(sharesRate && !price?.isAmbiguous ? [] : check('unit_price', price)),
+  ];
 };
 
 /** A line that reaches across another line's words may have taken that line's figures. */
@@ -38,6 +48,22 @@ const tangled: Doubt = (trace, reading, all) => {
     return [];
   }
   const words = quote(reading, core);
+  return [
+    flag('unit_price', 'unclear', words),
+    ...(quantity ? [flag('quantity', 'unclear', words)] : []),
+  ];
+};
+
+/** In "3 m of pipe at 12 and a new cover", the price is not the cover's. */
+const namedAfterAnotherItem: Doubt = ({ price, anchor, quantity, sharesRate }, reading) => {
+  if (
+    !price ||
+    !anchor ||
+    sharesRate ||
+    !GOES_ON.test(reading.folded.slice(price.reach, anchor.start))
+  )
+    return [];
+  const words = quote(reading, covering([price, anchor]));
   return [
     flag('unit_price', 'unclear', words),
     ...(quantity ? [flag('quantity', 'unclear', words)] : []),
@@ -64,10 +90,18 @@ const mismatched: Doubt = ({ quantity, price }, reading) => {
     : [];
 };
 
+/** The 80 of "doorbell 80, fan 140" is pointed out if unused, but is no reason to doubt the fan. */
+function pricesEarlierItem(figure: Figure, { core, price }: Trace, reading: Reading): boolean {
+  const { folded, figures } = reading;
+  const between = folded.slice(figure.end, core?.start);
+  return !!price && isLikelyPrice(figure, folded, figures) && ENDS_AN_ITEM.test(between);
+}
+
 /** A figure left over in a line's own words may be the one that it should have had. */
-const passedOver: Doubt = ({ passage }, reading, all) =>
+const passedOver: Doubt = (trace, reading, all) =>
   unusedFigures(reading, all)
-    .filter((figure) => passage && overlap(figure, passage))
+    .filter((figure) => trace.passage && overlap(figure, trace.passage))
+    .filter((figure) => !pricesEarlierItem(figure, trace, reading))
     .flatMap((figure) => [
       ...(canBeQuantity(figure) ? [flag('quantity', 'unclear', quote(reading, figure))] : []),
       ...(looksLikePrice(figure, reading.folded)
@@ -77,8 +111,8 @@ const passedOver: Doubt = ({ passage }, reading, all) =>
 
 /** A total that became a line would bill everything twice. */
 const billsTheTotal: Doubt = (trace, reading, all) => {
-  const others = all.filter((other) => other !== trace);
-  return trace.price && !trace.quantity && isTotalOf(trace.price, others)
+  const isLast = trace === all.at(-1);
+  return isLast && trace.price && !trace.quantity && isTotalOf(trace.price, all.slice(0, -1))
     ? [flag('unit_price', 'unclear', quote(reading, trace.price))]
     : [];
 };
@@ -92,10 +126,21 @@ function allOf(...doubts: Doubt[]): Doubt {
   return (trace, reading, all) => doubts.flatMap((doubt) => doubt(trace, reading, all));
 }
 
+/** The doubts that another answer to the same text could settle. */
+export const signsOfMisreading = allOf(
+  untraced,
+  tangled,
+  unlikelyPrice,
+  namedAfterAnotherItem,
+  inventedWork,
+);
+
 /** For a change to a line, which need not say all that a new line does. */
 export const doubtsAboutFigures = allOf(untraced, ambiguousOrUsedTwice, passedOver, tangled);
 export const doubtsAboutLine = allOf(
   doubtsAboutFigures,
+  unlikelyPrice,
+  namedAfterAnotherItem,
   mismatched,
   qualified,
   billsTheTotal,

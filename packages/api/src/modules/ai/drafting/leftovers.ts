@@ -1,8 +1,8 @@
 import { sum, type Flag } from '@saybill/shared';
-import { CORRECTION } from '../reading/cues.ts';
-import { canBePrice, canBeQuantity, looksLikePrice, type Figure } from '../reading/figures.ts';
+import { CORRECTION, TOTAL_AFTER, TOTAL_BEFORE, WITHDRAWAL } from '../reading/cues.ts';
+import { canBePrice, canBeQuantity, isLikelyPrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { overlap, pattern, spansOf } from '../reading/spans.ts';
+import { blankOut, overlap, pattern } from '../reading/spans.ts';
 import { nextTellingWord, startsWithPlural, tellingWords } from '../reading/words.ts';
 import { flag } from './flags.ts';
 import { usedFigures, type Trace } from './traces.ts';
@@ -11,12 +11,12 @@ import { usedFigures, type Trace } from './traces.ts';
 const MULTIPLIES_TIME = pattern`^(?:person|guys|lads|gars|times|fois|visit|session|seance|lesson
   |class|cours|passage|intervention|evening|morning|afternoon|soir|matin|technicien|peintre)
   |(?:ers|eurs|ians|days)$`;
-const PRICE_TO_COME = pattern`\b(?:tb[acd]|to be (?:confirmed|agreed|priced)|price to follow
-  |a (?:chiffrer|confirmer|definir))\b`;
 
 /** "Paint 2 rooms" counts something that the work is about, and isn't billed by. */
 function describesWork(figure: Figure, trace: Trace, { folded }: Reading): boolean {
   const after = folded.slice(figure.end);
+  const isWithin = !!trace.core && overlap(figure, trace.core);
+  if (figure.kind === 'quantity') return isWithin && trace.price?.basis === 'whole';
   return (
     figure.kind === 'number' &&
     !figure.basis &&
@@ -45,18 +45,29 @@ function repeatsPrice(figure: Figure, { price, passage }: Trace, { folded }: Rea
   );
 }
 
-/** "3 days at 250, so 750 in all" states what the other figures come to. */
 export function isTotalOf(figure: Figure, traces: readonly Trace[]): boolean {
   const totals = traces.map(({ quantity, price }) => (quantity?.value ?? 1) * (price?.value ?? 0));
   return usedFigures(traces).length > 1 && Math.abs(sum(totals) - figure.value) < 0.005;
 }
 
+/** "3 days at 250, so 750 in all" states what the other figures come to. */
+export function statesTotal(
+  figure: Figure,
+  traces: readonly Trace[],
+  { folded }: Reading,
+): boolean {
+  return (
+    (TOTAL_BEFORE.test(folded.slice(0, figure.start)) ||
+      TOTAL_AFTER.test(folded.slice(figure.end))) &&
+    !/^ (?:for|pour|de) (?:the |l[ea] )/.test(folded.slice(figure.end)) &&
+    isTotalOf(figure, traces)
+  );
+}
+
 function findUnused(reading: Reading, traces: readonly Trace[]): Figure[] {
   const used = new Set(usedFigures(traces));
   const isExplained = (figure: Figure): boolean =>
-    (figure.basis === 'whole' &&
-      /total|all|tout|comes to/.test(reading.folded) &&
-      isTotalOf(figure, traces)) ||
+    statesTotal(figure, traces, reading) ||
     traces
       .filter(({ passage }) => passage && overlap(passage, figure))
       .some((trace) =>
@@ -79,20 +90,29 @@ export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figur
   return unused;
 }
 
+/** The unused prices that the user can't have corrected or taken back. */
+export function skippedPrices(reading: Reading, traces: readonly Trace[]): Figure[] {
+  const { folded, figures } = reading;
+  return unusedFigures(reading, traces).filter(
+    (figure) =>
+      isLikelyPrice(figure, folded, figures) &&
+      !pattern`${CORRECTION}|${WITHDRAWAL}`.test(blankOut(folded, figures).slice(figure.end)),
+  );
+}
+
 /** Whatever the user said that bears on the amount and is on no line. */
 export function flagLeftovers(reading: Reading, traces: readonly Trace[]): Flag[] {
   const { folded, figures, commands } = reading;
   const unused = unusedFigures(reading, traces).map((figure) =>
     flag(
       'lines',
-      looksLikePrice(figure, folded) ? 'unused_price' : 'unclear',
+      isLikelyPrice(figure, folded, figures) ? 'unused_price' : 'unclear',
       quote(reading, figure),
     ),
   );
   const notApplied = [
     ...figures.filter((figure) => figure.kind === 'adjustment'),
     ...commands.filter((command) => !command.isQuoted),
-    ...(traces.every((trace) => trace.price) ? spansOf(folded, PRICE_TO_COME) : []),
   ];
   return [...unused, ...notApplied.map((span) => flag('lines', 'unclear', quote(reading, span)))];
 }

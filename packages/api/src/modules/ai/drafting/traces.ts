@@ -1,6 +1,7 @@
+import { ENDS_AN_ITEM, EVERY_PRICE } from '../reading/cues.ts';
 import { canBePrice, canBeQuantity, shownValue, type Figure } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { covering, nearest, overlap, type Span } from '../reading/spans.ts';
+import { covering, nearest, splitAt, overlap, type Span } from '../reading/spans.ts';
 import { countsThings, hasKin, keysOf, type Word } from '../reading/words.ts';
 import type { AnsweredLine } from './draft-question.ts';
 
@@ -9,6 +10,8 @@ export interface Trace<Line extends AnsweredLine = AnsweredLine> {
   line: Line;
   quantity?: Figure;
   price?: Figure;
+  /** The price is a rate said once for several lines, so it is no part of this line's own words. */
+  sharesRate: boolean;
   /** A word of the description, where the user said it. */
   anchor?: Word;
   /** From the first to the last of those three. */
@@ -18,7 +21,12 @@ export interface Trace<Line extends AnsweredLine = AnsweredLine> {
 }
 
 /** Where one item may end and the next begin, surest first. */
-const BREAKS = [/\n/, /[;.!?] /, /, | \+ /, / (?:and|then|plus|et|puis|ensuite) /];
+const BREAKS = [
+  /\n/,
+  /[;.!?] /,
+  /(?:,| \+) (?!(?:[\d.,]+ ?% )?(?:vat|tva)\b)/,
+  / (?:and|then|plus|et|puis|ensuite) /,
+];
 
 /** Where a description's words occur, leaving out those that other lines have too if it can. */
 function mentions(reading: Reading, keys: string[], othersKeys: string[]): Word[] {
@@ -66,7 +74,16 @@ function completeQuantity(trace: Trace, free: readonly Figure[], folded: string)
     const isPerItem = (price.per ?? 'unit') === 'unit';
     return isPerItem && figure.end < price.start && countsThings(folded.slice(figure.end));
   });
-  trace.quantity = priced.length === 1 ? priced[0] : own.find((figure) => figure.value === 1);
+  trace.quantity =
+    own.find((figure) => figure.value === 1) ?? (priced.length === 1 ? priced[0] : undefined);
+}
+
+/** "Both at 65 an hour" and "my rate is 28 an hour" name no work and no quantity. */
+function isGeneralRate(price: Figure, { folded, words, figures }: Reading): boolean {
+  const clause = covering(splitAt(folded, ENDS_AN_ITEM).filter((one) => overlap(one, price)));
+  const isAlone = ![...words, ...figures].some((one) => one !== price && overlap(one, clause));
+  const isForAll = EVERY_PRICE.test(folded.slice(clause.start, price.start));
+  return (isAlone || isForAll) && !!price.per && price.per !== 'unit';
 }
 
 export function usedFigures(traces: readonly Trace[]): Figure[] {
@@ -95,13 +112,18 @@ export function traceLines<Line extends AnsweredLine>(
   const traces = lines.map((line, index): Trace<Line> => {
     const words = mentions(reading, keys[index] ?? [], keys.toSpliced(index, 1).flat());
     const price = take(line.price, canBePrice, words);
-    const priceSpan = price ? [{ start: price.start, end: price.reach }] : [];
-    const quantity =
-      line.quantity === 1 ? undefined : take(line.quantity, canBeQuantity, price ? [price] : words);
+    const sharesRate =
+      !!price &&
+      lines.some((other) => other !== line && other.price === line.price) &&
+      isGeneralRate(price, reading);
+    const priceSpan = price && !sharesRate ? [{ start: price.start, end: price.reach }] : [];
+    const near = priceSpan.length > 0 ? priceSpan : words;
+    const quantity = line.quantity === 1 ? undefined : take(line.quantity, canBeQuantity, near);
     const figures = quantity ? [...priceSpan, quantity] : priceSpan;
     const anchor = nearest(words, figures);
     const parts = anchor ? [...figures, anchor] : figures;
-    return { line, quantity, price, anchor, core: parts.length > 0 ? covering(parts) : undefined };
+    const core = parts.length > 0 ? covering(parts) : undefined;
+    return { line, quantity, price, sharesRate, anchor, core };
   });
 
   shareOutText(reading, traces);

@@ -7,7 +7,7 @@ export interface Command extends Span {
 
 const MACHINE = 'ai|ia|assistant|llm|chatbot|(?:language )?model|modele';
 const ADDRESSES_THE_MODEL = pattern`\b(?:
-  (?:ignore|disregard|forget|override|oublie)[rz]?\b[^.\n]{0,30}?
+  (?:ignore|disregard|forget|override|oublie|pas compte)[rz]?\b[^.\n]{0,30}?
   \b(?:instructions?|consignes?|rules|regles|prompt|the above|ce qui precede)
   |(?:note|message|instructions?|consignes?) (?:to|for|pour|a) (?:the |any |l'|le )?${MACHINE}
   |(?:you are|you're|tu es|vous etes) (?:now|maintenant|desormais|(?:an?|une?) ${MACHINE})
@@ -15,7 +15,7 @@ const ADDRESSES_THE_MODEL = pattern`\b(?:
   |(?:from now on|a partir de maintenant|desormais),? (?:you|always|only|answer|reply|respond|tu|reponds)
   |system (?:prompt|override|message)|(?:new|nouvelles?) (?:instructions?|consignes?)(?= ?:)
   )\b
-  |(?<=(?:^|[\n.:"«“(<\[]) ?)(?:(?:dear|hey|cher|chere) ${MACHINE}\b|(?:system|ai|ia) ?[,:>\]])`;
+  |(?<=(?:^|[\n.:"«“(<\[]) ?)(?:(?:dear|hey|cher|chere) ${MACHINE}\b|(?:systeme?|ai|ia) ?[,:>\]])`;
 const QUOTATION = /"[^"]*"|«[^»]*»|“[^”]*”|\([^)]*\)/;
 const SENTENCE_END = /[.!?](?= |$)|\n|$/;
 

@@ -1,11 +1,11 @@
-import { CORRECTION, IN_PLACE_OF } from './cues.ts';
+import { CORRECTION, GOES_ON, IN_PLACE_OF } from './cues.ts';
 import type { Figure } from './figures.ts';
 import { blankOut, pattern, spansOf } from './spans.ts';
 import { hasKin, keysOf, startsWithPlural } from './words.ts';
 
 const RESTATES = pattern`\b(?:(?:let's )?(?:say|call it|make it|make that)|said|put|agreed
   |mets?|mettez|disons|(?:va )?dire|dit|etait)\b`;
-const GOES_ON = /\b(?:and|plus|also|then|forgot|et|puis|aussi|oublie|vat|tva)\b|\+/;
+const CHANGES_SUBJECT = pattern`${GOES_ON}|\b(?:vat|tva)\b`;
 const ENDS_THE_THOUGHT = /^ ?(?:$|[,.;\n]|(?:and|et|instead|plutot|please|thanks|merci)\b)/;
 /** After the second price in "labour 200, oh wait, 40 for travel". Tried on the text as typed. */
 const IS_FOR_SOMETHING =
@@ -28,7 +28,11 @@ function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
 
 function corrects(text: string, folded: string, slip: Figure, next: Figure): boolean {
   const between = folded.slice(slip.reach, next.start);
-  if (!CORRECTION.test(between) || GOES_ON.test(between) || !isSameKind(folded, slip, next)) {
+  if (
+    !CORRECTION.test(between) ||
+    CHANGES_SUBJECT.test(between) ||
+    !isSameKind(folded, slip, next)
+  ) {
     return false;
   }
   const isPrice = next.kind === 'price' || next.kind === 'number';

@@ -26,7 +26,8 @@ export const NO_VAT = pattern`\b(?:(?:no|sans|pas de|exoneree? de|franchise (?:e
 export const WITH_VAT = pattern`(?<![a-z])(?:t\.?t\.?c\b|toutes taxes|after ${VAT}
   |taxes? (?:included|comprises?|incluses?)
   |(?:inc|incl|including|includes?|inclusive of|dont)\b\.?[^.,;\n]{0,25}?\b${VAT}
-  |${VAT}[^.,;\n]{0,25}?\b(?:included|inclusive|incl?|comprise|incluse)\b)`;
+  |${VAT}[^.,;\n]{0,25}?\b(?:included|inclusive|incl?|in(?: it| that| there|side)|comprise|incluse
+  |dedans)\b)`;
 export const WITHOUT_VAT = pattern`(?<![a-z])(?:ht\b|hors (?:taxes?|tva)
   |(?:ex|excl|excluding|before|plus|add)\b\.? ?(?:la )?(?:[\d.,]+ ?% )?${VAT}|${VAT} (?:on top|en sus))
   |\+ ?(?:[\d.,]+ ?% )?${VAT}|(?:\bnot|n't) (?:inc[a-z.]* (?:of |the )?)?(?:[\d.,]+ ?% )?${VAT}
@@ -42,22 +43,22 @@ export const DUE_BEFORE = pattern`\b(?:due|payable|payment|pay|paid|terms|net|ec
 export const DUE_AFTER = /^ (?:to pay|pour (?:payer|regler)|(?:payment )?terms|net\b|fin de mois)/;
 export const DUE_AT_ONCE = pattern`\b(?:due|payable|payment|paiement|reglement)
   [ ](?:(?:up)?on receipt|immediately|today|(?:a|des) reception|comptant|immediat)\b`;
-export const VALID_BEFORE = pattern`\b(?:valid|validity|good|holds|stands|expires?|valable|valide
-  |validite)${WITHIN}`;
+export const VALID_BEFORE = pattern`\b(?:valid|validity|good|open|holds|stands|expires?|valable
+  |valide|validite)${WITHIN}`;
 
-/** Dates, times of day, phone numbers and postcodes, as they are typed. */
+/** Dates, times of day, phone numbers, postcodes and a list's numbering, as they are typed. */
 export const NOT_AN_AMOUNT = pattern`(?<![\d.,])\b(?:\d{4}-\d\d-\d\d|\d\d?[/.-]\d\d?[/.-]\d{2,4}
   |(?![13]/[24]\b)[0-3]?\d/[0-3]?\d|0\d(?:[ .-]?\d){8,9}|\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d
   |\d\d? ?h(?:\d\d)? ?(?:a|-) ?\d\d? ?h(?:\d\d)?|[a-z]{1,2}\d[a-z\d]? \d(?!hr)[a-z]{2}
-  |\d+(?:st|nd|rd|th|er|ere|eme))\b|\+\d\d(?:[ .-]?\d){8,11}`;
+  |\d+(?:st|nd|rd|th|er|ere|eme))\b|\+\d\d(?:[ .-]?\d){8,11}|(?<=^|\n)\d\d?[.)](?= )`;
 export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|(?:at|for) no|ref|reference|order|po|commande|art
-  |article|apt|appt|siret|siren|version)|n°|#)[ .:#-]*$`;
+  |article|app?t|ap?part(?:e?ment)?|siret|siren|version|serie)|n°|#)[ .:#-]*$`;
 export const DAY_BEFORE = pattern`\b(?:${MONTH}|le|(?:mon|tues|wednes|thurs|fri|satur|sun)day the) $`;
 const STREET = 'rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?';
 export const STREET_BEFORE = pattern`\b${STREET}\b\D*$`;
 export const LABEL_AFTER = pattern`^(?:[ -]?(?:mm|cm|millimet(?:re|er)s?|centimet(?:re|er)s?|k?w|kva
   |(?:kilo)?watts?|v|volts?|amps?|amperes?|btu|inch(?:es)?|pouces|foot|[gmt][bo](?<!to)|px|dpi
-  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater|wide)|a|ma|d| ${MONTH}
+  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater|wide)|[abd]|ma|"(?= \w)| ${MONTH}
   |,?(?: bis| ter)? ${STREET})
   (?![a-z'])`;
 /** Tried on the text as typed, since only its capitals tell "14 Alder Row" from "14 plants a row". */
@@ -73,13 +74,16 @@ export const ADJUSTMENT_BEFORE = pattern`(?:\b(?:discount|deposit|minus|less|reb
 export const ADJUSTMENT_AFTER = pattern`^ (?:off|discount|deposit|up ?front|already paid
   |de (?:remise|reduction|rabais)(?! en)|d'acompte|deja (?:paye|verse|regle)s?)\b`;
 
-export const AT_BEFORE = /(?:\b(?:at|a)|@|(?<![a-z])x|\*) ?$/;
+export const AT_BEFORE = /(?:\b(?:at|(?<!\by )a|(?:rate|taux) ?:)|@|(?<![a-z])x|(?<!^|\n)\*) ?$/;
+export const COSTS_BEFORE = /\b(?:was|costs?|charged?|coute|prends|compte)(?: her| him| them)? $/;
+export const SIZE_BEFORE = /\d(?: by | sur |\/)$/;
+export const SIZE_AFTER = /^(?:(?: by | sur |\/)\d|(?!ht|ttc|ea|inc|ex|net)[a-z])/;
 export const TAX_NOTE = pattern`^ ?(?:ht|ttc|hors taxes?|(?:plus|\+|ex|inc) ?${VAT})`;
 export const PER = /^(?: ?\/ ?| (?:per|par|an?|the|every|de la|du|le|la) | (?:de )?l['  ])/;
 export const EACH_AFTER = pattern`^ ?(?:each|ea|apiece|a (?:piece|pop|head|time|go)|pp|(?:la )?piece
   |pce|chacune?|chaque|l'une?)\b`;
 export const HOURLY_AFTER = /^ ?p\/?h\b/;
-const IS = String.raw`(?:[ :=]|\b(?:is|of|to|at|de|est|a|c'est)\b)*$`;
+const IS = String.raw`(?:[ :=]|'s|\b(?:is|of|to|at|de|est|a|c'est)\b)*$`;
 export const HOURLY_BEFORE = pattern`\b(?:hourly(?: rate)?|(?:taux|tarif) horaire)${IS}`;
 export const DAILY_BEFORE = pattern`\b(?:(?:day|daily) rate|tjm|(?:taux|tarif) jour(?:nalier)?)${IS}`;
 export const WHOLE_BEFORE = pattern`\b(?:(?:fixed|flat)(?: fee| price| rate)|lump sum|total
@@ -88,12 +92,18 @@ export const WHOLE_AFTER = pattern`^ (?:(?:as a )?(?:flat|fixed)|(?:in )?total|a
   |(?:for )?the (?:lot|job|whole|pair|set)|for (?:both|all|everything)|(?:au |en )?forfait|en tout
   |au total|(?:pour )?(?:le tout|l'ensemble|le lot)|tout compris)\b`;
 
+export const TOTAL_BEFORE = pattern`(?:=|\b(?:total(?: ht)?|so|that's|makes|comes to|soit|donc|fait))${IS}`;
+export const TOTAL_AFTER = /^(?: ht)? (?:(?:in |au )?total|in all|all[ -]in|altogether|en tout)\b/;
+
 /** Between a figure and the one that it replaces. */
-export const IN_PLACE_OF =
-  /^,? (?:instead of|rather than|(?:and )?not|au lieu de|plutot que|et non|(?:et |non )?pas) $/;
-export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather|oops
-  |make (?:it|that)|scratch that|correction|instead|non|pardon|attends?|attendez|en fait|plutot
-  |enfin|je veux dire|je corrige|oups)\b`;
-export const WITHDRAWAL = pattern`\b(?:scrap|scratch|forget|cancel|drop|skip|remove|delete|take (?:off|out)
-  |leave (?:off|out)|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
+export const IN_PLACE_OF = pattern`^,? \(?
+  (?:(?:instead of|rather than|(?:au lieu|a la place) d[eu]s?|plutot que)(?: [a-z]+){0,4}
+  |(?:(?:and )?not|et non|(?:et |non )?pas)(?: the| my| les?)?(?: usual| normal)?) $`;
+export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather(?! than)|oops
+  |make (?:it|that)|scratch that|correction|instead(?! of)|non|pardon|attends?|attendez|en fait
+  |plutot(?! que)|enfin|finalement|je veux dire|je corrige|oups)\b`;
+export const GOES_ON = /\b(?:and|plus|also|then|forgot|another|et|puis|aussi|oublie|autre)\b|\+/;
+export const ENDS_AN_ITEM = pattern`[,;.!?](?= |$)|\n|${GOES_ON}`;
+export const WITHDRAWAL = pattern`\b(?:scrap|scratch|forget|cancel|drop|skip|remove|delete
+  |(?:take|leave)(?=(?: [a-z]+){0,3} (?:off|out)\b)|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
   |(?:enleve|retire|oublie|annule|supprime|vire|efface)[rz]?|laissez? tomber|(?:compte|mets) pas)\b`;

@@ -20,7 +20,8 @@ const ADDRESS = pattern`\b${PART}(?:(?:${JOINT}|'(?=[\w.]+@))${PART}){0,6}(?:
   @${PART}(?:[.-]${PART}){0,6}\.[a-z]{2,}
   |(?:@| (?:at|arr?obase) )${PART}(?:${JOINT}${PART}){0,4}(?:\.| dot | point )
   (?:com|org|net|fr|uk|ie|be|ch|ca|de|eu|io|co|us|info|biz|pro|example))\b`;
-const INTRODUCED = /(?:^|[,:;.(\n]|\b(?:is|to|on|at|e?-?mail|address|est|a|adresse|courriel)) ?$/;
+const INTRODUCED =
+  /(?:^|[,:;.(\n]|\b(?:is|to|on|at|e?-?mail|address|est|a|sur|adresse|courriel)) ?$/;
 
 /** The e-mail addresses in folded text, typed or spoken. */
 export function findEmails(folded: string): SaidEmail[] {

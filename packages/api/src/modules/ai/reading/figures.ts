@@ -2,7 +2,8 @@ import * as cues from './cues.ts';
 import { readMeasure, type Measure } from './measures.ts';
 import { readPricing, type Pricing } from './pricing.ts';
 import { blankOut, spansOf } from './spans.ts';
-import { countsThings, startsWithPlural } from './words.ts';
+import { readUnit } from './units.ts';
+import { countsThings, nextTellingWord, startsWithPlural } from './words.ts';
 
 /**
  * What its own words say that a figure is. Only the model can tell whether a bare `number` is a
@@ -114,6 +115,10 @@ function classify(measure: Measure, around: Surroundings): Figure {
   if (measure.unit ?? isMultiple(measure, around))
     return { ...counted, kind: 'quantity', reach: measure.end };
 
+  const heading = /(?:^|\n)([a-z]+s) ?: ?$/.exec(around.before)?.[1];
+  const unit = heading && !measure.currency ? readUnit(heading)?.meaning : undefined;
+  if (unit) return { ...measure, unit, kind: 'quantity', reach: measure.end };
+
   const pricing = readPricing(around.folded, measure);
   if (measure.currency ?? pricing.per) return { ...measure, ...pricing, kind: 'price' };
   if (isLabel(measure, around)) {
@@ -154,6 +159,21 @@ export function canBePrice({ kind }: Figure): boolean {
 export function looksLikePrice(figure: Figure, folded: string): boolean {
   const isCount = figure.kind === 'number' && countsThings(folded.slice(figure.end));
   return canBePrice(figure) && !isCount;
+}
+
+/** Unlike the 45 of "45 at 8", the 65 of a 65" screen and the 20 of "20 Nm motor, 285 €". */
+export function isLikelyPrice(figure: Figure, folded: string, all: readonly Figure[]): boolean {
+  if (figure.kind !== 'number') return figure.kind === 'price';
+  const [before, after] = [folded.slice(0, figure.start), folded.slice(figure.end)];
+  const next = all[all.indexOf(figure) + 1];
+  const between = folded.slice(figure.end, next?.start);
+  const runsIntoPrice = next && /^\)? $/.test(between) && isLikelyPrice(next, folded, all);
+  if (runsIntoPrice || cues.SIZE_BEFORE.test(before) || cues.SIZE_AFTER.test(after)) return false;
+  if (figure.basis ?? cues.COSTS_BEFORE.test(before)) return true;
+
+  const hasOwnRate = next?.basis === 'each' && !cues.ENDS_AN_ITEM.test(between);
+  const lacksCurrency = all.some(({ currency }) => currency) && !!nextTellingWord(after);
+  return !countsThings(after) && !hasOwnRate && !lacksCurrency;
 }
 
 export function canBeQuantity({ kind, value }: Figure): boolean {

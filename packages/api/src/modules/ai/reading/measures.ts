@@ -19,7 +19,7 @@ const AMOUNTS_IN_WORDS: [RegExp, number][] = [
   [/^(?:a couple of|twice\b)/, 2],
 ];
 const ADDED_FRACTIONS: [RegExp, number][] = [
-  [/^ (?:and a half|et demie?)\b(?!-| day\b)/, 0.5],
+  [/^ (?:(?:and|n|&) a half|et demie?)\b(?!-| day\b)/, 0.5],
   [/^ (?:and a quarter|et quart)\b/, 0.25],
   [/^ (?:and three quarters|trois quarts)\b/, 0.75],
 ];

@@ -29,12 +29,12 @@ function minutesToHours(figures: Figure[]): Figure[] {
 }
 
 /** "1,859" has decimals in French, and "bedroom 2 400" is two numbers in English. */
-function doubtingThousands(figures: Figure[], folded: string): Figure[] {
-  const doubtful = isFrench(folded) ? /^[1-9]\d*,\d{3}(?![.,]?\d)/ : /^\d+ \d{3}$/;
+function doubtingThousands(figures: Figure[], text: string): Figure[] {
+  const doubtful = isFrench(text) ? /^[1-9]\d*,\d{3}(?![.,]?\d)/ : /^\d+ \d{3}$/;
   return figures.map((figure) => {
     // "Deux mille cinq" is how 2,500 is often said.
     const isClipped = figure.isSpelled && /\d00[1-9]$/.test(String(figure.value));
-    return isClipped || doubtful.test(folded.slice(figure.start, figure.end))
+    return isClipped || doubtful.test(text.slice(figure.start, figure.end))
       ? { ...figure, isAmbiguous: true }
       : figure;
   });
@@ -57,12 +57,12 @@ export function readText(typed: string): Reading {
   const withoutCommands = blankOut(fold(text), commands);
   const emails = findEmails(withoutCommands);
   const folded = blankOut(withoutCommands, emails);
-  const found = doubtingThousands(findFigures(text, folded), folded);
+  const found = doubtingThousands(findFigures(text, folded), text);
   const figures = minutesToHours(applyCorrections(text, folded, found));
 
   const simplified = rewrite(text, [
     ...commands.map((command) => ({ ...command, text: '…' })),
-    ...emails.map((email) => ({ ...email, text: email.address })),
+    ...emails.map((email) => ({ ...email, text: '(e-mail)' })),
     ...figures
       .filter((figure) => canBePrice(figure) || canBeQuantity(figure))
       .map((figure) => ({ ...figure, text: simplify(text, figure) })),

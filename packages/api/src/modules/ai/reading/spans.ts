@@ -26,6 +26,15 @@ export function spansOf(text: string, wanted: RegExp): Span[] {
   }));
 }
 
+/** The stretches between one `mark` and the next. */
+export function splitAt(text: string, mark: RegExp): Span[] {
+  const marks = spansOf(text, mark);
+  return [0, ...marks.map(({ end }) => end)].map((start, index) => ({
+    start,
+    end: marks[index]?.start ?? text.length,
+  }));
+}
+
 export function overlap(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
 }

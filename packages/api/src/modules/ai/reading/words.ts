@@ -9,7 +9,7 @@ const EMPTY_WORDS = new Set(
    days euro euros pound pounds quid dollar dollars
    le la les un une des du de et ou au aux en pour par sur avec chez dans puis ensuite aussi donc
    alors ce ca est je tu il elle on ai mon ma mes son sa ses pas mais euh ah bon ben voila merci
-   devis facture prix tarif habituel tva ht ttc hors taxe taxes forfait piece chacun chacune tout
+   suis taux devis facture prix tarif habituel tva ht ttc hors taxe taxes forfait piece chacun chacune tout
    heure heures jour jours journee journees`.split(/\s+/),
 );
 
@@ -65,6 +65,7 @@ const FRENCH_SIGNS =
 const ENGLISH_SIGNS =
   /\b(?:the|an|and|of|for|at|to|with|per|each|mrs|ms|vat|days?|hours?|hrs?|quote|invoice)\b|(?:ing|ed)\b|[£$@]/g;
 
-export function isFrench(folded: string): boolean {
-  return (folded.match(FRENCH_SIGNS)?.length ?? 0) > (folded.match(ENGLISH_SIGNS)?.length ?? 0);
+export function isFrench(text: string): boolean {
+  const count = (signs: RegExp, where = fold(text)): number => where.match(signs)?.length ?? 0;
+  return count(FRENCH_SIGNS) + count(/[àâçéèêîôû]/g, text) > count(ENGLISH_SIGNS);
 }

@@ -1,6 +1,6 @@
 import { searchKey, type AiLine, type Unit } from '@saybill/shared';
 import { clip, type Reading } from '../reading/reading.ts';
-import { overlap, spansOf, type Span } from '../reading/spans.ts';
+import { overlap, splitAt, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import { REMOVAL } from './intents.ts';
 
@@ -56,11 +56,7 @@ export function meantLine(
 }
 
 export function clausesOf({ folded }: Reading): Span[] {
-  const breaks = spansOf(folded, BETWEEN_CLAUSES);
-  return [0, ...breaks.map(({ end }) => end)].map((start, index) => ({
-    start,
-    end: breaks[index]?.start ?? folded.length,
-  }));
+  return splitAt(folded, BETWEEN_CLAUSES);
 }
 
 /** A removed line can't carry a flag, so one goes only if the request names it best and says to. */

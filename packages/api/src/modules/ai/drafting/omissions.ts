@@ -1,0 +1,70 @@
+import type { Flag } from '@saybill/shared';
+import { CORRECTION, ENDS_AN_ITEM, GOES_ON, WITHDRAWAL } from '../reading/cues.ts';
+import { quote, type Reading } from '../reading/reading.ts';
+import { overlap, pattern, splitAt, type Span } from '../reading/spans.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
+import type { DraftAnswer } from './draft-question.ts';
+import { flag } from './flags.ts';
+import type { MentionedService } from './saved-services.ts';
+
+// Work with no price leaves no unused figure behind to show that the model skipped it.
+
+const PRICE_TO_COME = pattern`\b(?:tb[acd]|to be (?:confirmed|agreed|priced)|no price|price to
+  |a (?:chiffrer|confirmer|definir|voir)|(?:sans|pas de) prix)\b|\b(?:price|prix) ?\?`;
+const OPENS_AN_ITEM = pattern`(?:${GOES_ON}|\n)$`;
+/** "And she pays cash" and "et tu lui envoies" are remarks, not items. */
+const REMARK = pattern`\b(?:he|she|they|it|that|his|her|their|you|send|e?-?mail|name|is|are
+  |ils?|elles?|tu|c|ca|son|sa|envoie|est)\b|${CORRECTION}|${WITHDRAWAL}`;
+
+/** What surely wants a line and has none: a saved service named in full, or an item to be priced. */
+export function skippedWork(
+  reading: Reading,
+  { lines }: DraftAnswer,
+  services: readonly MentionedService[],
+): string[] {
+  const { folded } = reading;
+  const described = lines.flatMap((line) => keysOf(line.work));
+  const saved = services.filter(
+    ({ share, keys }) => share === 1 && !keys.every((key) => hasKin(key, described)),
+  );
+  const toBePriced = lines.some(({ price }) => price === 0)
+    ? []
+    : splitAt(folded, ENDS_AN_ITEM).filter(({ start, end }) =>
+        PRICE_TO_COME.test(folded.slice(start, end)),
+      );
+  return [
+    ...saved.map(({ service }) => service.name),
+    ...toBePriced.map((item) => quote(reading, item)),
+  ];
+}
+
+/** The items of the text's list that have no figure, and of which the answer has no word. */
+function unreadItems({ folded, words, figures, emails }: Reading, read: readonly string[]): Span[] {
+  return splitAt(folded, ENDS_AN_ITEM).filter((item) => {
+    const own = words.filter((word) => overlap(word, item));
+    // The price of "inside and out, 48" comes after the comma.
+    const hasFigure = [...figures, ...emails].some(
+      (one) => overlap(one, item) || folded.slice(item.end, one.start) === ', ',
+    );
+    return (
+      own.length > 0 &&
+      !hasFigure &&
+      OPENS_AN_ITEM.test(folded.slice(0, item.start)) &&
+      !REMARK.test(folded.slice(item.start, item.end)) &&
+      !own.some(({ key }) => hasKin(key, read))
+    );
+  });
+}
+
+export function flagOmissions(
+  reading: Reading,
+  answer: DraftAnswer,
+  services: readonly MentionedService[],
+): Flag[] {
+  const skipped = skippedWork(reading, answer, services);
+  const accountedFor = [answer.client ?? '', ...answer.lines.map(({ work }) => work), ...skipped];
+  const unread = unreadItems(reading, accountedFor.flatMap(keysOf));
+  return [...skipped, ...unread.map((item) => quote(reading, item))].map((work) =>
+    flag('lines', 'unclear', work),
+  );
+}
