@@ -96,6 +96,7 @@ table('terms', {
 table('corrections', {
   'three days no sorry four at 200': 'quantity 4 day, number 200',
   '40 an hour, actually make that 45': 'price 45/hour',
+  'seven no let me count nine panes': 'number 9',
   'TVA 20 % euh non 10 %': 'vat 10',
   'tap 80, sorry, and 40 for travel': 'number 80, number 40',
   'tap 80 actually 2 valves as well': 'number 80, number 2',

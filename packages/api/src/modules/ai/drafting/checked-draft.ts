@@ -6,7 +6,7 @@ import { checkClientEmail, checkClientName, overlookedName } from './client.ts';
 import { signsOfMisreading } from './doubts.ts';
 import type { DraftAnswer } from './draft-question.ts';
 import { flaggedFields, withoutRepeats } from './flags.ts';
-import { flagLeftovers, skippedPrices } from './leftovers.ts';
+import { countSkippedPrices, flagLeftovers } from './leftovers.ts';
 import { buildLine } from './lines.ts';
 import { flagOmissions } from './omissions.ts';
 import type { MentionedService } from './saved-services.ts';
@@ -71,7 +71,7 @@ export function checkedDraft(
   return {
     misreadings:
       omissions.length +
-      skippedPrices(reading, traces).length +
+      countSkippedPrices(reading, traces) +
       traces.filter((trace) => signsOfMisreading(trace, reading, traces).length > 0).length,
     draft: {
       client: { name: name.value, email: email.value },

@@ -90,14 +90,14 @@ export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figur
   return unused;
 }
 
-/** The unused prices that the user can't have corrected or taken back. */
-export function skippedPrices(reading: Reading, traces: readonly Trace[]): Figure[] {
+/** How many prices are unused, less one that the user may have corrected or taken back. */
+export function countSkippedPrices(reading: Reading, traces: readonly Trace[]): number {
   const { folded, figures } = reading;
-  return unusedFigures(reading, traces).filter(
-    (figure) =>
-      isLikelyPrice(figure, folded, figures) &&
-      !pattern`${CORRECTION}|${WITHDRAWAL}`.test(blankOut(folded, figures).slice(figure.end)),
+  const unused = unusedFigures(reading, traces).filter((one) =>
+    isLikelyPrice(one, folded, figures),
   );
+  const rest = blankOut(folded, figures).slice(unused[0]?.end ?? folded.length);
+  return unused.length - (CORRECTION.test(rest) || WITHDRAWAL.test(rest) ? 1 : 0);
 }
 
 /** Whatever the user said that bears on the amount and is on no line. */

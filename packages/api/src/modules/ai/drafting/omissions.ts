@@ -13,8 +13,8 @@ const PRICE_TO_COME = pattern`\b(?:tb[acd]|to be (?:confirmed|agreed|priced)|no 
   |a (?:chiffrer|confirmer|definir|voir)|(?:sans|pas de) prix)\b|\b(?:price|prix) ?\?`;
 const OPENS_AN_ITEM = pattern`(?:${GOES_ON}|\n)$`;
 /** "And she pays cash" and "et tu lui envoies" are remarks, not items. */
-const REMARK = pattern`\b(?:he|she|they|it|that|his|her|their|you|send|e?-?mail|name|is|are
-  |ils?|elles?|tu|c|ca|son|sa|envoie|est)\b|${CORRECTION}|${WITHDRAWAL}`;
+const REMARK = pattern`^ ?(?:he|she|they|it|that|his|her|their|you|ils?|elles?|tu|c|ca|son|sa)\b
+  |\b(?:send|e?-?mail|name|is|are|envoie|est)\b|${CORRECTION}|${WITHDRAWAL}`;
 
 /** What surely wants a line and has none: a saved service named in full, or an item to be priced. */
 export function skippedWork(
@@ -41,7 +41,8 @@ export function skippedWork(
 /** The items of the text's list that have no figure, and of which the answer has no word. */
 function unreadItems({ folded, words, figures, emails }: Reading, read: readonly string[]): Span[] {
   return splitAt(folded, ENDS_AN_ITEM).filter((item) => {
-    const own = words.filter((word) => overlap(word, item));
+    // Dictation may run on from an item to the client's name, so only its first words count.
+    const own = words.filter((word) => overlap(word, item)).slice(0, 4);
     // The price of "inside and out, 48" comes after the comma.
     const hasFigure = [...figures, ...emails].some(
       (one) => overlap(one, item) || folded.slice(item.end, one.start) === ', ',

@@ -40,7 +40,12 @@ function corrects(text: string, folded: string, slip: Figure, next: Figure): boo
     return false;
   }
   const reason = keysOf(blankOut(between, spansOf(between, pattern`${RESTATES}|${CORRECTION}`)));
-  if (reason.length === 0) return true;
+  // "Seven, no, let me count, nine panes" breaks off before it says what is counted.
+  const breaksOff =
+    slip.kind === 'number' &&
+    pattern`^,? ${CORRECTION}`.test(between) &&
+    startsWithPlural(folded.slice(next.end));
+  if (reason.length === 0 || breaksOff) return true;
 
   // "400, no wait, access is hard, make it 480" gives a reason, which names no other work.
   const earlier = keysOf(folded.slice(0, slip.start));
