@@ -1,5 +1,5 @@
 import type { Flag } from '@saybill/shared';
-import { ENDS_AN_ITEM, GOES_ON } from '../reading/cues.ts';
+import { ENDS_AN_ITEM } from '../reading/cues.ts';
 import { canBeQuantity, isLikelyPrice, looksLikePrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { covering, fold, overlap } from '../reading/spans.ts';
@@ -7,7 +7,7 @@ import { afterthoughts } from './afterthoughts.ts';
 import { flag } from './flags.ts';
 import { isTotalOf, unusedFigures } from './leftovers.ts';
 import { qualified } from './qualifiers.ts';
-import { usedFigures, type Trace } from './traces.ts';
+import { joinsTwoItems, usedFigures, type Trace } from './traces.ts';
 
 // A figure can be in the text and still be in the wrong place. These checks look for the signs.
 
@@ -41,29 +41,15 @@ const ambiguousOrUsedTwice: Doubt = ({ quantity, price, sharesRate }, reading, a
   ];
 };
 
-/** A line that reaches across another line's words may have taken that line's figures. */
+/** A line that reaches across another item's words may have taken that item's figures. */
 const tangled: Doubt = (trace, reading, all) => {
   const { core, quantity } = trace;
-  if (!core || !all.some((other) => other !== trace && other.core && overlap(core, other.core))) {
-    return [];
-  }
+  if (!core) return [];
+  const crossesLine = all.some(
+    (other) => other !== trace && other.core && overlap(core, other.core),
+  );
+  if (!crossesLine && !joinsTwoItems(trace, reading)) return [];
   const words = quote(reading, core);
-  return [
-    flag('unit_price', 'unclear', words),
-    ...(quantity ? [flag('quantity', 'unclear', words)] : []),
-  ];
-};
-
-/** In "3 m of pipe at 12 and a new cover", the price is not the cover's. */
-const namedAfterAnotherItem: Doubt = ({ price, anchor, quantity, sharesRate }, reading) => {
-  if (
-    !price ||
-    !anchor ||
-    sharesRate ||
-    !GOES_ON.test(reading.folded.slice(price.reach, anchor.start))
-  )
-    return [];
-  const words = quote(reading, covering([price, anchor]));
   return [
     flag('unit_price', 'unclear', words),
     ...(quantity ? [flag('quantity', 'unclear', words)] : []),
@@ -127,20 +113,13 @@ function allOf(...doubts: Doubt[]): Doubt {
 }
 
 /** The doubts that another answer to the same text could settle. */
-export const signsOfMisreading = allOf(
-  untraced,
-  tangled,
-  unlikelyPrice,
-  namedAfterAnotherItem,
-  inventedWork,
-);
+export const signsOfMisreading = allOf(untraced, tangled, unlikelyPrice, inventedWork);
 
 /** For a change to a line, which need not say all that a new line does. */
 export const doubtsAboutFigures = allOf(untraced, ambiguousOrUsedTwice, passedOver, tangled);
 export const doubtsAboutLine = allOf(
   doubtsAboutFigures,
   unlikelyPrice,
-  namedAfterAnotherItem,
   mismatched,
   qualified,
   billsTheTotal,

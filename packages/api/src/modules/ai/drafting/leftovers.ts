@@ -5,7 +5,7 @@ import { quote, type Reading } from '../reading/reading.ts';
 import { blankOut, overlap, pattern } from '../reading/spans.ts';
 import { nextTellingWord, startsWithPlural, tellingWords } from '../reading/words.ts';
 import { flag } from './flags.ts';
-import { usedFigures, type Trace } from './traces.ts';
+import { joinsTwoItems, usedFigures, type Trace } from './traces.ts';
 
 /** "2 painters, 3 days at 200" and "3 visits of 2 hours" may multiply the time. */
 const MULTIPLIES_TIME = pattern`^(?:person|guys|lads|gars|times|fois|visit|session|seance|lesson
@@ -113,6 +113,7 @@ export function flagLeftovers(reading: Reading, traces: readonly Trace[]): Flag[
   const notApplied = [
     ...figures.filter((figure) => figure.kind === 'adjustment'),
     ...commands.filter((command) => !command.isQuoted),
+    ...traces.filter((trace) => joinsTwoItems(trace, reading)).flatMap(({ core }) => core ?? []),
   ];
   return [...unused, ...notApplied.map((span) => flag('lines', 'unclear', quote(reading, span)))];
 }

@@ -1,4 +1,4 @@
-import { ENDS_AN_ITEM, EVERY_PRICE } from '../reading/cues.ts';
+import { ENDS_AN_ITEM, EVERY_PRICE, GOES_ON } from '../reading/cues.ts';
 import { canBePrice, canBeQuantity, shownValue, type Figure } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
 import { covering, nearest, splitAt, overlap, type Span } from '../reading/spans.ts';
@@ -84,6 +84,13 @@ function isGeneralRate(price: Figure, { folded, words, figures }: Reading): bool
   const isAlone = ![...words, ...figures].some((one) => one !== price && overlap(one, clause));
   const isForAll = EVERY_PRICE.test(folded.slice(clause.start, price.start));
   return (isAlone || isForAll) && !!price.per && price.per !== 'unit';
+}
+
+/** In "3 m of pipe at 12 and a new cover", the price is not the cover's. */
+export function joinsTwoItems({ price, anchor, sharesRate }: Trace, { folded }: Reading): boolean {
+  return (
+    !!price && !!anchor && !sharesRate && GOES_ON.test(folded.slice(price.reach, anchor.start))
+  );
 }
 
 export function usedFigures(traces: readonly Trace[]): Figure[] {
