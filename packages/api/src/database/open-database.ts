@@ -10,8 +10,13 @@ export function databaseOptions(url: string, poolSize = 2): DataSourceOptions {
     applicationName: 'saybill',
     connectTimeoutMS: 10_000,
     installExtensions: false,
-    // A server cut off mid-write would otherwise hold its locks until TCP gives up.
-    extra: { idle_in_transaction_session_timeout: 60_000, keepAlive: true },
+    extra: {
+      // A server cut off mid-write would otherwise hold its locks until TCP gives up.
+      idle_in_transaction_session_timeout: 60_000,
+      keepAlive: true,
+      // After pg's ten seconds, one user's every save would open a connection and plan anew.
+      idleTimeoutMillis: 180_000,
+    },
   };
 }
 

@@ -133,6 +133,32 @@ describe('saving a draft', () => {
     });
   });
 
+  it('keeps nothing of a line that was moved or removed', async () => {
+    const { id: service_id } = await ana.createService();
+    const flags = [{ field: 'unit_price', reason: 'no_price' }];
+    const marked = { service_id, vat_bp: 550, ai_flagged: true, flags, source_text: 'tiles' };
+    const draft = await ana.createDraft({
+      lines: [marked, { description: 'Second' }, { description: 'Third', unit: 'km' }],
+    });
+    const [first, , third] = draft.lines;
+
+    const { body: shorter } = await edit(ana, draft, { lines: [third, first] });
+    expect(shorter.lines).toEqual([
+      { ...third, position: 0 },
+      { ...first, position: 1 },
+    ]);
+    expect((await edit(ana, shorter, { lines: [] })).body.lines).toEqual([]);
+  });
+
+  it("still works after a newer server's migration has added columns", async () => {
+    const { body: draft } = await edit(ana, await ana.createDraft(), { notes: 'Before' });
+    for (const table of ['profiles', 'sessions', 'documents', 'document_lines']) {
+      await server.sql(`ALTER TABLE ${table} ADD added text NOT NULL DEFAULT ''`);
+    }
+    expect((await edit(ana, draft, { notes: 'After' })).body.notes).toBe('After');
+    expect(verdict(await create({ lines: [aLine()] }))).toBe('201');
+  });
+
   it('lets one of two simultaneous edits win', async () => {
     const draft = await ana.createDraft();
     const replies = await Promise.all(['A', 'B'].map((notes) => edit(ana, draft, { notes })));
@@ -187,6 +213,12 @@ describe('deleting', () => {
     );
     await ana.delete(at(draft, '?revision=2'));
     expect(verdict(await ana.request('GET', at(draft)))).toBe('404 not_found');
+  });
+
+  it('is not undone by a late repeat of the creation', async () => {
+    const id = randomUUID();
+    await ana.delete(at((await create({ id })).body));
+    expect(verdict(await create({ id }))).toBe('404 not_found');
   });
 
   it('is refused, like editing, once the document is sent', async () => {

@@ -4,6 +4,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { dayIn, type SignIn } from '@saybill/shared';
 import { LessThan, Repository } from 'typeorm';
 import { Clock, DAY_MS, type Owner } from '../../common/index.ts';
+import { queryPrepared } from '../../database/prepared.ts';
 import { ProfileService } from '../profile/profile.service.ts';
 import { hashOf, newToken } from './secrets.ts';
 import { SessionEntity } from './session.entity.ts';
@@ -36,7 +37,8 @@ export class SessionsService {
 
   async ownerOf(token: string): Promise<Owner | null> {
     const token_hash = hashOf(token);
-    const [row]: SessionRow[] = await this.sessions.query(
+    const [row] = await queryPrepared<SessionRow>(
+      this.sessions.manager,
       `SELECT id, language, currency, time_zone AS "timeZone", last_used_at
        FROM sessions JOIN profiles ON id = owner_id WHERE token_hash = $1`,
       [token_hash],

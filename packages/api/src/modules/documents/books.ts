@@ -1,6 +1,8 @@
 import type { BillingDocument, Day, DocumentStatus, StatusEvent } from '@saybill/shared';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import type { Owner } from '../../common/index.ts';
+import { columnsGiven } from '../../database/json-rows.ts';
+import { queryPrepared } from '../../database/prepared.ts';
 import type { ProfileEntity } from '../profile/profile.entity.ts';
 import { DocumentPdfEntity } from './document-pdf.entity.ts';
 import { DocumentReader } from './document-reader.ts';
@@ -11,7 +13,7 @@ type Changes = Partial<DocumentEntity>;
 type EventDetails = Pick<StatusEvent, 'channel'> & Partial<Pick<StatusEvent, 'recipient'>>;
 
 // The app refetches a document when `updated_at` differs, so it must move even if the clock has not.
-const LATER = `GREATEST(:now, updated_at + interval '1 millisecond')`;
+const LATER = `GREATEST($3, d.updated_at + interval '1 millisecond')`;
 
 /** One owner's documents, inside a transaction that no other write of theirs overlaps. */
 export class Books {
@@ -48,14 +50,18 @@ export class Books {
   }
 
   async update(document: BillingDocument, changes: Changes): Promise<void> {
-    await this.write([document.id], changes);
+    await this.write(document.id, changes);
     await this.touchRelated(document);
   }
 
   /** Related documents show this one's number, status and total, so they change with it. */
   async touchRelated({ related }: BillingDocument): Promise<void> {
     const ids = related.map(({ id }) => id);
-    if (ids.length > 0) await this.write(ids, {});
+    if (ids.length === 0) return;
+    await this.manager.query(
+      `UPDATE documents d SET updated_at = ${LATER} WHERE owner_id = $1 AND id = ANY ($2)`,
+      [this.ownerId, ids, this.now],
+    );
   }
 
   /** A change to what the document prints. It raises the revision and discards the stored PDF. */
@@ -87,7 +93,7 @@ export class Books {
     document: BillingDocument,
     recipient: string,
   ): Promise<void> {
-    await this.write([document.id], {});
+    await this.write(document.id, {});
     await this.addEvent(kind, document.status, document, { channel: 'email', recipient });
   }
 
@@ -108,13 +114,14 @@ export class Books {
     });
   }
 
-  private async write(ids: string[], changes: Changes): Promise<void> {
-    await this.manager
-      .createQueryBuilder()
-      .update(DocumentEntity)
-      .set({ ...changes, updated_at: () => LATER })
-      .where('owner_id = :ownerId AND id IN (:...ids)')
-      .setParameters({ ownerId: this.ownerId, ids, now: this.now })
-      .execute();
+  private async write(id: string, changes: Changes): Promise<void> {
+    const columns = columnsGiven(this.manager, DocumentEntity, [changes]);
+    await queryPrepared(
+      this.manager,
+      `UPDATE documents d SET (${[...columns, 'updated_at'].join()}) = (
+         SELECT ${[...columns, LATER].join()} FROM json_populate_record(NULL::documents, $4)
+       ) WHERE owner_id = $1 AND id = $2`,
+      [this.ownerId, id, this.now, JSON.stringify(changes)],
+    );
   }
 }

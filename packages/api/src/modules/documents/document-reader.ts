@@ -11,6 +11,7 @@ import {
 import { EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { ApiError, containing, readCursor, toPage, type Owner } from '../../common/index.ts';
+import { queryPrepared } from '../../database/prepared.ts';
 import {
   jsonArray,
   MATCHES,
@@ -21,6 +22,10 @@ import {
 
 type Viewer = Pick<Owner, 'id' | 'today'>;
 type Bind = (value: unknown) => string;
+
+const ONE_DOCUMENT = `
+  SELECT to_json(whole) AS document
+  FROM (SELECT ${WHOLE_COLUMNS} FROM documents d WHERE d.owner_id = $1 AND d.id = $3) whole`;
 
 // PostgreSQL has no year 0.
 const cursorKey = z.tuple([timestampField.refine((at) => !at.startsWith('0000')), idField]);
@@ -74,12 +79,13 @@ export class DocumentReader {
   constructor(private readonly manager: EntityManager) {}
 
   async get(owner: Viewer, id: string): Promise<BillingDocument> {
-    const [document] = await this.select<BillingDocument>(
-      `SELECT ${WHOLE_COLUMNS} FROM documents d WHERE d.owner_id = $1 AND d.id = $3`,
-      [owner.id, owner.today, id],
-    );
-    if (!document) throw ApiError.notFound('document');
-    return document;
+    const [row] = await queryPrepared<{ document: BillingDocument }>(this.manager, ONE_DOCUMENT, [
+      owner.id,
+      owner.today,
+      id,
+    ]);
+    if (!row) throw ApiError.notFound('document');
+    return row.document;
   }
 
   list(owner: Viewer, query: DocumentQuery): Promise<Page<DocumentSummary>> {
@@ -97,11 +103,12 @@ export class DocumentReader {
   ): Promise<Page<Item>> {
     const parameters: unknown[] = [owner.id, owner.today];
     const bind: Bind = (value) => `$${parameters.push(value)}`;
-    const items = await this.select<Item>(
-      `SELECT ${columns} ${countedColumn(query, bind)} FROM (
-         SELECT * FROM documents d WHERE ${conditionsOf(query, bind).join(' AND ')}
-         ORDER BY d.created_at DESC, d.id DESC LIMIT ${bind(query.limit + 1)}
-       ) d ORDER BY d.created_at DESC, d.id DESC`,
+    const rows = `SELECT ${columns} ${countedColumn(query, bind)} FROM (
+      SELECT * FROM documents d WHERE ${conditionsOf(query, bind).join(' AND ')}
+      ORDER BY d.created_at DESC, d.id DESC LIMIT ${bind(query.limit + 1)}
+    ) d ORDER BY d.created_at DESC, d.id DESC`;
+    const [{ items }]: [{ items: Item[] }] = await this.manager.query(
+      `SELECT ${jsonArray(rows)} AS items`,
       parameters,
     );
     return toPage(
@@ -110,13 +117,5 @@ export class DocumentReader {
       (item) => [item.created_at, item.id],
       (item) => item,
     );
-  }
-
-  private async select<Item>(sql: string, parameters: unknown[]): Promise<Item[]> {
-    const [{ items }]: [{ items: Item[] }] = await this.manager.query(
-      `SELECT ${jsonArray(sql)} AS items`,
-      parameters,
-    );
-    return items;
   }
 }

@@ -11,10 +11,12 @@ import {
   type Priced,
 } from '@saybill/shared';
 import { ApiError } from '../../common/index.ts';
+import { insertRows } from '../../database/json-rows.ts';
 import type { Books } from './books.ts';
 import { deductionsOf } from './deposits.ts';
 import { DocumentEntity } from './document.entity.ts';
 import { paidEarlier } from './earlier-versions.ts';
+import { writeLines } from './line-writes.ts';
 
 type Amounts = Pick<
   DocumentEntity,
@@ -37,32 +39,13 @@ function checkedAmounts(draft: Priced & DocumentSettings): Amounts {
   return { vat_breakdown, subtotal_cents, vat_cents, total_cents };
 }
 
-/** One statement whatever their count. A service that is gone, or not the owner's, becomes null. */
-async function insertLines(books: Books, documentId: string, lines: LineInput[]): Promise<void> {
-  const usedIds = new Set<string>();
-  const rows = lines.map((line, position) => {
-    const id = line.id && !usedIds.has(line.id) ? line.id : randomUUID();
-    usedIds.add(id);
-    return { ...line, id, position };
-  });
-  await books.manager.query(
-    `INSERT INTO document_lines (owner_id, document_id, position, id, description, quantity, unit,
-       unit_price_cents, vat_bp, ai_flagged, flags, source_text, service_id)
-     SELECT $1, $2, position, id, description, quantity, unit,
-       unit_price_cents, vat_bp, ai_flagged, flags, source_text,
-       (SELECT id FROM services WHERE owner_id = $1 AND id = line.service_id FOR KEY SHARE)
-     FROM json_populate_recordset(NULL::document_lines, $3) line`,
-    [books.ownerId, documentId, JSON.stringify(rows)],
-  );
-}
-
 export async function insertDraft(
   books: Books,
   draft: DraftContent & DraftLinks,
   id: string = randomUUID(),
 ): Promise<BillingDocument> {
   const { lines, ...columns } = draft;
-  await books.manager.insert(DocumentEntity, {
+  const row = {
     ...columns,
     ...checkedAmounts(draft),
     prepaid_cents: await paidEarlier(books, draft.replaces_id, draft),
@@ -70,8 +53,9 @@ export async function insertDraft(
     owner_id: books.ownerId,
     created_at: books.now,
     updated_at: books.now,
-  });
-  await insertLines(books, id, lines);
+  };
+  await insertRows<DocumentEntity>(books.manager, DocumentEntity, [row]);
+  await writeLines(books, id, lines);
   const document = await books.get(id);
   await books.touchRelated(document);
   return document;
@@ -85,11 +69,7 @@ export async function replaceDraft(
   const { lines, ...columns } = draft;
   const prepaid_cents = await paidEarlier(books, relatedAs('replaces', stored)?.id, draft);
   await books.revise(stored, { ...columns, ...checkedAmounts(draft), prepaid_cents });
-  await books.manager.query('DELETE FROM document_lines WHERE owner_id = $1 AND document_id = $2', [
-    books.ownerId,
-    stored.id,
-  ]);
-  await insertLines(books, stored.id, lines);
+  await writeLines(books, stored.id, lines);
 }
 
 /** Keeps a final invoice in step with its deposits for as long as it has no number. */

@@ -9,8 +9,9 @@ import {
   type DocumentUpdate,
 } from '@saybill/shared';
 import { ApiError, type Owner } from '../../common/index.ts';
-import { refuseRetiredId, retireId } from '../../common/records/deleted-ids.ts';
+import { IS_RETIRED, retiredIdRefusal, retireId } from '../../common/records/deleted-ids.ts';
 import { violatedConstraint } from '../../database/errors.ts';
+import { queryPrepared } from '../../database/prepared.ts';
 import { BooksService } from './books.service.ts';
 import type { Books } from './books.ts';
 import { copyOf } from './copies.ts';
@@ -47,6 +48,19 @@ function requireLinksKept(content: DraftContent, stored?: BillingDocument): void
   if (changed) throw ApiError.invalid({ [changed]: 'invalid' });
 }
 
+/** Whether an earlier request made this document. Refuses one that has been deleted since. */
+async function wasCreated(books: Books, id: string): Promise<boolean> {
+  const [found] = await queryPrepared<{ stored: boolean; retired: boolean }>(
+    books.manager,
+    `SELECT EXISTS (SELECT FROM documents WHERE owner_id = $1 AND id = $2) AS stored,
+       ${IS_RETIRED} AS retired`,
+    [books.ownerId, id],
+  );
+  if (found?.stored) return true;
+  if (found?.retired) throw retiredIdRefusal();
+  return false;
+}
+
 /** Leaving these two checks to the database saves a query on every save, and cannot race. */
 function explainConstraint(error: unknown): never {
   const constraint = violatedConstraint(error);
@@ -64,10 +78,7 @@ export class DraftsService {
     const { id } = input;
     return this.books
       .open(owner, async (books) => {
-        if (id && (await books.manager.existsBy(DocumentEntity, { owner_id: owner.id, id }))) {
-          return books.get(id);
-        }
-        if (id) await refuseRetiredId(books.manager, owner.id, id);
+        if (id && (await wasCreated(books, id))) return books.get(id);
         const content = contentOf(books, input);
         requireLinksKept(content);
         return insertDraft(books, content, id);
