@@ -194,6 +194,36 @@ describe('clients', () => {
     ).toEqual([{ count: 20_000 }]);
   });
 
+  test('a long file keeps every cell whole, and finds repeats far apart', async () => {
+    const ana = await server.newAccount();
+    await ana.createClient({ name: 'CLIENT "2998"', address: '2998 Mill Lane; Unit 🏠\nLeeds' });
+    const rows = Array.from(
+      { length: 3000 },
+      (_, n) => `"Client ""${n}""";"${n} Mill Lane; Unit 🏠\r\nLeeds"\r\n`,
+    );
+    const file = csvUpload(`name;address\r\n${rows.join('')}${rows[0]}`);
+
+    for (const path of ['/imports/clients/preview', '/imports/clients']) {
+      const { duplicates } = await ana.post(path, file);
+      expect(duplicates.rows.map(({ row }) => row)).toEqual([3000, 3002]);
+    }
+    const whole = await server.sql(
+      `SELECT count(*)::int FROM clients, generate_series(0, 2999) n WHERE owner_id = $1
+       AND name = 'Client "' || n || '"' AND address = n || E' Mill Lane; Unit 🏠\\nLeeds'`,
+      [ana.id],
+    );
+    expect(whole).toEqual([{ count: 2999 }]);
+  });
+
+  test('a bad last row undoes the thousands before it', async () => {
+    const ana = await server.newAccount();
+    const file = csvUpload(numbered(2000) + 'x'.repeat(LIMITS.maxNameChars + 1));
+    const { body } = await ana.request('POST', '/imports/clients', file);
+
+    expect(readImportRefusal(body.fields)).toEqual({ cause: 'bad_row', row: 2002 });
+    expect((await ana.get('/clients')).items).toEqual([]);
+  });
+
   test.each([
     ['an empty file', '', { cause: 'empty' }],
     ['headings alone', 'name,email\n\n', { cause: 'empty' }],
@@ -206,6 +236,12 @@ describe('clients', () => {
     ['a DOS code page', iconv.encode('Nom\nHélène', 'cp850'), { cause: 'not_csv' }],
     ['an old Mac code page', iconv.encode('Nom\nJérôme', 'macintosh'), { cause: 'not_csv' }],
     ['an unclosed quote', `${LIST}"Roux,\nFabre,`, { cause: 'broken_quotes', row: 4 }],
+    [
+      'an unclosed quote in a long file',
+      `${LIST}"${numbered(100_000)}`,
+      { cause: 'broken_quotes', row: 4 },
+    ],
+    ['a row without end', LIST + ','.repeat(1_000_000), { cause: 'not_csv', row: 4 }],
     ['20,001 rows', numbered(20_001), { cause: 'too_many_rows' }],
     ['201 columns', `name${',x'.repeat(200)}\nRoux`, { cause: 'too_many_columns', row: 1 }],
   ])('%s is refused with its cause', async (_, file, refusal) => {

@@ -23,6 +23,7 @@ export async function insertRows<Row extends ObjectLiteral>(
   rows: Partial<Row>[],
   { skipTaken = false } = {},
 ): Promise<void> {
+  if (rows.length === 0) return;
   const table = manager.dataSource.getMetadata(entity).tableName;
   const columns = columnsGiven(manager, entity, rows).join();
   await queryPrepared(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { idField, searchKey, type Page, type PageQuery } from '@saybill/shared';
 import type { DataSource, EntityManager, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
+import { insertRows } from '../../database/json-rows.ts';
 import { ApiError } from '../api-error.ts';
 import type { Clock } from '../clock.ts';
 import { containing, readCursor, toPage } from '../paging.ts';
@@ -15,9 +16,6 @@ interface NamedInput {
 }
 
 const cursorKey = z.tuple([z.string().refine((key) => !key.includes('\0')), idField]);
-
-/** PostgreSQL takes 65,535 parameters in one statement. */
-const ROWS_PER_INSERT = 500;
 
 function staleRevision(row: NamedRecordEntity): ApiError {
   return ApiError.conflict('stale_revision', 'It was changed on another device.', show(row));
@@ -47,8 +45,12 @@ export abstract class NamedRecords<Row extends NamedRecordEntity, Input extends 
     return toPage(await query.getMany(), limit, (row) => [row.sort_key, row.id], show);
   }
 
-  all(ownerId: string, manager?: EntityManager): Promise<Row[]> {
-    return this.select({ owner_id: ownerId }, manager).getMany();
+  /** The records that have one of these names, whatever its case and accents. */
+  async named(ownerId: string, names: string[], manager?: EntityManager): Promise<Row[]> {
+    if (names.length === 0) return [];
+    return this.select({ owner_id: ownerId }, manager)
+      .andWhere('record.search_key = ANY (:keys)', { keys: names.map(searchKey) })
+      .getMany();
   }
 
   async get(ownerId: string, id: string): Promise<Shown<Row>> {
@@ -81,16 +83,7 @@ export abstract class NamedRecords<Row extends NamedRecordEntity, Input extends 
       created_at: now,
       updated_at: now,
     }));
-    for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-      await manager
-        .createQueryBuilder()
-        .insert()
-        .into<ObjectLiteral>(this.entity)
-        .values(rows.slice(start, start + ROWS_PER_INSERT))
-        .orIgnore()
-        .updateEntity(false)
-        .execute();
-    }
+    await insertRows<ObjectLiteral>(manager, this.entity, rows, { skipTaken: true });
   }
 
   update(ownerId: string, id: string, input: Input): Promise<Shown<Row>> {

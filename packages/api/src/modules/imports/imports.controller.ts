@@ -20,7 +20,7 @@ import {
 import { z } from 'zod';
 import { ApiError, Costly, CurrentOwner, Returns, type Owner } from '../../common/index.ts';
 import { ImportsService } from './imports.service.ts';
-import type { Upload } from './plan-import.ts';
+import type { Upload } from './sort-rows.ts';
 
 const kindSchema = z.enum(IMPORT_KINDS);
 

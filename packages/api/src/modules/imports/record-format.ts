@@ -15,9 +15,9 @@ export interface RecordFormat<Input> {
   spreadOverColumns: ImportField[];
   /** Each entry needs a column for one of its fields. */
   required: [ImportField, ...ImportField[]][];
-  /** Gets every row, because a column's other cells can settle how to read a number. */
-  reader(rows: Cells[], owner: Owner): (row: Cells) => Reading<Input>;
+  /** Gets each field's cells in all rows, because the others can settle how to read a number. */
+  reader(column: Cells, owner: Owner): (row: Cells) => Reading<Input>;
   describe(input: Input, owner: Owner): (string | null | undefined)[];
-  /** A record is a duplicate if it `seeks` a key that an earlier one `has`. */
+  /** A record is a duplicate if it `seeks` a key that an earlier namesake `has`. */
   keys(input: Input): { has: string[]; seeks: string[] };
 }

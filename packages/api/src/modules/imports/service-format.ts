@@ -85,12 +85,9 @@ export const serviceFormat: RecordFormat<ServiceInput> = {
   headings: HEADINGS,
   spreadOverColumns: [],
   required: [['name'], ['price']],
-  reader(rows, { currency }) {
-    const readPrice = priceReader(
-      rows.flatMap((cells) => cells('price')),
-      currency,
-    );
-    const readRate = rateReader(rows.flatMap((cells) => cells('vat')));
+  reader(column, { currency }) {
+    const readPrice = priceReader(column('price'), currency);
+    const readRate = rateReader(column('vat'));
     return (cells) => {
       const price = readPrice(cells('price')[0] ?? '');
       const [rate] = cells('vat').map(readRate);

@@ -51,9 +51,8 @@ function findKnownHeadings(top: CsvRow[], fieldOf: FieldOf): CsvRow | undefined 
 }
 
 /** Papa's own guess is misled by a title row and by decimal commas, so known headings decide first. */
-function chooseDelimiter(text: string, fieldOf: FieldOf): string {
-  const score = (delimiter: string): number => {
-    const top = readRows(text.slice(0, TOP_CHARS), delimiter, TOP_ROWS);
+async function chooseDelimiter(text: string, fieldOf: FieldOf): Promise<string> {
+  const score = (top: CsvRow[]): number => {
     const known = findKnownHeadings(top, fieldOf);
     if (known)
       return countFields(known, fieldOf) * 2 * TOP_ROWS + rowsOfWidth(top, known.cells.length);
@@ -61,7 +60,11 @@ function chooseDelimiter(text: string, fieldOf: FieldOf): string {
     // Any delimiter that is absent gives one even column, so that counts for half.
     return Math.max(0, ...widths.map((width) => rowsOfWidth(top, width) / (width > 1 ? 1 : 2)));
   };
-  return best(DELIMITERS, score) ?? ',';
+  const tries: { delimiter: string; top: CsvRow[] }[] = [];
+  for (const delimiter of DELIMITERS) {
+    tries.push({ delimiter, top: await readRows(text.slice(0, TOP_CHARS), delimiter, TOP_ROWS) });
+  }
+  return best(tries, ({ top }) => score(top))?.delimiter ?? ',';
 }
 
 function isTotalRow({ cells }: CsvRow): boolean {
@@ -69,12 +72,16 @@ function isTotalRow({ cells }: CsvRow): boolean {
 }
 
 /** Finds the table in a file as people save it: any separator, a title above, a total below. */
-export function readTable(file: Buffer, fieldOf: FieldOf, hasHeadings = true): Table {
+export async function readTable(
+  file: Buffer,
+  fieldOf: FieldOf,
+  hasHeadings = true,
+): Promise<Table> {
   if (file.length === 0) throw refusal('empty');
   // Excel reads a first line of "sep=;" as an instruction, not as a row.
-  const text = decode(file).replace(/^"?sep=."?\n/i, '');
+  const text = decode(file).replace(/^"?sep=."?(\r+\n?|\n)/i, '');
   const rowsRead = LIMITS.maxImportRows + 2 * TOP_ROWS;
-  const all = readRows(text, chooseDelimiter(text, fieldOf), rowsRead);
+  const all = await readRows(text, await chooseDelimiter(text, fieldOf), rowsRead);
   const broken = all.find((row) => row.hasBrokenQuotes);
   if (broken) throw refusal('broken_quotes', broken.number);
 
