@@ -10,15 +10,16 @@ import {
 } from '@saybill/shared';
 import { EntityManager } from 'typeorm';
 import { z } from 'zod';
-import { ApiError, containing, readCursor, toPage, type Owner } from '../../common/index.ts';
-import { queryPrepared } from '../../database/prepared.ts';
 import {
-  jsonArray,
-  MATCHES,
-  NOT_YET_INVOICED,
-  SUMMARY_COLUMNS,
-  WHOLE_COLUMNS,
-} from './document-sql.ts';
+  ApiError,
+  containing,
+  readCursor,
+  toPage,
+  type JsonText,
+  type Owner,
+} from '../../common/index.ts';
+import { queryPrepared } from '../../database/prepared.ts';
+import { MATCHES, NOT_YET_INVOICED, SUMMARY_COLUMNS, WHOLE_COLUMNS } from './document-sql.ts';
 
 type Viewer = Pick<Owner, 'id' | 'today'>;
 type Bind = (value: unknown) => string;
@@ -74,6 +75,11 @@ function conditionsOf(query: DocumentQuery, bind: Bind): string[] {
   return conditions;
 }
 
+function sortKeyOf(json: JsonText): z.infer<typeof cursorKey> {
+  const { created_at, id } = JSON.parse(json) as DocumentSummary;
+  return [created_at, id];
+}
+
 @Injectable()
 export class DocumentReader {
   constructor(private readonly manager: EntityManager) {}
@@ -88,34 +94,25 @@ export class DocumentReader {
     return row.document;
   }
 
-  list(owner: Viewer, query: DocumentQuery): Promise<Page<DocumentSummary>> {
-    return this.page(SUMMARY_COLUMNS, owner, query);
-  }
-
-  listWhole(owner: Viewer, query: DocumentQuery): Promise<Page<BillingDocument>> {
-    return this.page(WHOLE_COLUMNS, owner, query);
-  }
-
-  private async page<Item extends DocumentSummary>(
-    columns: string,
-    owner: Viewer,
-    query: DocumentQuery,
-  ): Promise<Page<Item>> {
+  /** Each item stays as PostgreSQL wrote it: parsing it only to write it again costs a tenth more. */
+  async list(owner: Viewer, query: DocumentQuery): Promise<Page<JsonText>> {
+    const columns = query.full ? WHOLE_COLUMNS : SUMMARY_COLUMNS;
     const parameters: unknown[] = [owner.id, owner.today];
     const bind: Bind = (value) => `$${parameters.push(value)}`;
-    const rows = `SELECT ${columns} ${countedColumn(query, bind)} FROM (
-      SELECT * FROM documents d WHERE ${conditionsOf(query, bind).join(' AND ')}
-      ORDER BY d.created_at DESC, d.id DESC LIMIT ${bind(query.limit + 1)}
-    ) d ORDER BY d.created_at DESC, d.id DESC`;
-    const [{ items }]: [{ items: Item[] }] = await this.manager.query(
-      `SELECT ${jsonArray(rows)} AS items`,
+    const rows: { json: JsonText }[] = await this.manager.query(
+      `SELECT to_json(item)::text AS json FROM (
+         SELECT ${columns} ${countedColumn(query, bind)} FROM (
+           SELECT * FROM documents d WHERE ${conditionsOf(query, bind).join(' AND ')}
+           ORDER BY d.created_at DESC, d.id DESC LIMIT ${bind(query.limit + 1)}
+         ) d ORDER BY d.created_at DESC, d.id DESC
+       ) item`,
       parameters,
     );
     return toPage(
-      items,
+      rows,
       query.limit,
-      (item) => [item.created_at, item.id],
-      (item) => item,
+      ({ json }) => sortKeyOf(json),
+      ({ json }) => json,
     );
   }
 }

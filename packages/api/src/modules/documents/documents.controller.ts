@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, HttpCode, Post, Put, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Header, HttpCode, Post, Put, Query } from '@nestjs/common';
 import {
   documentInputSchema,
   documentQuerySchema,
@@ -9,15 +9,15 @@ import {
   type BillingDocument,
   type DocumentInput,
   type DocumentQuery,
-  type DocumentSummary,
   type DocumentUpdate,
-  type Page,
 } from '@saybill/shared';
 import {
   CurrentOwner,
   IdParam,
+  pageJson,
   Returns,
   revisionQuerySchema,
+  type JsonText,
   type Owner,
   type RevisionQuery,
 } from '../../common/index.ts';
@@ -33,11 +33,12 @@ export class DocumentsController {
 
   @Get()
   @Returns(pageSchema(documentSummarySchema))
-  list(
+  @Header('Content-Type', 'application/json')
+  async list(
     @CurrentOwner() owner: Owner,
     @Query({ schema: documentQuerySchema }) query: DocumentQuery,
-  ): Promise<Page<DocumentSummary>> {
-    return query.full ? this.documents.listWhole(owner, query) : this.documents.list(owner, query);
+  ): Promise<JsonText> {
+    return pageJson(await this.documents.list(owner, query));
   }
 
   @Post()

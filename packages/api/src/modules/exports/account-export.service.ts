@@ -9,7 +9,7 @@ import {
   type PageQuery,
 } from '@saybill/shared';
 import { DataSource } from 'typeorm';
-import { Clock, type Owner } from '../../common/index.ts';
+import { Clock, type JsonText, type Owner } from '../../common/index.ts';
 import { ClientsService } from '../clients/clients.service.ts';
 import { DocumentReader } from '../documents/document-reader.ts';
 import { LogoEntity } from '../profile/logo.entity.ts';
@@ -29,18 +29,21 @@ const PDF_NAMES = `
   SELECT id, number FROM documents
   WHERE owner_id = $1 AND number > $2 AND pdf_path IS NOT NULL ORDER BY number LIMIT ${BATCH_ROWS}`;
 
+function stringified(page: Page<object>): Page<JsonText> {
+  return { ...page, items: page.items.map((item) => JSON.stringify(item)) };
+}
+
 /** A JSON array of every page's records, one to a line. */
 async function* jsonList(
   limit: number,
-  read: (query: PageQuery) => Promise<Page<unknown>>,
+  read: (query: PageQuery) => Promise<Page<JsonText>>,
 ): AsyncGenerator<string> {
   let cursor: string | null | undefined;
   let separator = '\n';
   yield '[';
   while (cursor !== null) {
-    const page: Page<unknown> = await read({ cursor, limit });
-    if (page.items.length > 0)
-      yield separator + page.items.map((item) => JSON.stringify(item)).join(',\n');
+    const page: Page<JsonText> = await read({ cursor, limit });
+    if (page.items.length > 0) yield separator + page.items.join(',\n');
     separator = ',\n';
     cursor = page.next_cursor;
   }
@@ -83,9 +86,15 @@ export class AccountExportService {
       content: JSON.stringify(await this.profiles.get(owner), null, 2),
     };
     const lists = {
-      clients: jsonList(LIMITS.maxPageSize, (page) => this.clients.list(owner.id, page)),
-      services: jsonList(LIMITS.maxPageSize, (page) => this.services.list(owner.id, page)),
-      documents: jsonList(DOCUMENTS_PER_PAGE, (page) => this.documents.listWhole(owner, page)),
+      clients: jsonList(LIMITS.maxPageSize, (page) =>
+        this.clients.list(owner.id, page).then(stringified),
+      ),
+      services: jsonList(LIMITS.maxPageSize, (page) =>
+        this.services.list(owner.id, page).then(stringified),
+      ),
+      documents: jsonList(DOCUMENTS_PER_PAGE, (page) =>
+        this.documents.list(owner, { ...page, full: true }),
+      ),
     };
     for (const [name, content] of Object.entries(lists)) yield { path: `${name}.json`, content };
     for (const kind of EXPORT_KINDS) {
