@@ -7,6 +7,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { LIMITS } from '@saybill/shared';
 import compression from 'compression';
 import { AppModule } from './app.module.ts';
+import { HttpAdapter } from './common/http/http-adapter.ts';
 import { serveOpenApi } from './common/http/open-api.ts';
 import { logRequest } from './common/http/request-log.ts';
 import { forbidCaching, securityHeaders } from './common/http/security-headers.ts';
@@ -27,7 +28,8 @@ export async function createApp(
   settings: Settings,
   systems: OutsideSystems,
 ): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.using(settings, systems), {
+  const root = AppModule.using(settings, systems);
+  const app = await NestFactory.create<NestExpressApplication>(root, new HttpAdapter(), {
     // The caller words a failure to start.
     logger: false,
     abortOnError: false,

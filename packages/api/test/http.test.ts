@@ -1,10 +1,12 @@
+import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { apiErrorSchema, LIMITS } from '@saybill/shared';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { queryOnce } from '../../../dev/postgres.ts';
-import { useServer } from './support/index.ts';
+import { startServer, useServer } from './support/index.ts';
 
 const BUNDLE = `entry-${'0f'.repeat(16)}.js`;
 const webRoot = mkdtempSync(join(tmpdir(), 'saybill-web-'));
@@ -94,6 +96,23 @@ describe('any request', () => {
     expect([200, 503]).toContain((await ana.request('GET', '/profile')).status);
     expect((await ana.request('GET', '/profile')).status).toBe(200);
   });
+});
+
+test('stopping finishes a request that is under way, and then closes its connection', async () => {
+  const stopping = await startServer();
+  onTestFinished(() => stopping.close());
+  const listener = stopping.app.getHttpServer();
+  const headers = { 'Content-Type': 'application/json', Connection: 'keep-alive' };
+  const asking = request(`${stopping.apiUrl}/auth/code`, { method: 'POST', headers });
+  asking.flushHeaders();
+  await once(listener, 'request');
+
+  const stopped = stopping.app.close();
+  await expect.poll(() => listener.listening, { timeout: 20_000 }).toBe(false);
+  asking.end(JSON.stringify({ email: 'ana@atelier.example' }));
+  const [reply] = await once(asking, 'response');
+  expect([reply.statusCode, reply.headers.connection]).toEqual([204, 'close']);
+  await stopped;
 });
 
 describe('the rate limit', () => {
