@@ -16,7 +16,7 @@ import { LogoEntity } from '../profile/logo.entity.ts';
 import { ProfileService } from '../profile/profile.service.ts';
 import { ServicesService } from '../services/services.service.ts';
 import { CsvExportService } from './csv-export.service.ts';
-import { BATCH_ROWS, inBatches } from './in-batches.ts';
+import { numberedPdfs } from './numbered-pdfs.ts';
 import { zip, type ZipEntry } from './zip.ts';
 
 /** A document may have a hundred lines, so its pages are short. */
@@ -24,10 +24,6 @@ const DOCUMENTS_PER_PAGE = 25;
 /** Roughly what a document adds besides its PDF: ZIP headers, and its compressed JSON and CSV. */
 const BYTES_PER_DOCUMENT = 700;
 const BYTES_WHEN_EMPTY = 2000;
-
-const PDF_NAMES = `
-  SELECT id, number FROM documents
-  WHERE owner_id = $1 AND number > $2 AND pdf_path IS NOT NULL ORDER BY number LIMIT ${BATCH_ROWS}`;
 
 function stringified(page: Page<object>): Page<JsonText> {
   return { ...page, items: page.items.map((item) => JSON.stringify(item)) };
@@ -101,7 +97,9 @@ export class AccountExportService {
       yield { path: `${kind}.csv`, content: this.csv.write(owner, kind, query) };
     }
     yield* this.logos(owner.id);
-    yield* this.pdfs(owner.id);
+    for await (const { number, content } of numberedPdfs(this.database, owner.id)) {
+      yield { path: `pdfs/${number}.pdf`, content };
+    }
     // Had another device deleted the account meanwhile, the lists above would just have ended early.
     await this.profiles.load(owner.id);
   }
@@ -111,22 +109,6 @@ export class AccountExportService {
     for (const { id } of await logos.find({ where: { owner_id }, select: { id: true } })) {
       const { media_type, content } = await logos.findOneByOrFail({ owner_id, id });
       yield { path: `logos/${id}.${media_type.replace('image/', '')}`, content };
-    }
-  }
-
-  private async *pdfs(ownerId: string): AsyncGenerator<ZipEntry> {
-    const batches = inBatches<{ id: string; number: string }>((last) =>
-      this.database.query(PDF_NAMES, [ownerId, last?.number ?? '']),
-    );
-    for await (const batch of batches) {
-      for (const { id, number } of batch) {
-        const [pdf]: { content: Buffer }[] = await this.database.query(
-          'SELECT content FROM document_pdfs WHERE owner_id = $1 AND document_id = $2',
-          [ownerId, id],
-        );
-        // A number that went back a moment ago took its PDF along.
-        if (pdf) yield { path: `pdfs/${number}.pdf`, content: pdf.content };
-      }
     }
   }
 }
