@@ -62,7 +62,12 @@ export class Chromium {
   }
 
   private async openTab(): Promise<Page> {
-    const tab = await (await this.browser).newPage();
+    const browser = await this.browser;
+    const tab = await new Promise<Page>((resolve, reject) => {
+      // Puppeteer would wait half a minute for the tab of a Chromium that has ended meanwhile.
+      browser.once('disconnected', () => reject(new Error('Chromium has ended.')));
+      browser.newPage().then(resolve, reject);
+    });
     await tab.setJavaScriptEnabled(false);
     await tab.setOfflineMode(true);
     return tab;
