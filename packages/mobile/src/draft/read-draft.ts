@@ -7,6 +7,7 @@ import {
   fieldErrors,
   LIMITS,
   lineInputSchema,
+  lineTotalCents,
   parseAmount,
   parsePercent,
   parseQuantity,
@@ -29,13 +30,16 @@ import { chargesVat, flagsInUse, isBlank, type Draft, type DraftLine } from './d
 export type DraftLinks = Pick<BillingDocument, 'deductions' | 'pinned_vat'>;
 
 export interface LineReading {
+  line: DraftLine;
+  currency: string;
+  withVat: boolean;
   /** A figure that can't be read counts as 0 here, and has an error. */
   input: LineInput;
   errors: FieldErrors;
 }
 
 export interface DraftReading {
-  input: DocumentInput;
+  input: DocumentInput & { currency: string };
   totals: Totals;
   /** The document's own errors, by draft field. A line's are in its reading. */
   errors: FieldErrors;
@@ -81,23 +85,40 @@ function parseLine(line: DraftLine, currency: string, withVat: boolean): LineRea
     flags,
     source_text: line.source_text,
   };
-  return { input, errors };
+  return { line, currency, withVat, input, errors };
 }
 
 // Drafts are immutable, so a keystroke in a long one parses a single line, once.
-const lineReadings = new WeakMap<DraftLine, LineReading & { currency: string; withVat: boolean }>();
+const lineReadings = new WeakMap<DraftLine, LineReading>();
+const linesById = new WeakMap<DraftLine[], Map<string, DraftLine>>();
 const draftReadings = new WeakMap<Draft, DraftReading & { links?: DraftLinks }>();
 
 export function readLine(line: DraftLine, currency: string, withVat: boolean): LineReading {
   const known = lineReadings.get(line);
   if (known?.currency === currency && known.withVat === withVat) return known;
-  const reading = { ...parseLine(line, currency, withVat), currency, withVat };
+  const reading = parseLine(line, currency, withVat);
   lineReadings.set(line, reading);
   return reading;
 }
 
-export function hasReadableFigures({ errors }: LineReading): boolean {
+/** Every line on screen asks at every keystroke, so none searches the list. */
+export function readLineOf(draft: Draft, id: string): LineReading | undefined {
+  let byId = linesById.get(draft.lines);
+  if (!byId) {
+    byId = new Map(draft.lines.map((line) => [line.id, line]));
+    linesById.set(draft.lines, byId);
+  }
+  const line = byId.get(id);
+  return line && readLine(line, draft.currency, chargesVat(draft));
+}
+
+function hasReadableFigures({ errors }: LineReading): boolean {
   return !errors.quantity && !errors.unit_price && !errors.vat_rate;
+}
+
+/** In cents. Undefined while a figure can't be read. */
+export function totalOfLine(reading: LineReading): number | undefined {
+  return hasReadableFigures(reading) ? lineTotalCents(reading.input) : undefined;
 }
 
 export function isValidLine({ errors }: LineReading): boolean {

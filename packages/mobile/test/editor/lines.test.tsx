@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useLineView } from '@/components/editor/useLineView';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useLine } from '@/components/editor/useLine';
 import { i18n } from '@/i18n';
 import { choose } from '../support/fields';
 import { MemoryApi } from '../support/memory-api';
@@ -18,8 +18,9 @@ import {
   type,
 } from './editor-app';
 
-jest.mock('@/components/editor/useLineView', () => ({
-  useLineView: jest.fn(jest.requireActual('@/components/editor/useLineView').useLineView),
+jest.mock('@/components/editor/useLine', () => ({
+  ...jest.requireActual('@/components/editor/useLine'),
+  useLine: jest.fn(jest.requireActual('@/components/editor/useLine').useLine),
 }));
 
 const named = (...descriptions) =>
@@ -167,15 +168,18 @@ test('a line can have its own unit and VAT rate', async () => {
 });
 
 test('in a draft of 100 lines a keystroke renders only its own line', async () => {
-  await openDraft({ lines: Array(100).fill(SAMPLE_LINE) });
+  const { stored } = await openDraft({ lines: Array(100).fill(SAMPLE_LINE) });
   expect(button('Add line')).toBeDisabled();
   await press(/^Edit line 50:/, line(50));
 
-  useLineView.mockClear();
+  useLine.mockClear();
   type('Unit price', '260', line(50));
 
-  expect(useLineView).toHaveBeenCalledTimes(1);
+  const rendered = new Set(useLine.mock.calls.map(([id]) => id));
+  expect([...rendered]).toEqual([stored().lines[49].id]);
+  expect(line(50).getByText('€780.00')).toBeOnTheScreen();
   expectTotals('75,030.00', '15,006.00', '90,036.00');
+  await waitFor(() => expect(screen.getByTestId('total-ttc')).toHaveTextContent(/€90,036\.00$/));
 });
 
 describe('services', () => {

@@ -9,7 +9,7 @@ import { space } from '@/theme';
 import { Anchor } from './Anchor';
 import { LineFields } from './LineFields';
 import { LineSummary } from './LineSummary';
-import { useLineView } from './useLineView';
+import { selectTone, useLine, type LineTone } from './useLine';
 
 interface LineCardProps {
   id: string;
@@ -20,7 +20,7 @@ interface LineCardProps {
   onRemove: (id: string) => void;
 }
 
-const LineToolbar = memo(function LineToolbar({
+function LineToolbar({
   id,
   number,
   isLast,
@@ -74,32 +74,31 @@ const LineToolbar = memo(function LineToolbar({
       />
     </Row>
   );
-});
+}
 
 /** A lone, new, flagged or faulty line opens by itself. The others wait for a tap. */
-export const LineCard = memo(function LineCard(props: LineCardProps): ReactElement | null {
+export const LineCard = memo(function LineCard(props: LineCardProps): ReactElement {
   const { id, number, isLast, isNew } = props;
-  const view = useLineView(id);
+  const tone = useLine(id, selectTone);
   const isWanted = useDraft((state) => state.spotlight === id);
   const [isOpen, setOpen] = useState(isNew || (number === 1 && isLast));
-  const [seenTone, setSeenTone] = useState<string>();
+  const [seenTone, setSeenTone] = useState<LineTone>();
 
   if (isWanted && !isOpen) setOpen(true);
-  if (view?.tone !== seenTone) {
-    setSeenTone(view?.tone);
-    if (view?.tone) setOpen(true);
+  if (tone !== seenTone) {
+    setSeenTone(tone);
+    if (tone) setOpen(true);
   }
-  if (!view) return null;
 
   return (
     <Anchor name={id} testID="line" style={styles.line}>
       {isOpen ? (
         <Card>
           <LineToolbar {...props} setOpen={setOpen} />
-          <LineFields view={view} autoFocus={isNew && view.line.description === ''} />
+          <LineFields lineId={id} isNew={isNew} />
         </Card>
       ) : (
-        <LineSummary view={view} number={number} onOpen={() => setOpen(true)} />
+        <LineSummary lineId={id} tone={tone} number={number} onOpen={() => setOpen(true)} />
       )}
     </Anchor>
   );

@@ -1,109 +1,126 @@
-import type { Unit } from '@saybill/shared';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useUnitOptions } from '@/components/form/useOptions';
 import { Button, ChoiceField, Row, Text, type TextFieldProps } from '@/components/ui';
+import { chargesVat, isBlank } from '@/draft/draft';
 import { editLine } from '@/draft/edit-draft';
+import { totalOfLine } from '@/draft/read-draft';
 import { useDraft } from '@/hooks/useDraft';
 import { space } from '@/theme';
 import { DraftTextField } from './DraftTextField';
 import { FlagNotes } from './FlagNotes';
 import { SaveAsServiceButton } from './SaveAsServiceButton';
 import { SourceWords } from './SourceWords';
-import type { LineView } from './useLineView';
+import { useDraftMoney, type Money } from './useDraftMoney';
+import { useLine } from './useLine';
 
 type TypedField = 'description' | 'quantity' | 'unit_price' | 'vat_rate';
-type LineTextProps = TextFieldProps & { lineId: string; field: TypedField };
+
+interface OfLine {
+  lineId: string;
+}
 
 /** The figures share a row, until a narrow screen or large text makes it wrap. */
 function useFigureWidths(): Record<'quantity' | 'unit' | 'price', ViewStyle> {
   const { fontScale } = useWindowDimensions();
-  return useMemo(
-    () => ({
-      quantity: { flexGrow: 1, flexBasis: 68 * fontScale },
-      // Android's picker keeps a wide margin for its arrow.
-      unit: { flexGrow: 1, flexBasis: 104 * fontScale + (Platform.OS === 'android' ? 40 : 0) },
-      price: { flexGrow: 2, flexBasis: 104 * fontScale },
-    }),
-    [fontScale],
-  );
+  return {
+    quantity: { flexGrow: 1, flexBasis: 68 * fontScale },
+    // Android's picker keeps a wide margin for its arrow.
+    unit: { flexGrow: 1, flexBasis: 104 * fontScale + (Platform.OS === 'android' ? 40 : 0) },
+    price: { flexGrow: 2, flexBasis: 104 * fontScale },
+  };
 }
 
-const LineText = memo(function LineText({ lineId, field, ...props }: LineTextProps): ReactElement {
+function useWarning(lineId: string, field: TypedField | 'unit'): string | undefined {
+  const { t } = useTranslation('editor');
+  const isFlagged = useLine(lineId, ({ input }) =>
+    input.flags.some((flag) => flag.field === field),
+  );
+  return isFlagged ? t('flags.mark') : undefined;
+}
+
+function LineText({
+  lineId,
+  field,
+  ...props
+}: TextFieldProps & OfLine & { field: TypedField }): ReactElement {
   const edit = useDraft((state) => state.edit);
   return (
     <DraftTextField
       {...props}
+      value={useLine(lineId, ({ line }) => line[field])}
+      error={useLine(lineId, ({ line, errors }) => (isBlank(line) ? undefined : errors[field]))}
+      warning={useWarning(lineId, field)}
       onChangeText={(text) => edit((draft) => editLine(draft, lineId, { [field]: text }))}
     />
   );
-});
+}
 
-const LineUnit = memo(function LineUnit({
-  lineId,
-  ...props
-}: {
-  lineId: string;
-  value: Unit;
-  warning?: string;
-}): ReactElement {
+function LineUnit({ lineId, style }: OfLine & { style: ViewStyle }): ReactElement | null {
   const { t } = useTranslation('editor');
   const units = useUnitOptions();
   const edit = useDraft((state) => state.edit);
-  const widths = useFigureWidths();
+  const value = useLine(lineId, ({ line }) => line.unit);
+  const warning = useWarning(lineId, 'unit');
+  if (!value) return null;
   return (
     <ChoiceField
-      {...props}
       label={t('fields.unit')}
       options={units}
+      value={value}
+      warning={warning}
       onChange={(unit) => edit((draft) => editLine(draft, lineId, { unit }))}
-      style={widths.unit}
+      style={style}
     />
   );
-});
+}
 
-export function LineFields({
-  view,
-  autoFocus,
-}: {
-  view: LineView;
-  autoFocus: boolean;
-}): ReactElement {
+function LineTotal({ lineId, money }: OfLine & { money: Money }): ReactElement {
+  const cents = useLine(lineId, totalOfLine);
+  return (
+    <Text variant="heading" tabular>
+      {cents === undefined ? '—' : money(cents)}
+    </Text>
+  );
+}
+
+/** Each part follows its own value, so that a keystroke renders only the field and the total. */
+export function LineFields({ lineId, isNew }: OfLine & { isNew: boolean }): ReactElement {
   const { t } = useTranslation('editor');
+  const money = useDraftMoney();
   const widths = useFigureWidths();
-  const { line, input, errors, withVat, total } = view;
-  const warningOn = (field: string): string | undefined =>
-    input.flags.some((flag) => flag.field === field) ? t('flags.mark') : undefined;
+  const withVat = useDraft((state) => chargesVat(state.draft));
+  const sourceText = useLine(lineId, ({ line }) => line.source_text);
+  const flags = useLine(
+    lineId,
+    useShallow(({ input }) => input.flags),
+  );
+  const awaitsDescription = useLine(lineId, ({ line }) => isNew && line.description === '');
+  const hasOwnRate = useLine(lineId, ({ line }) => line.vat_rate !== '');
+  const rateWarning = useWarning(lineId, 'vat_rate');
 
   // Once shown, the field stays, or it would vanish while its text is being replaced.
   const [rateField, setRateField] = useState<'hidden' | 'shown' | 'asked'>('hidden');
-  if (rateField === 'hidden' && (line.vat_rate !== '' || warningOn('vat_rate')))
-    setRateField('shown');
+  if (rateField === 'hidden' && (hasOwnRate || rateWarning)) setRateField('shown');
 
-  function bind(field: TypedField): LineTextProps {
-    return {
-      lineId: line.id,
-      field,
-      label: t(`fields.${field}`),
-      value: line[field],
-      error: errors[field],
-      warning: warningOn(field),
-    };
+  function bind(field: TypedField): OfLine & { field: TypedField; label: string } {
+    return { lineId, field, label: t(`fields.${field}`) };
   }
 
   return (
     <>
-      {line.source_text !== null && <SourceWords words={line.source_text} />}
+      {sourceText ? <SourceWords words={sourceText} /> : null}
       <LineText
         {...bind('description')}
         multiline
-        autoFocus={autoFocus}
+        autoFocus={awaitsDescription}
         inputStyle={styles.description}
       />
       <Row gap="sm" align="flex-start" wrap>
         <LineText {...bind('quantity')} kind="decimal" style={widths.quantity} />
-        <LineUnit lineId={line.id} value={line.unit} warning={warningOn('unit')} />
+        <LineUnit lineId={lineId} style={widths.unit} />
         <LineText {...bind('unit_price')} kind="decimal" style={widths.price} />
       </Row>
       {withVat && rateField !== 'hidden' && (
@@ -116,17 +133,15 @@ export function LineFields({
           autoFocus={rateField === 'asked'}
         />
       )}
-      <FlagNotes flags={input.flags} lineId={line.id} />
+      <FlagNotes flags={flags ?? []} lineId={lineId} />
       <Row justify="space-between" wrap>
         <Text variant="caption" color="secondary">
           {t('lines.total')}
         </Text>
-        <Text variant="heading" tabular>
-          {total ?? '—'}
-        </Text>
+        <LineTotal lineId={lineId} money={money} />
       </Row>
       <Row gap="none" justify="space-between" wrap style={styles.extras}>
-        <SaveAsServiceButton view={view} />
+        <SaveAsServiceButton lineId={lineId} />
         {withVat && rateField === 'hidden' && (
           <Button
             variant="ghost"

@@ -1,21 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, Row, Text, WithAmount } from '@/components/ui';
+import { totalOfLine } from '@/draft/read-draft';
 import { useFormat } from '@/hooks/useFormat';
 import { SourceWords } from './SourceWords';
-import type { LineView } from './useLineView';
+import { useLine, type LineTone } from './useLine';
 
 interface LineSummaryProps {
-  view: LineView;
+  lineId: string;
+  tone: LineTone;
   number: number;
   onOpen: () => void;
 }
 
 /** A closed line, which reads as it will on the document. */
-export function LineSummary({ view, number, onOpen }: LineSummaryProps): ReactElement {
+export function LineSummary({
+  lineId,
+  tone,
+  number,
+  onOpen,
+}: LineSummaryProps): ReactElement | null {
   const { t } = useTranslation('editor');
   const format = useFormat();
-  const { input, currency, withVat, total, tone } = view;
+  const reading = useLine(lineId, (whole) => whole);
+  if (!reading) return null;
+
+  const { input, currency, withVat } = reading;
+  const cents = totalOfLine(reading);
+  const total = cents === undefined ? null : format.money(cents, currency);
   const title = input.description || t('lines.numbered', { number });
   const rate =
     withVat && input.vat_bp !== null

@@ -1,40 +1,46 @@
-import { searchKey } from '@saybill/shared';
+import { searchKey, type LineInput, type Service } from '@saybill/shared';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm, toast } from '@/components/ui';
 import { editLine } from '@/draft/edit-draft';
-import { isValidLine } from '@/draft/read-draft';
-import { useDraft } from '@/hooks/useDraft';
+import { isValidLine, readLineOf } from '@/draft/read-draft';
+import { useDraftStore } from '@/hooks/useDraft';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
 import { useAllServices, useSaveService } from '@/hooks/useServices';
-import type { LineView } from './useLineView';
+import { useLine } from './useLine';
 
 const OFFER_FIELDS = ['name', 'unit', 'unit_price_cents', 'vat_bp'] as const;
+type Offer = Pick<Service, (typeof OFFER_FIELDS)[number]>;
 
-export function SaveAsServiceButton({ view }: { view: LineView }): ReactElement {
+function offerOf({ description: name, unit, unit_price_cents, vat_bp }: LineInput): Offer {
+  return { name, unit, unit_price_cents, vat_bp };
+}
+
+export function SaveAsServiceButton({ lineId }: { lineId: string }): ReactElement {
   const { t } = useTranslation('editor');
   const format = useFormat();
   const errorText = useErrorText();
   const { currency } = useProfile();
   const services = useAllServices();
   const saveService = useSaveService();
-  const edit = useDraft((state) => state.edit);
+  const store = useDraftStore();
 
-  const { description: name, unit, unit_price_cents, vat_bp, service_id } = view.input;
-  const offer = { name, unit, unit_price_cents, vat_bp };
-  const source = useMemo(
-    () => services.find(({ id }) => id === service_id),
-    [services, service_id],
+  const sourceId = useLine(lineId, ({ line }) => line.service_id);
+  const source = useMemo(() => services.find(({ id }) => id === sourceId), [services, sourceId]);
+  const isSaved = useLine(lineId, ({ input }) =>
+    OFFER_FIELDS.every((field) => source?.[field] === offerOf(input)[field]),
   );
-  const isSaved = OFFER_FIELDS.every((field) => source?.[field] === offer[field]);
 
   async function save(): Promise<void> {
-    if (view.total === null || !isValidLine(view)) return toast.error(t('services.incomplete'));
-    if (view.currency !== currency) return toast.error(t('services.otherCurrency', { currency }));
+    const reading = readLineOf(store.getState().draft, lineId);
+    if (!reading || !isValidLine(reading)) return toast.error(t('services.incomplete'));
+    if (reading.currency !== currency)
+      return toast.error(t('services.otherCurrency', { currency }));
 
-    const namesake = services.find((service) => searchKey(service.name) === searchKey(name));
+    const offer = offerOf(reading.input);
+    const namesake = services.find((service) => searchKey(service.name) === searchKey(offer.name));
     const mayWrite =
       !namesake ||
       (await confirm({
@@ -53,7 +59,7 @@ export function SaveAsServiceButton({ view }: { view: LineView }): ReactElement 
         id: namesake?.id,
         revision: namesake?.revision,
       });
-      edit((draft) => editLine(draft, view.line.id, { service_id: id }));
+      store.getState().edit((draft) => editLine(draft, lineId, { service_id: id }));
       toast.success(t('services.added'));
     } catch (error) {
       toast.error(errorText(error));

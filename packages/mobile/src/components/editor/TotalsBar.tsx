@@ -1,64 +1,102 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text, Touchable } from '@/components/ui';
 import { chargesVat } from '@/draft/draft';
 import { useDraft } from '@/hooks/useDraft';
-import { useFormat } from '@/hooks/useFormat';
 import { selectReading } from '@/stores/draft.store';
 import { useIsCramped } from '@/stores/keyboard.store';
 import { space } from '@/theme';
+import { useDraftMoney, type Money } from './useDraftMoney';
+
+interface Part {
+  name: 'subtotal_cents' | 'vat_cents';
+  label: string;
+}
+
+/** All that the bar shows besides its figures, and that no keystroke changes. */
+interface Wording {
+  money: Money;
+  parts: Part[];
+  gross: string;
+  grossSoFar: string;
+}
+
+function PartAmount({ name, money }: { name: Part['name']; money: Money }): string {
+  return money(useDraft((state) => selectReading(state).totals[name]));
+}
+
+function Gross({ money, gross, grossSoFar }: Wording): ReactElement {
+  const cents = useDraft((state) => selectReading(state).totals.total_cents);
+  const isCounted = useDraft((state) => selectReading(state).isCounted);
+  return (
+    <>
+      <Text variant="tiny" color={isCounted ? 'secondary' : 'warning'}>
+        {isCounted ? gross : grossSoFar}
+      </Text>
+      <Text variant="section" color={isCounted ? 'text' : 'warning'} tabular>
+        {money(cents)}
+      </Text>
+    </>
+  );
+}
+
+function DetailLink({
+  money,
+  parts,
+  gross,
+  grossSoFar,
+  children,
+}: Wording & { children: ReactNode }): ReactElement {
+  const show = useDraft((state) => state.show);
+  const spoken = useDraft((state) => {
+    const { totals, isCounted } = selectReading(state);
+    return [
+      ...parts.map(({ name, label }) => `${label} ${money(totals[name])}`),
+      `${isCounted ? gross : grossSoFar} ${money(totals.total_cents)}`,
+    ].join(', ');
+  });
+  return (
+    <Touchable testID="totals-bar" label={spoken} onPress={() => show('totals')} style={styles.bar}>
+      {children}
+    </Touchable>
+  );
+}
 
 /** The totals, in sight unless typing needs the room. A tap leads to their detail. */
 export function TotalsBar(): ReactElement | null {
   const { t } = useTranslation(['editor', 'documents']);
-  const format = useFormat();
-  const { totals, isCounted } = useDraft(selectReading);
-  const currency = useDraft((state) => state.draft.currency);
-  const show = useDraft((state) => state.show);
+  const money = useDraftMoney();
   const withVat = useDraft((state) => chargesVat(state.draft));
   if (useIsCramped()) return null;
 
-  const parts = withVat
+  const parts: Part[] = withVat
     ? [
-        { label: t('totals.net'), amount: format.money(totals.subtotal_cents, currency) },
-        { label: t('totals.vat'), amount: format.money(totals.vat_cents, currency) },
+        { name: 'subtotal_cents', label: t('totals.net') },
+        { name: 'vat_cents', label: t('totals.vat') },
       ]
     : [];
-  const gross = format.money(totals.total_cents, currency);
-  const total = withVat ? 'totals.gross' : 'documents:totals.total';
-  const grossLabel = t(isCounted ? total : 'totals.grossSoFar');
+  const gross = t(withVat ? 'totals.gross' : 'documents:totals.total');
+  const wording: Wording = { money, parts, gross, grossSoFar: t('totals.grossSoFar') };
 
   return (
-    <Touchable
-      testID="totals-bar"
-      label={[...parts, { label: grossLabel, amount: gross }]
-        .map(({ label, amount }) => `${label} ${amount}`)
-        .join(', ')}
-      onPress={() => show('totals')}
-      style={styles.bar}
-    >
+    <DetailLink {...wording}>
       <Row gap="none" align="flex-end" wrap>
-        {parts.map(({ label, amount }) => (
-          <Column key={label} gap="none">
+        {parts.map(({ name, label }) => (
+          <Column key={name} gap="none">
             <Text variant="tiny" color="secondary">
               {label}
             </Text>
             <Text variant="label" tabular style={styles.part}>
-              {amount}
+              <PartAmount name={name} money={money} />
             </Text>
           </Column>
         ))}
         <Column gap="none" align="flex-end" style={styles.gross}>
-          <Text variant="tiny" color={isCounted ? 'secondary' : 'warning'}>
-            {grossLabel}
-          </Text>
-          <Text variant="section" color={isCounted ? 'text' : 'warning'} tabular>
-            {gross}
-          </Text>
+          <Gross {...wording} />
         </Column>
       </Row>
-    </Touchable>
+    </DetailLink>
   );
 }
 

@@ -3,20 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { TotalsPanel } from '@/components/documents/TotalsPanel';
 import { Card, Notice, Section } from '@/components/ui';
 import type { DraftReading } from '@/draft/read-draft';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useDraft } from '@/hooks/useDraft';
 import { selectReading } from '@/stores/draft.store';
 import { Anchor } from './Anchor';
 
+const TYPING_PAUSE_MS = 300;
+
 const Breakdown = memo(function Breakdown({ reading }: { reading: DraftReading }): ReactElement {
   const { t } = useTranslation('editor');
   const { totals, input, isCounted } = reading;
-  const currency = useDraft((state) => state.draft.currency);
   const deductions = useDraft((state) => state.stored?.deductions);
   return (
     <>
       <TotalsPanel
         totals={totals}
-        currency={currency}
+        currency={input.currency}
         discount={input.discount}
         deductions={deductions}
         vatRegime={input.vat_regime}
@@ -27,8 +29,9 @@ const Breakdown = memo(function Breakdown({ reading }: { reading: DraftReading }
 });
 
 function LiveTotals(): ReactElement {
-  // The totals bar answers a keystroke first; this follows when the screen has been drawn.
-  return <Breakdown reading={useDeferredValue(useDraft(selectReading))} />;
+  // The totals bar answers each keystroke. This is seldom in sight, so it waits for a pause.
+  const reading = useDebounced(useDraft(selectReading), TYPING_PAUSE_MS);
+  return <Breakdown reading={useDeferredValue(reading)} />;
 }
 
 export function TotalsSection(): ReactElement {

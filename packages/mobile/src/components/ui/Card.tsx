@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, shadow, space, useTheme, type Tone } from '@/theme';
 import { Touchable } from './Touchable';
+import { unlayered } from './unlayered';
 
 type CardProps = {
   children: ReactNode;
@@ -16,6 +17,7 @@ export function Card({ stripe, flush, style, onPress, label, ...props }: CardPro
   const styles = useStyles();
   const { colors } = useTheme();
   const look = [
+    unlayered,
     styles.card,
     !flush && styles.padded,
     stripe && { borderLeftWidth: space.xs, borderLeftColor: colors[stripe] },

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, useTheme, type ColorName, type Tone } from '@/theme';
+import { unlayered } from './unlayered';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,7 +14,8 @@ interface IconProps {
 
 /** Always decorative: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} style={unlayered} />;
 }
 
 interface IconDiscProps {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { space, useTheme } from '@/theme';
+import { unlayered } from './unlayered';
 
 interface FlowProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -27,7 +28,7 @@ export function Column({
     flexWrap: wrap ? 'wrap' : undefined,
     flex: fill ? 1 : undefined,
   };
-  return <View {...props} style={[flow, style]} />;
+  return <View {...props} style={[unlayered, flow, style]} />;
 }
 
 export function Row({ align = 'center', style, ...props }: FlowProps): ReactElement {

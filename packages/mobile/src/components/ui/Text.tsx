@@ -6,6 +6,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import { textStyles, useTheme, type ColorName, type TextVariant } from '@/theme';
+import { unlayered } from './unlayered';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,8 +30,9 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...props}
       style={[
+        unlayered,
         styles.text,
-        textStyles[variant],
+        styles[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
         style,
@@ -40,6 +42,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  ...textStyles,
   // A browser would otherwise widen a row to fit a long word, where a phone breaks it.
   text: Platform.OS === 'web' ? { minWidth: 0, maxWidth: '100%' } : {},
   tabular: { fontVariant: ['tabular-nums'] },

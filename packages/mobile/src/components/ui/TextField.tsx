@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { space, useTheme } from '@/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { SingleLineInput } from './SingleLineInput';
 import { Text } from './Text';
 
 const KEYBOARDS = {
@@ -50,13 +51,14 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  const Input = input.multiline ? TextInput : SingleLineInput;
 
   return (
     <FieldFrame
       {...{ label, hideLabel, optional, badge, hint, warning, error, disabled, style, focused }}
     >
       {leading}
-      <TextInput
+      <Input
         aria-label={input.accessibilityLabel ?? label}
         aria-invalid={Boolean(error)}
         readOnly={disabled}

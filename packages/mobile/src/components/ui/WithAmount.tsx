@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space, type TextVariant } from '@/theme';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 interface WithAmountProps {
@@ -18,7 +18,9 @@ export function WithAmount({
 }: WithAmountProps): ReactElement {
   return (
     <Row wrap gap="none" align="flex-start" justify="flex-end" style={styles.row}>
-      <View style={styles.words}>{children}</View>
+      <Column gap="none" style={styles.words}>
+        {children}
+      </Column>
       {amount ? (
         <Text variant={variant} tabular>
           {amount}

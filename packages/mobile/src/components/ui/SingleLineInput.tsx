@@ -1,0 +1,1 @@
+export { TextInput as SingleLineInput } from 'react-native';
