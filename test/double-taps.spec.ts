@@ -60,3 +60,27 @@ test('a double tap on Cancel doesn’t start a blank draft', async ({ page, acco
   await button(page, 'Start blank').click({ trial: true });
   await expect(page).toHaveURL('/documents/new');
 });
+
+test('a double tap on one question’s answer doesn’t answer the next', async ({
+  page,
+  account,
+  server,
+}) => {
+  const draft = await account.createDraft({
+    issue_date: '2026-02-20',
+    lines: [{}, { unit_price_cents: 0 }],
+  });
+  await page.goto(`/documents/send?id=${draft.id}`);
+  await tap(page, 'Send');
+  const keepDate = page.getByRole('button', { name: /^Keep / });
+  await doubleTap(page, button(page, 'Send anyway'), keepDate);
+
+  await keepDate.click({ trial: true });
+  expect(server.smtp.mailsTo('dupont@client.example')).toEqual([]);
+});
+
+test('a double tap that opens a sheet doesn’t close it again', async ({ page, account }) => {
+  await page.goto(`/documents/${(await account.createSent({ type: 'invoice' })).id}`);
+  await doubleTap(page, button(page, 'Record a payment'), button(page, 'Close'));
+  await expect(button(page, 'Close')).toBeVisible();
+});

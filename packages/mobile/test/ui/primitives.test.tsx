@@ -1,7 +1,9 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { DateField, DialogHost, Sheet } from '@/components/ui';
+import { confirm, DateField, DialogHost, ListRow, Sheet } from '@/components/ui';
+import { Overlay } from '@/components/ui/Overlay';
+import { TapShield } from '@/components/ui/TapShield';
 import { pickDate } from '../support/fields';
 import { press } from '../support/render';
 
@@ -56,4 +58,21 @@ test('a sheet with unsaved work asks before closing', async () => {
   await press('Close');
   await press('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog covers the spot of the tap that opened it, for a moment', () => {
+  render(
+    <>
+      <ListRow title="Delete" onPress={() => confirm({ title: 'Sure?', confirmLabel: 'Yes' })} />
+      <TapShield />
+      <DialogHost />
+    </>,
+  );
+  fireEvent.press(screen.getByLabelText('Delete'), { nativeEvent: { pageX: 200, pageY: 430 } });
+
+  const overlay = within(screen.UNSAFE_getByType(Overlay));
+  const shield = () => overlay.queryByTestId('tap-shield', { includeHiddenElements: true });
+  expect(shield()).toHaveStyle({ left: 200, top: 430 });
+  act(() => jest.advanceTimersByTime(500));
+  expect(shield()).toBeNull();
 });

@@ -2,6 +2,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import type { OverlayProps } from './Overlay';
+import { OverlayTapShield } from './TapShield';
 
 /**
  * Not a Modal: iOS shows no second one beside the first, and freezes when one replaces another or
@@ -15,6 +16,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
       <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
         {children}
+        <OverlayTapShield />
       </View>
     </FullWindowOverlay>
   );

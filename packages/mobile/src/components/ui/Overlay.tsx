@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { OverlayTapShield } from './TapShield';
 
 export interface OverlayProps {
   label: string;
@@ -18,6 +19,7 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
       onRequestClose={onDismiss}
     >
       {children}
+      <OverlayTapShield />
     </Modal>
   );
 }

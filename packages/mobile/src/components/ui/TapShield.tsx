@@ -1,31 +1,61 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 import { size } from '@/theme';
 
 const DOUBLE_TAP_MS = 500;
 
-const useLastTap = create<{ spot: { left: number; top: number } | null }>(() => ({ spot: null }));
+interface LastTap {
+  /** Null once a second tap would no longer make a double one. */
+  spot: { left: number; top: number } | null;
+  isShielded: boolean;
+}
+
+const useLastTap = create<LastTap>(() => ({ spot: null, isShielded: false }));
 
 /** A key press has no position, and needs no shield. */
-export function shieldTappedSpot(event: GestureResponderEvent | undefined): void {
+export function noteTap(event: GestureResponderEvent | undefined, isShielded: boolean): void {
   const { pageX, pageY } = event?.nativeEvent ?? {};
-  if (pageX && pageY) useLastTap.setState({ spot: { left: pageX, top: pageY } });
+  if (pageX && pageY) useLastTap.setState({ spot: { left: pageX, top: pageY }, isShielded });
+}
+
+function shieldLastTap(): void {
+  useLastTap.setState({ isShielded: true });
+}
+
+function Cover(): ReactElement | null {
+  const spot = useLastTap((tap) => (tap.isShielded ? tap.spot : null));
+  return (
+    spot && (
+      <View aria-hidden testID="tap-shield" collapsable={false} style={[styles.shield, spot]} />
+    )
+  );
 }
 
 /**
  * Covers the spot that was just tapped, for a moment. The next step's button often appears right
  * there, and the second half of a double tap would press it unread: Send, then Send for good.
  */
-export function TapShield(): ReactElement | null {
-  const spot = useLastTap((state) => state.spot);
+export function TapShield(): ReactElement {
+  const spot = useLastTap((tap) => tap.spot);
   useEffect(() => {
     if (!spot) return;
     const timer = setTimeout(() => useLastTap.setState({ spot: null }), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [spot]);
+  return <Cover />;
+}
 
-  return spot && <View aria-hidden collapsable={false} style={[styles.shield, spot]} />;
+/**
+ * A sheet or a dialog is drawn over the app's shield, so it has its own. Whatever tap opens or
+ * closes it changes what is under the finger.
+ */
+export function OverlayTapShield(): ReactElement {
+  useLayoutEffect(() => {
+    shieldLastTap();
+    return shieldLastTap;
+  }, []);
+  return <Cover />;
 }
 
 const styles = StyleSheet.create({

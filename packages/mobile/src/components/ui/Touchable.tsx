@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/theme';
-import { shieldTappedSpot } from './TapShield';
+import { noteTap } from './TapShield';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
@@ -30,7 +30,7 @@ const choiceKeys: object = Platform.OS === 'web' ? { onKeyDown: clickOnSpace } :
 /** The base of everything that can be tapped: named, thumb-sized, and dimmed while pressed. */
 export function Touchable({
   label,
-  singleTap,
+  singleTap = false,
   onPress,
   style,
   ...props
@@ -42,7 +42,7 @@ export function Touchable({
       {...('aria-checked' in props && choiceKeys)}
       {...props}
       onPress={(event) => {
-        if (singleTap) shieldTappedSpot(event);
+        noteTap(event, singleTap);
         onPress?.(event);
       }}
       style={({ pressed }) => [
