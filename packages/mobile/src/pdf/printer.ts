@@ -15,11 +15,24 @@ function printOptions(printable: Printable): FilePrintOptions {
     : { width, height, textZoom: 100, html: renderDocument(printable) };
 }
 
+/** iOS ignores the template's footer, and expo-print has no option for one. */
+async function withFooters(pdf: ArrayBuffer, printable: Printable): Promise<ArrayBuffer> {
+  try {
+    const { stampFooters } = await import('./stamp-footers');
+    return await stampFooters(pdf, printable);
+  } catch {
+    // Pages without their numbers serve better than a document that can't be sent.
+    return pdf;
+  }
+}
+
 async function toPdf(printable: Printable): Promise<ArrayBuffer> {
   try {
-    const file = new File((await printToFileAsync(printOptions(printable))).uri);
+    const { uri, numberOfPages } = await printToFileAsync(printOptions(printable));
+    const file = new File(uri);
     // It lands outside the account's folder, where signing out would not wipe it.
-    return await file.arrayBuffer().finally(() => file.delete());
+    const pdf = await file.arrayBuffer().finally(() => file.delete());
+    return Platform.OS === 'ios' && numberOfPages > 1 ? await withFooters(pdf, printable) : pdf;
   } catch (cause) {
     throw new ApiError('print_failed', { cause });
   }

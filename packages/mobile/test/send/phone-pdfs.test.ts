@@ -1,3 +1,4 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { Platform } from 'react-native';
 import { removeAccountFiles } from '@/lib/account-files';
 import { createShareSheet } from '@/lib/share-sheet';
@@ -37,6 +38,28 @@ describe('the phone’s printer', () => {
     const html = textOf(await printer.toPdf(printable({ seller: BANK, logo })));
     expect(html).toContain('<svg');
     expect(html.match(/(src|href)="[^"]*"|url\(|@font-face/g)).toEqual([`src="${logo}"`]);
+  });
+
+  function printsTwoPages(bytes: Uint8Array) {
+    const uri = 'file:///cache/Print/long.pdf';
+    phone.files.set(uri, bytes);
+    print.printToFileAsync.mockResolvedValueOnce({ uri, numberOfPages: 2 });
+  }
+
+  it('writes on each page of a long document on iOS, which prints no footer', async () => {
+    const blank = await PDFDocument.create();
+    blank.addPage();
+    blank.addPage();
+    printsTwoPages(await blank.save());
+
+    const printed = await PDFDocument.load(new Uint8Array(await printer.toPdf(printable())));
+    const written = printed.getPages().filter((page) => page.node.Contents());
+    expect(written).toHaveLength(Platform.select({ ios: 2, android: 0 }));
+  });
+
+  it('keeps a PDF that it cannot write on', async () => {
+    printsTwoPages(new Uint8Array(bytesOf('Unreadable')));
+    expect(textOf(await printer.toPdf(printable()))).toBe('Unreadable');
   });
 
   it('names its failure', async () => {

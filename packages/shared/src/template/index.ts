@@ -1,2 +1,2 @@
-export { renderDocument, type RenderOptions } from './render.ts';
+export { footerWords, renderDocument, type RenderOptions } from './render.ts';
 export { PAGE } from './styles.ts';

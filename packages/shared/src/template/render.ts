@@ -1,8 +1,10 @@
-import type { Printable } from '../schemas/printing.ts';
+import { printedTitle } from '../legal/titles.ts';
+import { documentLanguage, type Printable } from '../schemas/printing.ts';
 import { bankDetails, signatureBlock, smallPrint, totalsAndRemarks } from './closing.ts';
 import { references, summary } from './facts.ts';
 import { masthead, parties } from './heading.ts';
 import { html, Markup } from './html.ts';
+import { LABELS } from './labels.ts';
 import { lineTable } from './lines.ts';
 import { paletteFor } from './palette.ts';
 import { sheetOf } from './sheet.ts';
@@ -27,15 +29,24 @@ export interface RenderOptions {
   marginsFrom?: 'css' | 'printer';
 }
 
+/** What the foot of each page says: the document's name, and the word before n/N. */
+export function footerWords(printable: Printable): { name: string; pageLabel: string } {
+  const { document } = printable;
+  const language = documentLanguage(printable);
+  const { draft, page } = LABELS[language];
+  const name = `${printedTitle(document, language)} ${document.number ?? `(${draft})`}`;
+  return { name, pageLabel: page };
+}
+
 /** The one document template: a whole HTML page that needs no script, font or network. */
 export function renderDocument(
   printable: Printable,
   { marginsFrom = 'css' }: RenderOptions = {},
 ): string {
   const sheet = sheetOf(printable);
-  const { document, seller, labels, title, language } = sheet;
-  const name = `${title} ${document.number ?? `(${labels.draft})`}`;
-  const page = marginsFrom === 'css' ? pageRule(name, labels.page) : '';
+  const { seller, language } = sheet;
+  const { name, pageLabel } = footerWords(printable);
+  const page = marginsFrom === 'css' ? pageRule(name, pageLabel) : '';
   const styleElement = `<style>${page}${styles(paletteFor(seller.accent_color))}</style>`;
   return html`<!doctype html>
     <html lang="${language}">

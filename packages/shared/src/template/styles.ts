@@ -1,23 +1,24 @@
 import { cssString } from './html.ts';
 import type { Palette } from './palette.ts';
 
-/** A4 and its margins, in points. */
-export const PAGE = {
-  width: 595,
-  height: 842,
-  margins: { top: 45, right: 50, bottom: 54, left: 50 },
-} as const;
-
 // Phones print without waiting for a font to load, so only installed ones are named.
 const FONTS = `-apple-system, 'Helvetica Neue', Roboto, 'Noto Sans', 'Segoe UI', sans-serif`;
 const TEXT = '#16181d';
 const QUIET = '#5b616e';
 const RULE = '#dcdee3';
 
+/** A4, its margins and its footer's text, in points. */
+export const PAGE = {
+  width: 595,
+  height: 842,
+  margins: { top: 45, right: 50, bottom: 54, left: 50 },
+  footer: { size: 7.5, color: QUIET },
+} as const;
+
 /** Margins, and a footer with the document's name and n/N on every page. */
 export function pageRule(name: string, pageLabel: string): string {
   const { top, right, bottom, left } = PAGE.margins;
-  const footer = `font: 7.5pt ${FONTS}; color: ${QUIET};`;
+  const footer = `font: ${PAGE.footer.size}pt ${FONTS}; color: ${PAGE.footer.color};`;
   return `@page {
   size: A4;
   margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
