@@ -7,6 +7,10 @@ import { press, renderSignedIn, settle } from '../support/render';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useIsFocused: () => true }));
 
+// The list renders again a frame after its first rows, which on real timers can fall between steps.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function withDocuments() {
   const api = new MemoryApi();
   const client_id = api.addClient({ name: 'Hélène Roux' }).id;
