@@ -39,6 +39,32 @@ async function saveQuantityOffline(page: Page, quantity: string) {
   await expect(shown(page, 'Waiting to sync')).toBeVisible();
 }
 
+test('a toast leaves the offline strip, the status and the main button in sight', async ({
+  page,
+  account,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWithDraft(page, account);
+  await goOffline(page);
+  await typeQuantity(page, '4');
+  // The toast would leave by itself, so the page's clock only moves a frame at a time.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
+  await button(page, 'Save draft').click();
+
+  await expect(async () => {
+    await page.clock.runFor(16);
+    const fromTheTop = [
+      shown(page, 'Offline'),
+      page.getByTestId('summary').getByText('Draft'),
+      page.getByTestId('toast'),
+      button(page, 'Send'),
+    ];
+    const boxes = await Promise.all(fromTheTop.map((part) => part.boundingBox({ timeout: 200 })));
+    const edges = boxes.flatMap(({ y, height }) => [y, y + height]);
+    expect(edges).toEqual(edges.toSorted((a, b) => a - b));
+  }).toPass();
+});
+
 test('offline, the list shows, an edit saves, and it syncs on reconnecting', async ({
   page,
   context,

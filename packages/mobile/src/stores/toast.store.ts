@@ -7,7 +7,13 @@ interface Toast {
   message: string;
 }
 
-export const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }));
+interface ToastState {
+  shown: Toast | null;
+  /** How far down the window a toast may reach. Null until a screen has said. */
+  floor: number | null;
+}
+
+export const useToast = create<ToastState>(() => ({ shown: null, floor: null }));
 
 function show(shown: Toast): void {
   haptics[shown.kind]();

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AboveKeyboard, Column, FieldScroller, Notice, Text } from '@/components/ui';
+import { AboveKeyboard, Column, FieldScroller, FloatingLayer, Notice, Text } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { column, makeStyles, space } from '@/theme';
 import mark from '../../../assets/mark.png';
@@ -23,21 +23,24 @@ export function AuthFrame({ title, subtitle, branded, children }: AuthFrameProps
   return (
     <AboveKeyboard style={styles.page}>
       <SafeAreaView style={styles.page}>
-        <FieldScroller contentContainerStyle={styles.content}>
-          <Column gap="sm">
-            {branded && <Image aria-hidden source={mark} style={styles.mark} />}
-            <Text role="heading" variant={branded ? 'display' : 'title'} align="center">
-              {title}
-            </Text>
-            <Text color="secondary" align="center">
-              {subtitle}
-            </Text>
-          </Column>
-          <Column gap="lg">
-            {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t('offline')} />}
-            {children}
-          </Column>
-        </FieldScroller>
+        <View style={styles.page}>
+          <FieldScroller contentContainerStyle={styles.content}>
+            <Column gap="sm">
+              {branded && <Image aria-hidden source={mark} style={styles.mark} />}
+              <Text role="heading" variant={branded ? 'display' : 'title'} align="center">
+                {title}
+              </Text>
+              <Text color="secondary" align="center">
+                {subtitle}
+              </Text>
+            </Column>
+            <Column gap="lg">
+              {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t('offline')} />}
+              {children}
+            </Column>
+          </FieldScroller>
+          <FloatingLayer />
+        </View>
       </SafeAreaView>
     </AboveKeyboard>
   );

@@ -4,10 +4,14 @@ import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { ToastAreaContext } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import { useFollowLanguageChoice } from '@/i18n';
 import { usePreferences } from '@/stores/preferences.store';
 import { fontAssets } from '@/theme/fonts';
+import { ToastArea } from './ToastArea';
+
+const toastArea = <ToastArea />;
 
 function useIsLookLoaded(): boolean {
   const [hasFonts, fontError] = useFonts(fontAssets);
@@ -33,16 +37,18 @@ export function RootNavigator(): ReactElement | null {
   if (!isReady) return null;
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={status === 'signed_in'}>
-        <Stack.Screen name="(app)" />
-      </Stack.Protected>
-      <Stack.Protected guard={status === 'needs_setup'}>
-        <Stack.Screen name="setup" />
-      </Stack.Protected>
-      <Stack.Protected guard={status === 'signed_out'}>
-        <Stack.Screen name="(auth)" />
-      </Stack.Protected>
-    </Stack>
+    <ToastAreaContext value={toastArea}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={status === 'signed_in'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'needs_setup'}>
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'signed_out'}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </ToastAreaContext>
   );
 }

@@ -5,6 +5,7 @@ import { useIsCramped } from '@/stores/keyboard.store';
 import { column, makeStyles, size, space } from '@/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { FieldScroller } from './FieldScroller';
+import { FloatingLayer } from './FloatingLayer';
 import type { IconButtonProps } from './IconButton';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -68,11 +69,7 @@ export function Screen({
         ) : (
           <View style={styles.fixed}>{children}</View>
         )}
-        {fab ? (
-          <View style={styles.fabLayer}>
-            <View style={styles.fab}>{fab}</View>
-          </View>
-        ) : null}
+        <FloatingLayer fab={fab} />
       </View>
       <View style={[Boolean(footer) && styles.footerBar, { paddingBottom: homeBar }]}>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -88,8 +85,6 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { ...column, flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   clearOfFab: { paddingBottom: size.fabClearance },
   fixed: { ...column, flex: 1 },
-  fabLayer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  fab: { ...column, alignItems: 'flex-end', padding: space.lg, pointerEvents: 'box-none' },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, useToast } from '@/stores/toast.store';
 import { makeStyles, radius, shadow, size, space } from '@/theme';
 import { Icon } from './Icon';
@@ -11,10 +10,10 @@ const LOOKS = {
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6000 },
 } as const;
 
-/** Toasts sit under the header, clear of Back, the keyboard and main buttons, and let taps through. */
+/** Toasts sit just above a screen's buttons, tabs or keyboard, and let taps through. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const floor = useToast((state) => state.floor);
   const shown = useToast((state) => state.shown);
 
   useEffect(() => {
@@ -25,9 +24,9 @@ export function ToastHost(): ReactElement {
   useEffect(() => toast.dismiss, []);
 
   return (
-    <View role="status" style={[styles.layer, { top: top + size.header + space.xs }]}>
+    <View role="status" style={[styles.layer, { height: floor ?? '100%' }]}>
       {shown && (
-        <View style={[styles.toast, styles[shown.kind]]}>
+        <View testID="toast" style={[styles.toast, styles[shown.kind]]}>
           <Icon name={LOOKS[shown.kind].icon} color={LOOKS[shown.kind].color} />
           <Text variant="label" style={styles.message}>
             {shown.message}
@@ -41,8 +40,11 @@ export function ToastHost(): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   layer: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
+    top: 0,
+    left: 0,
+    right: 0,
+    padding: space.sm,
+    justifyContent: 'flex-end',
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -11,6 +11,7 @@ export * from './DialogHost';
 export * from './Disclosure';
 export * from './Fab';
 export { FieldScroller } from './FieldScroller';
+export * from './FloatingLayer';
 export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
