@@ -42,6 +42,21 @@ test('3 × 250.00 and 1 × 85.50 at 20 % come to 1,002.60', async ({ page, accou
   await expect(page.getByTestId('total-ttc')).toContainText('1,002.60');
 });
 
+test('a figure typed straight after Tab replaces the old one, and loses no digit', async ({
+  page,
+  account,
+}) => {
+  await page.goto(`/documents/edit?id=${(await account.createDraft()).id}`);
+  await textbox(page, 'Description').focus();
+  // A busy page takes keys before it runs its timers.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('1');
+  await page.clock.runFor(16);
+  await page.keyboard.press('2');
+  await expect(textbox(page, 'Quantity')).toHaveValue('12');
+});
+
 test('a draft is saved without what browsers withhold over plain HTTP', async ({
   page,
   account,
