@@ -4,8 +4,13 @@ import { PAINTING_JOB, textbox } from './support/editor.ts';
 import { expect, test } from './support/index.ts';
 
 /** Taps the same spot again once `next` has appeared, with the page's clock all but stopped. */
-async function doubleTap(page: Page, first: Locator, next: Locator) {
-  await first.hover();
+async function doubleTap(
+  page: Page,
+  first: Locator,
+  next: Locator,
+  position?: { x: number; y: number },
+) {
+  await first.hover({ position });
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
   await page.mouse.down();
   await page.mouse.up();
@@ -83,4 +88,14 @@ test('a double tap that opens a sheet doesn’t close it again', async ({ page, 
   await page.goto(`/documents/${(await account.createSent({ type: 'invoice' })).id}`);
   await doubleTap(page, button(page, 'Record a payment'), button(page, 'Close'));
   await expect(button(page, 'Close')).toBeVisible();
+});
+
+test('a double tap on a quote in the list doesn’t decline it', async ({ page, account }) => {
+  await account.createSent({ type: 'quote' });
+  await page.goto('/');
+  const decline = page.getByRole('button', { name: 'Mark declined', disabled: false });
+  await doubleTap(page, page.getByTestId('document-row'), decline, { x: 60, y: 85 });
+
+  await decline.click({ trial: true });
+  expect((await account.get('/documents')).items).toMatchObject([{ status: 'sent' }]);
 });

@@ -61,6 +61,7 @@ export function ListRow({
   return (
     <Touchable
       label={accessibilityLabel}
+      singleTap
       onPress={() => void onPress()}
       disabled={disabled}
       style={style}
