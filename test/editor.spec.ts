@@ -57,6 +57,16 @@ test('a figure typed straight after Tab replaces the old one, and loses no digit
   await expect(textbox(page, 'Quantity')).toHaveValue('12');
 });
 
+test('a line that is opened at the foot of the screen shows its fields', async ({
+  page,
+  account,
+}) => {
+  const { id } = await account.createDraft({ lines: Array(8).fill({}) });
+  await page.goto(`/documents/edit?id=${id}`);
+  await button(page, /^Edit line 4:/).click();
+  await expect(textbox(page, 'Unit price')).toBeInViewport({ ratio: 1 });
+});
+
 test('a draft is saved without what browsers withhold over plain HTTP', async ({
   page,
   account,

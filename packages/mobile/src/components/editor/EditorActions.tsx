@@ -67,7 +67,7 @@ export function EditorActions({ onSaved }: { onSaved: (id: string) => void }): R
         onPress={() => isFitTo('save') && router.navigate('/documents/preview')}
       />
       <Button
-        icon="send"
+        icon="paper-plane"
         label={t('actions.send')}
         disabled={!isOnline}
         onPress={send}

@@ -81,6 +81,7 @@ export const LineCard = memo(function LineCard(props: LineCardProps): ReactEleme
   const { id, number, isLast, isNew } = props;
   const tone = useLine(id, selectTone);
   const isWanted = useDraft((state) => state.spotlight === id);
+  const show = useDraft((state) => state.show);
   const [isOpen, setOpen] = useState(isNew || (number === 1 && isLast));
   const [seenTone, setSeenTone] = useState<LineTone>();
 
@@ -98,7 +99,7 @@ export const LineCard = memo(function LineCard(props: LineCardProps): ReactEleme
           <LineFields lineId={id} isNew={isNew} />
         </Card>
       ) : (
-        <LineSummary lineId={id} tone={tone} number={number} onOpen={() => setOpen(true)} />
+        <LineSummary lineId={id} tone={tone} number={number} onOpen={() => show(id)} />
       )}
     </Anchor>
   );
