@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { i18n } from '@/i18n';
 import { choose, pickDate } from '../support/fields';
 import { MemoryApi } from '../support/memory-api';
-import { press, settle } from '../support/render';
+import { press, settle, toggle } from '../support/render';
 import { SAMPLE_LINE } from '../support/samples';
 import {
   button,
@@ -39,12 +39,13 @@ describe('the client', () => {
     expect(api.clients.all()).toEqual([]);
 
     await press('Create from draft');
+    await toggle('radio', 'Business');
     await press('Save client');
     await screen.findByRole('button', { name: 'Dupont, change client' });
     await press('Send');
 
     const [client] = api.clients.all();
-    expect(client).toMatchObject({ name: 'Dupont', email: 'd@client.example' });
+    expect(client).toMatchObject({ kind: 'business', name: 'Dupont', email: 'd@client.example' });
     expect(api.documents.all()).toMatchObject([{ client_id: client.id }]);
   });
 

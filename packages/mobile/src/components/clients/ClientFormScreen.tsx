@@ -1,9 +1,10 @@
-import { CLIENT_KINDS, clientInputSchema, type Buyer, type Client } from '@saybill/shared';
+import { clientInputSchema, type Buyer, type Client } from '@saybill/shared';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSegments, FormText, useZodForm } from '@/components/form';
 import { FormScreen } from '@/components/form/FormScreen';
+import { useClientKindOptions } from '@/components/form/useOptions';
 import { MissingRecordScreen } from '@/components/records/MissingRecordScreen';
 import { useFirstLoaded } from '@/components/records/useFirstLoaded';
 import { SyncNotice } from '@/components/sync/SyncNotice';
@@ -32,6 +33,7 @@ function ClientForm({
   showsLegal?: boolean;
 }): ReactElement {
   const { t } = useTranslation('clients');
+  const kinds = useClientKindOptions();
   const saveClient = useSaveClient();
   const removal = useClientRemoval(client);
   const form = useZodForm(clientInputSchema, client ?? BLANK);
@@ -47,12 +49,7 @@ function ClientForm({
     >
       {client && <SyncNotice id={client.id} />}
       <Card>
-        <FormSegments
-          control={control}
-          name="kind"
-          label={t('fields.kind')}
-          options={CLIENT_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-        />
+        <FormSegments control={control} name="kind" label={t('fields.kind')} options={kinds} />
         <FormText
           control={control}
           name="name"

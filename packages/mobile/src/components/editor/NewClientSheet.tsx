@@ -2,12 +2,18 @@ import { clientInputSchema, type Client } from '@saybill/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { FormText, useSubmit, useZodForm } from '@/components/form';
+import { FormSegments, FormText, useSubmit, useZodForm } from '@/components/form';
+import { useClientKindOptions } from '@/components/form/useOptions';
 import { Button, Notice, Sheet } from '@/components/ui';
 import { useSaveClient } from '@/hooks/useClients';
 import { useDraft } from '@/hooks/useDraft';
 
-const contactSchema = clientInputSchema.pick({ name: true, email: true, address: true });
+const contactSchema = clientInputSchema.pick({
+  kind: true,
+  name: true,
+  email: true,
+  address: true,
+});
 export type TypedContact = z.input<typeof contactSchema>;
 
 interface NewClientSheetProps {
@@ -18,8 +24,9 @@ interface NewClientSheetProps {
 }
 
 export function NewClientSheet({ initial, onCreated, onClose }: NewClientSheetProps): ReactElement {
-  const { t } = useTranslation('editor');
-  const form = useZodForm(contactSchema, initial);
+  const { t } = useTranslation(['editor', 'clients']);
+  const kinds = useClientKindOptions();
+  const form = useZodForm(contactSchema, { kind: 'private', ...initial });
   const { control, getValues } = form;
   const { mutateAsync, isPending } = useSaveClient();
   const { submit, failure } = useSubmit(form, (contact) => mutateAsync(contact).then(onCreated));
@@ -34,6 +41,12 @@ export function NewClientSheet({ initial, onCreated, onClose }: NewClientSheetPr
       onClose={() => onClose(getValues())}
       footer={<Button label={t('client.save')} loading={isPending} onPress={submit} />}
     >
+      <FormSegments
+        control={control}
+        name="kind"
+        label={t('clients:fields.kind')}
+        options={kinds}
+      />
       <FormText
         control={control}
         name="name"

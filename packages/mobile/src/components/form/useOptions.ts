@@ -1,6 +1,18 @@
-import { LANGUAGES, UNITS, type Language, type Unit } from '@saybill/shared';
+import {
+  CLIENT_KINDS,
+  LANGUAGES,
+  UNITS,
+  type ClientKind,
+  type Language,
+  type Unit,
+} from '@saybill/shared';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '@/components/ui';
+
+export function useClientKindOptions(): Option<ClientKind>[] {
+  const { t } = useTranslation('clients');
+  return CLIENT_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }));
+}
 
 export function useLanguageOptions(): Option<Language>[] {
   const { t } = useTranslation();
