@@ -154,8 +154,8 @@ describe('the draft points out', () => {
   it.each([
     ['Tap 85\ntravel 30 €', { field: 'lines', reason: 'unused_price', words: '30 €' }],
     ['Tap 85\ntwo hours of labour', { field: 'lines', reason: 'unclear', words: 'two hours' }],
-    ['Tap 85, with 10% off', { field: 'lines', reason: 'unclear', words: '10%' }],
-    ['Tap 85 and the tiling', { field: 'lines', reason: 'unclear', words: 'Tiling' }],
+    ['Tap 85, with 10% off', { field: 'lines', reason: 'unclear', words: 'with 10% off' }],
+    ['Tap 85, tiling', { field: 'lines', reason: 'unclear', words: 'Tiling' }],
     [
       'Tap 85 and replace the hose',
       { field: 'lines', reason: 'unclear', words: 'replace the hose' },
@@ -199,6 +199,7 @@ describe('saved services', () => {
   it.each([
     ['another unit', 'tiling 2 days', ['Tiling', 2, 0], 'unit_price: no_price'],
     ['no quantity', 'do the tiling', ['Tiling', 1, 0], 'quantity: not_said'],
+    ['work in another price', 'boiler included', ['Boiler', 1, 0], 'unit_price: unclear'],
     ['other work', 'boiler flue repair', ['Boiler flue repair', 1, 0], 'unit_price: unclear'],
   ])('are not trusted for %s', async (_, text, line, reason) => {
     expect(reasons(await lineOf(text, line))).toEqual([reason]);
@@ -215,7 +216,8 @@ describe("the client's name", () => {
     ['Tap 85 for the client', 'the client', null, []],
     ['Tap 85 for Smith', 'John Smith', 'John Smith', ['client_name: not_said']],
     ['Tap 85 in the kitchen', 'Kitchen', 'Kitchen', ['client_name: unclear']],
-    ['uh Foxley Lettings tap 85', null, 'Foxley Lettings', []],
+    ['uh Foxley Lettings tap 85', null, 'Foxley Lettings', ['client_name: unclear']],
+    ['Tap 85, Mrs Hale', null, 'Mrs Hale', []],
     ['Tap 85, at Hollin Park', null, null, []],
   ])('in %j, answered as %j', async (text, client, name, flags) => {
     const draft = await drafted(text, [['Tap', 1, 85]], {
@@ -301,8 +303,11 @@ describe('a rate on two lines', () => {
     expect((await drafted(text, answer)).uncertain).toEqual([]);
   });
 
-  it('is flagged when it was said of one', async () => {
-    const { lines } = await drafted('Filming 3 h at 65/h, editing 7 h', answer);
+  it.each([
+    'Filming 3 h at 65/h, editing 7 h',
+    'Filming 3 hours, 65 an hour, and 7 hours editing at my usual rate',
+  ])('is flagged when it was said of one: %s', async (text) => {
+    const { lines } = await drafted(text, answer);
     expect(reasons(lines[1])).toContain('unit_price: unclear');
   });
 });

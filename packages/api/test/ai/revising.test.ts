@@ -30,6 +30,8 @@ it('changes what was asked and nothing else', async () => {
 it.each([
   ['just one day of painting', edit('set', 'Painting', 1), 0, [1, 'day', 250]],
   ['add half a day', edit('more', 'Painting', 0.5), 0, [3.5, 'day', 250]],
+  ['add another half day of painting', edit('add', 'Painting', 0.5), 0, [3.5, 'day', 250]],
+  ['put six brushes', edit('add', 'Brush', 6), 1, [6, 'unit', 6]],
   ['painting is 360 a day including VAT', edit('set', 'Painting', 0, 360), 0, [3, 'day', 300]],
   ['do the painting for 700 all in', edit('set', 'Painting', 0, 700), 0, [1, 'flat', 700]],
   ['make it 4 days instead of 3', edit('set', 'Painting', 4), 0, [4, 'day', 250]],
@@ -155,4 +157,34 @@ it('leaves alone the lines that a model spreads a new price to', async () => {
   const edits = ['Painting', 'Brushes', 'Fix the gate'].map((work) => edit('set', work, 0, 260));
   const { lines } = await revised(draft, 'the painting is 260 a day', edits);
   expect(lines).toEqual([expect.objectContaining({ unit_price: 260, flags: [] }), brushes, gate]);
+});
+
+it.each([
+  ['take one of the brushes off', edit('remove', 'Brushes'), 'quantity: unclear'],
+  ['remove 2 brushes', edit('remove', 'Brushes'), 'quantity: unclear'],
+  [
+    'the brushes are free',
+    { action: 'rename', work: 'Brushes', name: 'Free' },
+    'unit_price: unclear',
+  ],
+])('keeps and flags the line when the model overdoes %j', async (text, change, reason) => {
+  const line = (await revised(draft, text, [change])).lines[1];
+  expect([line.description, amounts(line), reasons(line)]).toEqual([
+    'Brushes',
+    [4, 'unit', 6],
+    [reason],
+  ]);
+});
+
+it('keeps a line that the request says to leave', async () => {
+  const edits = [edit('remove', 'Brushes'), edit('remove', 'Fix the gate')];
+  const { lines } = await revised(draft, 'leave the brushes and take the gate off', edits);
+  expect(lines).toEqual([painting, brushes]);
+});
+
+it('points a discount out, and does not take it for a client', async () => {
+  const revision = await revised(draft, 'give her 10% off', [
+    { action: 'client', name: '10% off' },
+  ]);
+  expect([revision.client, reasons(revision)]).toEqual([draft.client, ['lines: unclear']]);
 });

@@ -42,6 +42,21 @@ it('names skipped work that has no price, after all that the server has cached',
   expect([draft.lines.map(reasons), draft.flags]).toEqual([[[], ['unit_price: no_price']], []]);
 });
 
+it('does not settle a doubt by losing the doubtful line', async () => {
+  const { draft } = await asked('Tap 85, cleared the drain', [TAP, ['Drain', 1, 85]], [TAP]);
+  expect(reasons(draft.lines[1])).toEqual(['unit_price: unclear']);
+});
+
+it('does not talk the model into billing a saved service that was only mentioned', async () => {
+  const model = answering(anAnswer([TAP]));
+  const account = anAccount({
+    services: [{ name: 'Travel', unit: 'flat', unit_price_cents: 3500 }],
+  });
+  const request = { text: 'Tap 85 including travel', type: 'quote' };
+  const draft = await draftDocument(request, account, model, neverAborted);
+  expect([model.questions.length, reasons(draft)]).toEqual([1, ['lines: unclear']]);
+});
+
 it.each([
   ['is worse', [['Tap', 1, 99]]],
   ['has no line', []],

@@ -7,6 +7,8 @@ describe('a rightly copied figure stays right', () => {
     ['Repair 120, VAT not included', 1, 120, 120],
     ["Repair 120, that doesn't include VAT", 1, 120, 120],
     ['Réparation 120 euros TVA non comprise', 1, 120, 120],
+    ["Repair 120, VAT's not in that", 1, 120, 120],
+    ["Ramonage 120 €, la TVA n'est pas dedans", 1, 120, 120],
     ['Repair 120 including parts but not VAT', 1, 120, 120],
     ['Réparation 120 euros T.T.C.', 1, 120, 100],
     ['Réparation 120 euros taxes comprises', 1, 120, 100],
@@ -26,6 +28,34 @@ describe('a rightly copied figure stays right', () => {
       lines: [{ quantity, unit_price }],
       uncertain: [],
     });
+  });
+});
+
+describe('a rightly listed line is not mistaken for a total or a correction', () => {
+  it.each([
+    ['Fence 2 days at 200, materials 400 all in', ['Fence', 2, 200], ['Materials', 1, 400]],
+    ['Labour 2 hours at 45, the paint comes to 90', ['Labour', 2, 45], ['Paint', 1, 90]],
+    ['Pose lavabo 150 €\nPose WC (non fourni) 180 €', ['Pose lavabo', 1, 150], ['Pose WC', 1, 180]],
+    [
+      'Weeding 3 hours at 30. Actually I did 2 more hours weeding on Friday',
+      ['Weeding', 3, 30],
+      ['Weeding', 2, 30],
+    ],
+    ['Parking 8, no receipt, 6 hinges at 4 each', ['Parking', 1, 8], ['Hinges', 6, 4]],
+    [
+      'Dépose 100 €, douche 120 cm à la place de la baignoire 900 €',
+      ['Dépose', 1, 100],
+      ['Douche', 1, 900],
+    ],
+    [
+      'Carpet 300, underlay 80, oh take the carpet offcuts out to the skip',
+      ['Carpet', 1, 300],
+      ['Underlay', 1, 80],
+    ],
+  ])('%j', async (text, ...answer) => {
+    const { lines } = await drafted(text, answer);
+    expect(lines.map((line) => [line.description, line.quantity, line.unit_price])).toEqual(answer);
+    expect(lines.flatMap(reasons)).not.toContain('unit_price: not_said');
   });
 });
 

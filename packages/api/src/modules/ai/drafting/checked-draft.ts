@@ -1,14 +1,15 @@
 import { LIMITS, type AiDraft, type DraftRequest } from '@saybill/shared';
 import type { Reading } from '../reading/reading.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
 import type { Account } from './account.ts';
 import { withoutWithdrawn } from './afterthoughts.ts';
 import { checkClientEmail, checkClientName, overlookedName } from './client.ts';
 import { signsOfMisreading } from './doubts.ts';
 import type { DraftAnswer } from './draft-question.ts';
-import { flaggedFields, withoutRepeats } from './flags.ts';
+import { flag, flaggedFields, withoutRepeats } from './flags.ts';
 import { countSkippedPrices, flagLeftovers } from './leftovers.ts';
 import { buildLine } from './lines.ts';
-import { flagOmissions } from './omissions.ts';
+import { omittedItems, omittedServices } from './omissions.ts';
 import type { MentionedService } from './saved-services.ts';
 import { withoutSlips } from './slips.ts';
 import { checkCurrency, checkPeriod } from './terms.ts';
@@ -34,10 +35,18 @@ interface CheckedDraft {
   misreadings: number;
 }
 
+/** Dropping a doubtful line would lower the counts too, so the other's work must all be kept. */
 export function isSounder(one: CheckedDraft, other: CheckedDraft): boolean {
+  const kept = one.draft.lines.flatMap(({ description }) => keysOf(description));
+  const keepsWork = other.draft.lines.every(
+    ({ description, uncertain }) =>
+      uncertain.includes('description') || keysOf(description).some((key) => hasKin(key, kept)),
+  );
   const flagCount = ({ draft }: CheckedDraft): number =>
     draft.lines.flatMap(({ flags }) => flags).length;
-  return (one.misreadings - other.misreadings || flagCount(one) - flagCount(other)) < 0;
+  return (
+    keepsWork && (one.misreadings - other.misreadings || flagCount(one) - flagCount(other)) < 0
+  );
 }
 
 /** Holds a model's answer to the user's words, calculates, and flags what remains in doubt. */
@@ -46,7 +55,10 @@ export function checkedDraft(
   { request, reading, account, services }: Sources,
 ): CheckedDraft {
   const { profile } = account;
-  const client = answer.client ?? overlookedName(reading, answer.lines);
+  const name = answer.client
+    ? checkClientName(answer.client, reading, account.clients)
+    : overlookedName(reading, answer.lines);
+  const client = answer.client ?? name.value;
   const answered = withoutSlips(answer.lines.slice(0, LIMITS.maxLines), client, reading);
   const traces = traceLines(reading, withoutWithdrawn(answered, reading));
   if (!traces.some((trace) => trace.core)) throw new UnusableAnswer('No line is in the text');
@@ -57,15 +69,18 @@ export function checkedDraft(
   const context = { reading, traces, services, currency, documentVatBp: rate.bp, chargesVat };
   const lines = traces.map((trace) => buildLine(trace, context));
 
-  const name = checkClientName(client, reading, account.clients);
   const email = checkClientEmail(reading);
   const period = checkPeriod(reading, request.type);
-  const omissions = flagOmissions(reading, { ...answer, client }, services);
+  const omissions = omittedItems(reading, { ...answer, client });
+  const unbilled = omittedServices(services, [
+    ...answer.lines.map(({ work }) => work),
+    ...omissions,
+  ]);
   const flags = withoutRepeats([
     ...[name, email, rate, period].flatMap((checked) => checked.flags),
     ...checkCurrency(reading, currency),
     ...flagLeftovers(reading, traces),
-    ...omissions,
+    ...[...omissions, ...unbilled].map((work) => flag('lines', 'unclear', work)),
   ]);
 
   return {

@@ -25,18 +25,18 @@ const PLAIN_NAME = new RegExp(
  * For when the model found no client: the text's one name that has a title, follows "for" or opens
  * the text without describing work.
  */
-export function overlookedName(
-  { simplified }: Reading,
-  lines: readonly AnsweredLine[],
-): string | null {
+export function overlookedName({ simplified }: Reading, lines: readonly AnsweredLine[]): Checked {
+  const isTitled = (name: string): boolean => new RegExp(`^${TITLE} `).test(name);
   const described = lines.flatMap(({ work }) => keysOf(work));
-  const [name = null, another] = (simplified.match(PLAIN_NAME) ?? []).filter(
+  const [name, another] = (simplified.match(PLAIN_NAME) ?? []).filter(
     (found) =>
-      new RegExp(`^${TITLE} `).test(found) ||
+      isTitled(found) ||
       /\b(?:for|pour|chez) $/.test(simplified.slice(0, simplified.indexOf(found))) ||
       !keysOf(found).some((key) => hasKin(key, described)),
   );
-  return another ? null : name;
+  if (!name || another) return { value: null, flags: [] };
+  const value = clip(name, LIMITS.maxNameChars);
+  return { value, flags: isTitled(name) ? [] : [flag('client_name', 'unclear', value)] };
 }
 
 /** The client's name, if it is in the user's words and reads like a name there. */

@@ -4,7 +4,7 @@ import { readText } from '../reading/reading.ts';
 import type { Account } from './account.ts';
 import { checkedDraft, isSounder } from './checked-draft.ts';
 import { draftQuestion, secondQuestion } from './draft-question.ts';
-import { skippedWork } from './omissions.ts';
+import { skippedUnpriced } from './omissions.ts';
 import { mentionedServices } from './saved-services.ts';
 
 /** Turns a description into a draft. The model says what each figure is for; code does the rest. */
@@ -24,7 +24,7 @@ export async function draftDocument(
   if (first.misreadings === 0) return first.draft;
 
   const second = await model
-    .answer(secondQuestion(reading, serviceNames, skippedWork(reading, answer, services)), signal)
+    .answer(secondQuestion(reading, serviceNames, skippedUnpriced(reading, answer)), signal)
     .then((again) => checkedDraft(again, sources))
     // A flagged draft is better than none, so it stands if the model fails or time runs out now.
     .catch(() => first);

@@ -1,9 +1,9 @@
 import { sum, type Flag } from '@saybill/shared';
-import { CORRECTION, TOTAL_AFTER, TOTAL_BEFORE, WITHDRAWAL } from '../reading/cues.ts';
+import { CORRECTION, ENDS_AN_ITEM, TOTAL, WITHDRAWAL } from '../reading/cues.ts';
 import { canBePrice, canBeQuantity, isLikelyPrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { blankOut, overlap, pattern } from '../reading/spans.ts';
-import { nextTellingWord, startsWithPlural, tellingWords } from '../reading/words.ts';
+import { blankOut, overlap, pattern, spansOf, splitAt } from '../reading/spans.ts';
+import { keysOf, nextTellingWord, startsWithPlural, tellingWords } from '../reading/words.ts';
 import { flag } from './flags.ts';
 import { joinsTwoItems, usedFigures, type Trace } from './traces.ts';
 
@@ -56,12 +56,13 @@ export function statesTotal(
   traces: readonly Trace[],
   { folded }: Reading,
 ): boolean {
-  return (
-    (TOTAL_BEFORE.test(folded.slice(0, figure.start)) ||
-      TOTAL_AFTER.test(folded.slice(figure.end))) &&
-    !/^ (?:for|pour|de) (?:the |l[ea] )/.test(folded.slice(figure.end)) &&
-    isTotalOf(figure, traces)
-  );
+  if (!isTotalOf(figure, traces)) return false;
+  const previous = usedFigures(traces).filter(({ end }) => end <= figure.start);
+  const since = folded.slice(Math.max(0, ...previous.map(({ reach }) => reach)), figure.start);
+  const [after] = folded.slice(figure.end).split(ENDS_AN_ITEM);
+  const words = `${since.split(ENDS_AN_ITEM).at(-1)} ${after}`;
+  // With a word of its own, as in "materials 400 all in", it is work that happens to cost as much.
+  return TOTAL.test(words) && keysOf(blankOut(words, spansOf(words, TOTAL))).length === 0;
 }
 
 function findUnused(reading: Reading, traces: readonly Trace[]): Figure[] {
@@ -110,8 +111,11 @@ export function flagLeftovers(reading: Reading, traces: readonly Trace[]): Flag[
       quote(reading, figure),
     ),
   );
+  const adjustments = figures.filter((figure) => figure.kind === 'adjustment');
   const notApplied = [
-    ...figures.filter((figure) => figure.kind === 'adjustment'),
+    ...splitAt(folded, ENDS_AN_ITEM).filter((item) =>
+      adjustments.some((one) => overlap(one, item)),
+    ),
     ...commands.filter((command) => !command.isQuoted),
     ...traces.filter((trace) => joinsTwoItems(trace, reading)).flatMap(({ core }) => core ?? []),
   ];

@@ -1,10 +1,8 @@
-import type { Flag } from '@saybill/shared';
 import { CORRECTION, ENDS_AN_ITEM, GOES_ON, WITHDRAWAL } from '../reading/cues.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { overlap, pattern, splitAt, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { DraftAnswer } from './draft-question.ts';
-import { flag } from './flags.ts';
 import type { MentionedService } from './saved-services.ts';
 
 // Work with no price leaves no unused figure behind to show that the model skipped it.
@@ -14,28 +12,14 @@ const PRICE_TO_COME = pattern`\b(?:tb[acd]|to be (?:confirmed|agreed|priced)|no 
 const OPENS_AN_ITEM = pattern`(?:${GOES_ON}|\n)$`;
 /** "And she pays cash" and "et tu lui envoies" are remarks, not items. */
 const REMARK = pattern`^ ?(?:he|she|they|it|that|his|her|their|you|ils?|elles?|tu|c|ca|son|sa)\b
-  |\b(?:send|e?-?mail|name|is|are|envoie|est)\b|${CORRECTION}|${WITHDRAWAL}`;
+  |\b(?:send|e?-?mail|name|is|are|thanks?|envoie|est|merci)\b|${CORRECTION}|${WITHDRAWAL}`;
 
-/** What surely wants a line and has none: a saved service named in full, or an item to be priced. */
-export function skippedWork(
-  reading: Reading,
-  { lines }: DraftAnswer,
-  services: readonly MentionedService[],
-): string[] {
-  const { folded } = reading;
-  const described = lines.flatMap((line) => keysOf(line.work));
-  const saved = services.filter(
-    ({ share, keys }) => share === 1 && !keys.every((key) => hasKin(key, described)),
-  );
-  const toBePriced = lines.some(({ price }) => price === 0)
-    ? []
-    : splitAt(folded, ENDS_AN_ITEM).filter(({ start, end }) =>
-        PRICE_TO_COME.test(folded.slice(start, end)),
-      );
-  return [
-    ...saved.map(({ service }) => service.name),
-    ...toBePriced.map((item) => quote(reading, item)),
-  ];
+/** The items that the text leaves to be priced, if the answer has no line for them. */
+export function skippedUnpriced(reading: Reading, { lines }: DraftAnswer): string[] {
+  if (lines.some(({ price }) => price === 0)) return [];
+  return splitAt(reading.folded, ENDS_AN_ITEM)
+    .filter(({ start, end }) => PRICE_TO_COME.test(reading.folded.slice(start, end)))
+    .map((item) => quote(reading, item));
 }
 
 /** The items of the text's list that have no figure, and of which the answer has no word. */
@@ -57,15 +41,21 @@ function unreadItems({ folded, words, figures, emails }: Reading, read: readonly
   });
 }
 
-export function flagOmissions(
-  reading: Reading,
-  answer: DraftAnswer,
-  services: readonly MentionedService[],
-): Flag[] {
-  const skipped = skippedWork(reading, answer, services);
-  const accountedFor = [answer.client ?? '', ...answer.lines.map(({ work }) => work), ...skipped];
+/** The user's words for each item that seems to want a line, and has none. */
+export function omittedItems(reading: Reading, answer: DraftAnswer): string[] {
+  const unpriced = skippedUnpriced(reading, answer);
+  const accountedFor = [answer.client ?? '', ...answer.lines.map(({ work }) => work), ...unpriced];
   const unread = unreadItems(reading, accountedFor.flatMap(keysOf));
-  return [...skipped, ...unread.map((item) => quote(reading, item))].map((work) =>
-    flag('lines', 'unclear', work),
-  );
+  return [...unpriced, ...unread.map((item) => quote(reading, item))];
+}
+
+/** Saved services that the text names in full. It may not mean to bill them: "including travel". */
+export function omittedServices(
+  services: readonly MentionedService[],
+  accountedFor: readonly string[],
+): string[] {
+  const known = accountedFor.flatMap(keysOf);
+  return services
+    .filter(({ share, keys }) => share === 1 && !keys.every((key) => hasKin(key, known)))
+    .map(({ service }) => service.name);
 }

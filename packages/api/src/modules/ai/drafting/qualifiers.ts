@@ -6,9 +6,10 @@ import type { Trace } from './traces.ts';
 
 // Words that change what a line comes to without being a figure. They are flagged, never computed.
 
-const OTHER_PRICE = pattern`\b(?:free(?= ?(?:$|[,.;)\n]|of charge|and\b))|waived|no charge|on the house
+export const OTHER_PRICE = pattern`\b(?:free(?= ?(?:$|[,.;)\n]|of charge|and\b))|waived|no charge|on the house
   |offerte?s?|gratuite?s?|half price|moitie prix|double time|time and a half|each way
   |same (?:again|for)|pareil|idem|moins le quart)\b`;
+const IN_ANOTHER_PRICE = /\b(?:inc|incl|includ(?:ing|e[ds])|(?:compris|inclus)e?s?)\b/;
 const VAGUE_COUNT = pattern`\b(?:a pair of|une paire de|a few|a couple|quelques
   |(?:diz|quinz|vingt|trent|cent)aine)\b`;
 /** What comes before the price in "9am to 5pm at 30" and "day and a half at 200". */
@@ -39,7 +40,9 @@ export function qualified(trace: Trace, reading: Reading): Flag[] {
   const has = (cue: RegExp): boolean => spansOf(folded, cue).some((span) => overlap(span, passage));
 
   const isDenied =
-    !price && !!anchor && /\b(?:no|sans|pas de) $/.test(folded.slice(0, anchor.start));
+    !price &&
+    !!anchor &&
+    (/\b(?:no|sans|pas de) $/.test(folded.slice(0, anchor.start)) || has(IN_ANOTHER_PRICE));
   const lacksCount =
     !quantity &&
     (price

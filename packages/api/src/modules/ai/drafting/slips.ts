@@ -1,13 +1,14 @@
+import { keysBesidesCorrection } from '../reading/corrections.ts';
 import { CORRECTION, GOES_ON } from '../reading/cues.ts';
 import { shownValue } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { covering } from '../reading/spans.ts';
+import { blankOut, covering, fold } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { AnsweredLine } from './draft-question.ts';
 import { statesTotal } from './leftovers.ts';
 import { traceLines, usedFigures, type Trace } from './traces.ts';
 
-// Slips that small models keep making, and that the text leaves no doubt about.
+// Slips that small models keep making. Mending one drops a figure, so each test is strict.
 
 /** An unpriced line such as "Total" or the client's name. */
 function isPadding({ work, quantity, price }: AnsweredLine, client: string | null): boolean {
@@ -26,14 +27,19 @@ function isTotal(trace: Trace, traces: readonly Trace[], reading: Reading): bool
   return !!trace.price && !trace.quantity && statesTotal(trace.price, others, reading);
 }
 
-/** The one earlier line that "actually, make the logo 340" comes back to. */
-function restated(trace: Trace, earlier: readonly Trace[], { folded }: Reading): Trace | undefined {
-  const words = folded.slice(trace.passage?.start, covering(usedFigures([trace])).end);
-  if (!CORRECTION.test(words) || GOES_ON.test(words)) return undefined;
-  if (!trace.anchor) return earlier.at(-1);
-  const keys = keysOf(trace.line.work);
-  const alike = earlier.filter(({ line }) => keysOf(line.work).some((key) => hasKin(key, keys)));
-  return alike.length === 1 ? alike[0] : undefined;
+/** The one earlier line that "actually, make the logo 340" comes back to, saying nothing new. */
+function restated(trace: Trace, earlier: readonly Trace[], reading: Reading): Trace | undefined {
+  const { folded, figures } = reading;
+  const { passage, line, anchor } = trace;
+  const lead = folded.slice(passage?.start, covering(usedFigures([trace])).end);
+  if (!passage || !CORRECTION.test(lead) || GOES_ON.test(lead)) return undefined;
+  const remark = blankOut(folded, figures).slice(
+    passage.start + lead.search(CORRECTION),
+    passage.end,
+  );
+  const keys = keysBesidesCorrection(anchor ? `${remark} ${fold(line.work)}` : remark);
+  const alike = earlier.filter((one) => keys.every((key) => hasKin(key, keysOf(one.line.work))));
+  return keys.length === 0 || alike.length === 1 ? alike.at(-1) : undefined;
 }
 
 export function withoutSlips(

@@ -83,7 +83,12 @@ function isGeneralRate(price: Figure, { folded, words, figures }: Reading): bool
   const clause = covering(splitAt(folded, ENDS_AN_ITEM).filter((one) => overlap(one, price)));
   const isAlone = ![...words, ...figures].some((one) => one !== price && overlap(one, clause));
   const isForAll = EVERY_PRICE.test(folded.slice(clause.start, price.start));
-  return (isAlone || isForAll) && !!price.per && price.per !== 'unit';
+  const alike = figures.filter((one) => one !== price && (one.unit ?? one.per) === price.per);
+  const isOnlyRate = alike.every(({ kind }) => kind === 'quantity');
+  const isOutsideList = !overlap(price, covering(alike));
+  return (
+    !!price.per && price.per !== 'unit' && (isAlone || isForAll) && isOnlyRate && isOutsideList
+  );
 }
 
 /** In "3 m of pipe at 12 and a new cover", the price is not the cover's. */

@@ -4,7 +4,8 @@ import { blankOut, pattern, spansOf } from './spans.ts';
 import { hasKin, keysOf, startsWithPlural } from './words.ts';
 
 const RESTATES = pattern`\b(?:(?:let's )?(?:say|call it|make it|make that)|said|put|agreed
-  |mets?|mettez|disons|(?:va )?dire|dit|etait)\b`;
+  |passe|mets?|mettez|disons|(?:va )?dire|dit|etait)\b`;
+const INTERRUPTS = pattern`^(?:,? ${CORRECTION})+,? (?:let me|(?:que )?je) [a-z]+,? $`;
 const CHANGES_SUBJECT = pattern`${GOES_ON}|\b(?:vat|tva)\b`;
 const ENDS_THE_THOUGHT = /^ ?(?:$|[,.;\n]|(?:and|et|instead|plutot|please|thanks|merci)\b)/;
 /** After the second price in "labour 200, oh wait, 40 for travel". Tried on the text as typed. */
@@ -12,6 +13,11 @@ const IS_FOR_SOMETHING =
   /^ (?:for |pour |de |d['’])(?:(?:the|les?|la) )?(?!the |mi|mr|mad|mon|client)\p{Ll}{3}/u;
 /** A slip of the tongue is seldom further than this many times from the price that was meant. */
 const MAX_SLIP = 3;
+
+/** The telling words of folded text, without those that only say that something is corrected. */
+export function keysBesidesCorrection(words: string): string[] {
+  return keysOf(blankOut(words, spansOf(words, pattern`${RESTATES}|${CORRECTION}|\bmake\b`)));
+}
 
 function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
   const isCount = next.kind === 'number' && startsWithPlural(folded.slice(next.end));
@@ -39,12 +45,10 @@ function corrects(text: string, folded: string, slip: Figure, next: Figure): boo
   if (isPrice && IS_FOR_SOMETHING.test(text.slice(next.reach)) && !/\bnon?\b/.test(between)) {
     return false;
   }
-  const reason = keysOf(blankOut(between, spansOf(between, pattern`${RESTATES}|${CORRECTION}`)));
+  const reason = keysBesidesCorrection(between);
   // "Seven, no, let me count, nine panes" breaks off before it says what is counted.
   const breaksOff =
-    slip.kind === 'number' &&
-    pattern`^,? ${CORRECTION}`.test(between) &&
-    startsWithPlural(folded.slice(next.end));
+    slip.kind === 'number' && INTERRUPTS.test(between) && startsWithPlural(folded.slice(next.end));
   if (reason.length === 0 || breaksOff) return true;
 
   // "400, no wait, access is hard, make it 480" gives a reason, which names no other work.

@@ -23,15 +23,15 @@ export const NO_VAT = pattern`\b(?:(?:no|sans|pas de|exoneree? de|franchise (?:e
   |not registered for|(?:remove|drop|take off) the|(?:enleve|retire|supprime)[rz]? la) ${VAT}
   |not ${VAT}[ -]registered|zero[ -]rated
   |${VAT}[ -](?:exempt|free|not applicable|non applicable|does(?: not|n't) apply))`;
+const INSIDE = /(?:included|inclusive|incl?|in (?:it|that|there)|comprise|incluse|dedans)\b/;
 export const WITH_VAT = pattern`(?<![a-z])(?:t\.?t\.?c\b|toutes taxes|after ${VAT}
   |taxes? (?:included|comprises?|incluses?)
   |(?:inc|incl|including|includes?|inclusive of|dont)\b\.?[^.,;\n]{0,25}?\b${VAT}
-  |${VAT}[^.,;\n]{0,25}?\b(?:included|inclusive|incl?|in(?: it| that| there|side)|comprise|incluse
-  |dedans)\b)`;
+  |${VAT}[^.,;\n]{0,25}?\b${INSIDE})`;
 export const WITHOUT_VAT = pattern`(?<![a-z])(?:ht\b|hors (?:taxes?|tva)
   |(?:ex|excl|excluding|before|plus|add)\b\.? ?(?:la )?(?:[\d.,]+ ?% )?${VAT}|${VAT} (?:on top|en sus))
   |\+ ?(?:[\d.,]+ ?% )?${VAT}|(?:\bnot|n't) (?:inc[a-z.]* (?:of |the )?)?(?:[\d.,]+ ?% )?${VAT}
-  |\b${VAT}[^.,;\n]{0,15}?(?:\bnot|n't|\bnon|\bpas) (?:included|inclusive|comprise|incluse)`;
+  |\b${VAT}[^.,;\n]{0,15}?(?:\bnot|n't|\bnon|\bpas) ${INSIDE}`;
 /** "120 with VAT" may have it inside or on top. */
 export const MAYBE_WITH_VAT = pattern`\b(?:gross\b|(?:with|avec(?: la)?) ${VAT}(?! ?(?:\d|(?:at|of|a|de)\b)))`;
 export const EVERY_PRICE =
@@ -92,18 +92,18 @@ export const WHOLE_AFTER = pattern`^ (?:(?:as a )?(?:flat|fixed)|(?:in )?total|a
   |(?:for )?the (?:lot|job|whole|pair|set)|for (?:both|all|everything)|(?:au |en )?forfait|en tout
   |au total|(?:pour )?(?:le tout|l'ensemble|le lot)|tout compris)\b`;
 
-export const TOTAL_BEFORE = pattern`(?:=|\b(?:total(?: ht)?|so|that's|makes|comes to|soit|donc|fait))${IS}`;
-export const TOTAL_AFTER = /^(?: ht)? (?:(?:in |au )?total|in all|all[ -]in|altogether|en tout)\b/;
+export const TOTAL = pattern`=|\b(?:total|so|that's|makes|comes to|all|altogether|before(?= ${VAT})
+  |soit|donc|fait|en tout)\b`;
 
 /** Between a figure and the one that it replaces. */
-export const IN_PLACE_OF = pattern`^,? \(?
-  (?:(?:instead of|rather than|(?:au lieu|a la place) d[eu]s?|plutot que)(?: [a-z]+){0,4}
-  |(?:(?:and )?not|et non|(?:et |non )?pas)(?: the| my| les?)?(?: usual| normal)?) $`;
+export const IN_PLACE_OF = pattern`^,? \(?(?:instead of|rather than|(?:and )?not
+  |(?:au lieu|a la place) d[eu]s?|plutot que|et non|(?:et |non )?pas)
+  (?: (?:the|my|usual|normal|rate|price|of|les?|mon|mes|tarif|prix|habituel|de))* $`;
 export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather(?! than)|oops
   |make (?:it|that)|scratch that|correction|instead(?! of)|non|pardon|attends?|attendez|en fait
   |plutot(?! que)|enfin|finalement|je veux dire|je corrige|oups)\b`;
 export const GOES_ON = /\b(?:and|plus|also|then|forgot|another|et|puis|aussi|oublie|autre)\b|\+/;
 export const ENDS_AN_ITEM = pattern`[,;.!?](?= |$)|\n|${GOES_ON}`;
 export const WITHDRAWAL = pattern`\b(?:scrap|scratch|forget|cancel|drop|skip|remove|delete
-  |(?:take|leave)(?=(?: [a-z]+){0,3} (?:off|out)\b)|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
+  |(?:take|leave)(?=(?: [a-z]+){0,3} (?:off|out)\b(?! to\b))|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
   |(?:enleve|retire|oublie|annule|supprime|vire|efface)[rz]?|laissez? tomber|(?:compte|mets) pas)\b`;

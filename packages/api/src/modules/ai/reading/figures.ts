@@ -164,10 +164,11 @@ export function looksLikePrice(figure: Figure, folded: string): boolean {
 /** Unlike the 45 of "45 at 8", the 65 of a 65" screen and the 20 of "20 Nm motor, 285 €". */
 export function isLikelyPrice(figure: Figure, folded: string, all: readonly Figure[]): boolean {
   if (figure.kind !== 'number') return figure.kind === 'price';
-  const [before, after] = [folded.slice(0, figure.start), folded.slice(figure.end)];
+  const before = folded.slice(Math.max(0, figure.start - 40), figure.start);
+  const after = folded.slice(figure.end);
   const next = all[all.indexOf(figure) + 1];
   const between = folded.slice(figure.end, next?.start);
-  const runsIntoPrice = next && /^\)? $/.test(between) && isLikelyPrice(next, folded, all);
+  const runsIntoPrice = next && /^\)? $/.test(between) && looksLikePrice(next, folded);
   if (runsIntoPrice || cues.SIZE_BEFORE.test(before) || cues.SIZE_AFTER.test(after)) return false;
   if (figure.basis ?? cues.COSTS_BEFORE.test(before)) return true;
 

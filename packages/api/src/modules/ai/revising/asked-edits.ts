@@ -1,8 +1,25 @@
 import { LIMITS, type AiLine } from '@saybill/shared';
+import { OTHER_PRICE } from '../drafting/qualifiers.ts';
 import type { Reading } from '../reading/reading.ts';
+import { fold } from '../reading/spans.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
 import type { Edit, RevisionAnswer } from './edit-schema.ts';
-import { EVERY_LINE } from './intents.ts';
-import { lineLabelled, namedLines } from './targets.ts';
+import { EVERY_LINE, MORE } from './intents.ts';
+import { labelOf, lineLabelled, namedLines } from './targets.ts';
+
+/** To "add another handle" they answer with a new line, where the handles have one already. */
+function onExistingLine(edit: Edit, lines: readonly AiLine[], reading: Reading): Edit {
+  const keys = keysOf(edit.work);
+  const line = lines.find(({ description }) => {
+    const own = keysOf(description);
+    return keys.length > 0 && keys.length === own.length && keys.every((key) => hasKin(key, own));
+  });
+  if (edit.action !== 'add' || edit.price !== 0 || !line) return edit;
+  if (MORE.test(reading.folded)) {
+    return { ...edit, action: 'more', work: labelOf(line), quantity: edit.quantity || 1 };
+  }
+  return edit.quantity > 1 ? { ...edit, action: 'set', work: labelOf(line) } : edit;
+}
 
 /** Small models repeat the figures that a line already has. Those are no change. */
 function withoutRepeatedFigures(edit: Edit, lines: readonly AiLine[], reading: Reading): Edit {
@@ -38,9 +55,10 @@ export function askedEdits(
   const distinct = new Map(answer.edits.map((edit) => [JSON.stringify(edit), edit]));
   const edits = [...distinct.values()]
     .slice(0, LIMITS.maxLines)
-    .map((edit) =>
-      withoutRepeatedFigures({ work: '', quantity: 0, price: 0, ...edit }, lines, reading),
-    );
+    .map((edit) => onExistingLine({ work: '', quantity: 0, price: 0, ...edit }, lines, reading))
+    .map((edit) => withoutRepeatedFigures(edit, lines, reading))
+    // "10% off" and "offert" are about a price, and nobody's name.
+    .filter(({ name = '' }) => !name.includes('%') && !OTHER_PRICE.test(fold(name)));
   if (EVERY_LINE.test(reading.folded)) return edits;
 
   const named = namedLines(reading, lines);

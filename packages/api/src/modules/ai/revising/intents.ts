@@ -8,4 +8,6 @@ export const MORE = pattern`\+|\b(?:more|extra|another|additional|add|up|raise|i
 export const LESS = pattern`\b(?:less|fewer|off|down|lower|reduce|cut|remove|moins|reduis
   |(?:baisse|diminue|enleve|retire)[rz]?)\b`;
 export const REMOVAL = pattern`${WITHDRAWAL}|(?:\b(?:no|not|without|off|out|pas|plus de|sans)|n't)\b`;
+export const ONE_OF_THEM = /\b(?:one of|(?:an?|one|une?) (?!off|out)[a-z]+)\b/;
+export const KEEPING = /\b(?:keep|leave|stays?|(?:garde|laisse)[rz]?)\b/;
 export const EVERY_LINE = /\b(?:all|every|everything|both|tout|tous|toutes|partout|les deux)\b/;

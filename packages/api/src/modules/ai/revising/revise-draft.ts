@@ -17,11 +17,11 @@ import { toBasisPoints } from '../drafting/vat.ts';
 import type { LanguageModel } from '../models/language-model.ts';
 import { readText, type Reading } from '../reading/reading.ts';
 import { askedEdits } from './asked-edits.ts';
-import { changeFigures, rename } from './change-line.ts';
+import { changeFigures, rename, withFlags } from './change-line.ts';
 import type { Edit } from './edit-schema.ts';
 import { reviseVat } from './revise-vat.ts';
 import { revisionQuestion } from './revision-question.ts';
-import { isAskedToGo, lineLabelled, meantLine } from './targets.ts';
+import { isAskedToGo, lineLabelled, meantLine, unappliedWishes } from './targets.ts';
 
 type RevisedLine = AiRevision['lines'][number];
 
@@ -53,7 +53,7 @@ function reviseLines(
       const isMeant = meantLine(reading, lines, trace.passage, saidUnit(trace)) === original;
       line = changeFigures(line, trace, isMeant, context);
     }
-    return [line];
+    return [withFlags(line, [], unappliedWishes(original, lines, !!ownEdit('remove'), reading))];
   });
   const added = traces
     .filter((trace) => trace.line.action === 'add' && trace.core)

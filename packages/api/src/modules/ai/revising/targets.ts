@@ -1,8 +1,11 @@
-import { searchKey, type AiLine, type Unit } from '@saybill/shared';
-import { clip, type Reading } from '../reading/reading.ts';
+import { searchKey, type AiLine, type Flag, type Unit } from '@saybill/shared';
+import { flag } from '../drafting/flags.ts';
+import { OTHER_PRICE } from '../drafting/qualifiers.ts';
+import { canBeQuantity } from '../reading/figures.ts';
+import { clip, quote, type Reading } from '../reading/reading.ts';
 import { overlap, splitAt, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
-import { REMOVAL } from './intents.ts';
+import { KEEPING, ONE_OF_THEM, REMOVAL } from './intents.ts';
 
 const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 const MAX_LABEL_CHARS = 60;
@@ -64,12 +67,35 @@ export function isAskedToGo(line: AiLine, lines: readonly AiLine[], reading: Rea
   const { folded, figures } = reading;
   return clausesOf(reading).some((clause) => {
     const ranked = rank(reading, lines, clause);
+    const words = folded.slice(clause.start, clause.end);
+    const own = figures.filter((figure) => overlap(figure, clause));
+    const isPartial =
+      (line.quantity > 1 && ONE_OF_THEM.test(words)) ||
+      own.some((figure) => canBeQuantity(figure) && figure.value < line.quantity);
     // In "drop the brushes and the gate", the second clause goes on from the first.
-    const standsAlone = figures.some((figure) => overlap(figure, clause));
+    const goesOn = own.length === 0 && !KEEPING.test(words);
     return (
       ranked.some((one) => one.line === line && one.score === ranked[0]?.score) &&
-      REMOVAL.test(standsAlone ? folded.slice(clause.start, clause.end) : folded)
+      !isPartial &&
+      REMOVAL.test(goesOn ? folded : words)
     );
+  });
+}
+
+/** Flags for what a request asks of a line and no edit did: "travel is free", "take one off". */
+export function unappliedWishes(
+  line: AiLine,
+  lines: readonly AiLine[],
+  wasToBeRemoved: boolean,
+  reading: Reading,
+): Flag[] {
+  return clausesOf(reading).flatMap((clause) => {
+    const words = reading.folded.slice(clause.start, clause.end);
+    const isFree = OTHER_PRICE.test(words);
+    const isAsked = isFree || (wasToBeRemoved && REMOVAL.test(words));
+    return isAsked && (lines.length === 1 || namedLines(reading, [line], clause).length > 0)
+      ? [flag(isFree ? 'unit_price' : 'quantity', 'unclear', quote(reading, clause))]
+      : [];
   });
 }
 
