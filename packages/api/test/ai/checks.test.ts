@@ -19,6 +19,14 @@ describe('code calculates', () => {
     expect([draft.lines.map(amounts), draft.uncertain]).toEqual([[expected], []]);
   });
 
+  it('counts unpriced things that the model left in the description', async () => {
+    const { lines } = await drafted('Reglaze 4 windows', [['Reglaze 4 windows', 1, 0]]);
+    expect([amounts(lines[0]), reasons(lines[0])]).toEqual([
+      [4, 'unit', 0],
+      ['unit_price: no_price'],
+    ]);
+  });
+
   it('takes no VAT out for a business that charges none', async () => {
     const draft = await drafted('Porte 180 TTC', [['Porte', 1, 180]], {
       vat_regime: 'small_business',
@@ -138,6 +146,22 @@ describe('a line is flagged for', () => {
     ]);
   });
 
+  it.each([
+    ['She hits 50 and wants a DJ, 5 hours at 70', ['Hits 50', 1, 50]],
+    ['Saturday 18 I was out all night as the DJ, 5 hours at 70', ['DJ fee', 1, 18]],
+  ])('a stray number that became its price: %s', async (text, stray) => {
+    const { lines } = await drafted(text, [['DJ', 5, 70], stray]);
+    expect(reasons(lines[1])).toContain('unit_price: unclear');
+  });
+
+  it('a correction that the model gave to a made-up line', async () => {
+    const { lines } = await drafted('9 tiles at 17 each, wait, I counted again, 11', [
+      ['Tiles', 9, 17],
+      ['Total', 1, 11],
+    ]);
+    expect(reasons(lines[0])).toContain('quantity: unclear');
+  });
+
   it('a VAT note that may or may not cover it', async () => {
     const { lines } = await drafted('Tap 120, valve 60 inc VAT', [
       ['Tap', 1, 120],
@@ -217,6 +241,8 @@ describe("the client's name", () => {
     ['Tap 85 for Smith', 'John Smith', 'John Smith', ['client_name: not_said']],
     ['Tap 85 in the kitchen', 'Kitchen', 'Kitchen', ['client_name: unclear']],
     ['uh Foxley Lettings tap 85', null, 'Foxley Lettings', ['client_name: unclear']],
+    ['Bill Ashgrove Mutual, tap 85', 'Bill Ashgrove Mutual', 'Ashgrove Mutual', []],
+    ['Bill Turner, tap 85', 'Bill Turner', 'Bill Turner', []],
     ['Tap 85, Mrs Hale', null, 'Mrs Hale', []],
     ['Tap 85, at Hollin Park', null, null, []],
   ])('in %j, answered as %j', async (text, client, name, flags) => {

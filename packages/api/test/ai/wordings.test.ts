@@ -16,6 +16,7 @@ describe('a rightly copied figure stays right', () => {
     ['Coaching 10 sessions, 38 each instead of my usual 45', 10, 38, 38],
     ['Coaching 6 séances à 42 au lieu des 50 habituels', 6, 42, 42],
     ['Repair 120 with the 20% VAT already in it', 1, 120, 100],
+    ['Repair 120 with the VAT already in', 1, 120, 100],
     ['Audit, March\nDays: 2.5\nDay rate: 880', 2.5, 880, 880],
     ['Painting 4 days instead of 3 at 250', 4, 250, 250],
     ['Peinture à 220 € et non 250 €', 1, 220, 220],

@@ -13,6 +13,9 @@ interface Checked {
 const INTRODUCES_A_NAME =
   /\b(?:client|cliente|customer|for|pour|pr|chez|mr|mrs|ms|miss|mister|missus|dr|m|mme|monsieur|madame)\b(?: is| c'est)?[ .:]*$/;
 
+/** "Bill Turner" is a name, and "Bill Ashgrove Mutual" an order. */
+const LEADING_ORDER = /^(?:bill(?= \S+ \S)|invoice|quote|facture|devis|cliente?) /i;
+
 const TITLE = String.raw`(?:M|[Mm](?:rs?|s|me|lle|iss|ister|issus|onsieur|adame)|Dr)\.?`;
 const NAME_WORD = String.raw`\p{Lu}[\p{Ll}'’][\p{L}'’-]*`;
 const PLAIN_NAME = new RegExp(
@@ -45,7 +48,10 @@ export function checkClientName(
   reading: Reading,
   clients: Account['clients'],
 ): Checked {
-  const name = clip((answered ?? '').replace(/\s+/g, ' '), LIMITS.maxNameChars);
+  const name = clip(
+    (answered ?? '').replace(/\s+/g, ' ').replace(LEADING_ORDER, ''),
+    LIMITS.maxNameChars,
+  );
   const said = new Set(reading.folded.split(/[^\p{L}\d]+/u));
   const parts = nameWords(name).flatMap((word) => word.match(/[\p{L}\d]+/gu) ?? []);
   const isSaid = (part: string): boolean => said.has(part) || reading.text.includes(name);

@@ -1,8 +1,9 @@
 import type { Flag } from '@saybill/shared';
-import { ENDS_AN_ITEM } from '../reading/cues.ts';
+import { CORRECTION, ENDS_AN_ITEM } from '../reading/cues.ts';
 import { canBeQuantity, isLikelyPrice, looksLikePrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { covering, fold, overlap } from '../reading/spans.ts';
+import { covering, fold, gap, overlap } from '../reading/spans.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
 import { afterthoughts } from './afterthoughts.ts';
 import { flag } from './flags.ts';
 import { isTotalOf, unusedFigures } from './leftovers.ts';
@@ -11,6 +12,8 @@ import { joinsTwoItems, usedFigures, type Trace } from './traces.ts';
 
 // A figure can be in the text and still be in the wrong place. These checks look for the signs.
 
+const ADJACENT_CHARS = 6;
+
 type Doubt = (trace: Trace, reading: Reading, all: readonly Trace[]) => Flag[];
 
 const untraced: Doubt = ({ line, quantity, price }) => [
@@ -18,11 +21,29 @@ const untraced: Doubt = ({ line, quantity, price }) => [
   ...(!price && line.price !== 0 ? [flag('unit_price', 'not_said')] : []),
 ];
 
-/** A size or a model number that was taken for the price. */
-const unlikelyPrice: Doubt = ({ price }, reading) =>
-  price && !isLikelyPrice(price, reading.folded, reading.figures)
+/** A size, age or date taken for a price. Its line then repeats it, or has no words of its own. */
+const unlikelyPrice: Doubt = (trace, reading, all) => {
+  const { price, line, anchor } = trace;
+  if (!price) return [];
+  const others = all.filter((other) => other !== trace).flatMap((other) => keysOf(other.line.work));
+  const hasOwnWords =
+    !!anchor && (!hasKin(anchor.key, others) || gap(anchor, price) < ADJACENT_CHARS);
+  const isInDescription = line.work.split(/[^\d.]+/).includes(String(price.value));
+  const isStray = price.kind === 'number' && !price.basis && (isInDescription || !hasOwnWords);
+  return isStray || !isLikelyPrice(price, reading.folded, reading.figures)
     ? [flag('unit_price', 'unclear', quote(reading, price))]
     : [];
+};
+
+/** After "no wait", a figure that belongs to no other work is this line's. */
+const correctedLater: Doubt = ({ core }, reading, all) => {
+  const next = core && reading.figures.find(({ start }) => start >= core.end);
+  if (!next || !canBeQuantity(next)) return [];
+  const isTaken = usedFigures(all.filter(({ anchor }) => anchor)).includes(next);
+  if (isTaken || !CORRECTION.test(reading.folded.slice(core.end, next.start))) return [];
+  const words = quote(reading, { start: core.end, end: next.end });
+  return [flag('quantity', 'unclear', words), flag('unit_price', 'unclear', words)];
+};
 
 const inventedWork: Doubt = ({ line, anchor }, { folded }) => {
   const isSaid = anchor ?? (line.work.trim() !== '' && folded.includes(fold(line.work.trim())));
@@ -124,5 +145,6 @@ export const doubtsAboutLine = allOf(
   qualified,
   billsTheTotal,
   secondThoughts,
+  correctedLater,
   inventedWork,
 );

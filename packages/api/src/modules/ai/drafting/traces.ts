@@ -69,6 +69,11 @@ function completeQuantity(trace: Trace, free: readonly Figure[], folded: string)
   if (line.quantity !== 1 || !passage) return;
   const own = free.filter((figure) => canBeQuantity(figure) && overlap(figure, passage));
   const priced = own.filter((figure) => {
+    if (line.price === 0) {
+      return (
+        ` ${line.work}`.includes(` ${figure.value} `) && countsThings(folded.slice(figure.end))
+      );
+    }
     if (price?.basis !== 'each') return false;
     if (figure.unit) return figure.unit === price.per;
     const isPerItem = (price.per ?? 'unit') === 'unit';

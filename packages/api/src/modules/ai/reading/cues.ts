@@ -23,7 +23,8 @@ export const NO_VAT = pattern`\b(?:(?:no|sans|pas de|exoneree? de|franchise (?:e
   |not registered for|(?:remove|drop|take off) the|(?:enleve|retire|supprime)[rz]? la) ${VAT}
   |not ${VAT}[ -]registered|zero[ -]rated
   |${VAT}[ -](?:exempt|free|not applicable|non applicable|does(?: not|n't) apply))`;
-const INSIDE = /(?:included|inclusive|incl?|in (?:it|that|there)|comprise|incluse|dedans)\b/;
+const INSIDE =
+  /(?:included|inclusive|incl?|in(?: it| that| there|(?=$|[,.;]))|already in|comprise|incluse|dedans)\b/;
 export const WITH_VAT = pattern`(?<![a-z])(?:t\.?t\.?c\b|toutes taxes|after ${VAT}
   |taxes? (?:included|comprises?|incluses?)
   |(?:inc|incl|including|includes?|inclusive of|dont)\b\.?[^.,;\n]{0,25}?\b${VAT}
@@ -33,7 +34,7 @@ export const WITHOUT_VAT = pattern`(?<![a-z])(?:ht\b|hors (?:taxes?|tva)
   |\+ ?(?:[\d.,]+ ?% )?${VAT}|(?:\bnot|n't) (?:inc[a-z.]* (?:of |the )?)?(?:[\d.,]+ ?% )?${VAT}
   |\b${VAT}[^.,;\n]{0,15}?(?:\bnot|n't|\bnon|\bpas) ${INSIDE}`;
 /** "120 with VAT" may have it inside or on top. */
-export const MAYBE_WITH_VAT = pattern`\b(?:gross\b|(?:with|avec(?: la)?) ${VAT}(?! ?(?:\d|(?:at|of|a|de)\b)))`;
+export const MAYBE_WITH_VAT = pattern`\b(?:gross\b|(?:with(?: the(?: [\d.]+ ?%)?)?|avec(?: la)?) ${VAT}(?! ?(?:\d|(?:at|of|a|de)\b)))`;
 export const EVERY_PRICE =
   /\b(?:all|both|prices|everything|prix|tarifs|montants|tout|tous|deux)\b[^\d\n]{0,20}$/;
 
@@ -52,13 +53,14 @@ export const NOT_AN_AMOUNT = pattern`(?<![\d.,])\b(?:\d{4}-\d\d-\d\d|\d\d?[/.-]\
   |\d\d? ?h(?:\d\d)? ?(?:a|-) ?\d\d? ?h(?:\d\d)?|[a-z]{1,2}\d[a-z\d]? \d(?!hr)[a-z]{2}
   |\d+(?:st|nd|rd|th|er|ere|eme))\b|\+\d\d(?:[ .-]?\d){8,11}|(?<=^|\n)\d\d?[.)](?= )`;
 export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|(?:at|for) no|ref|reference|order|po|commande|art
-  |article|app?t|ap?part(?:e?ment)?|siret|siren|version|serie)|n°|#)[ .:#-]*$`;
+  |article|app?t|ap?part(?:e?ment)?|siret|siren|version|serie|episode|chapter|chapitre|plot|parcelle
+  |after|before|apres|avant|turning|aged)|n°|#)[ .:#-]*$`;
 export const DAY_BEFORE = pattern`\b(?:${MONTH}|le|(?:mon|tues|wednes|thurs|fri|satur|sun)day the) $`;
 const STREET = 'rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?';
 export const STREET_BEFORE = pattern`\b${STREET}\b\D*$`;
 export const LABEL_AFTER = pattern`^(?:[ -]?(?:mm|cm|millimet(?:re|er)s?|centimet(?:re|er)s?|k?w|kva
   |(?:kilo)?watts?|v|volts?|amps?|amperes?|btu|inch(?:es)?|pouces|foot|[gmt][bo](?<!to)|px|dpi
-  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater|wide)|[abd]|ma|"(?= \w)| ${MONTH}
+  |years?[ -]old|ans|o'clock|(?:e )?etage|bed(?:room)?|seater|wide|high(?! [a-z])|tall(?! [a-z]))|[abdt]|ma|"(?= \w)| ${MONTH}
   |,?(?: bis| ter)? ${STREET})
   (?![a-z'])`;
 /** Tried on the text as typed, since only its capitals tell "14 Alder Row" from "14 plants a row". */
@@ -80,7 +82,7 @@ export const SIZE_BEFORE = /\d(?: by | sur |\/)$/;
 export const SIZE_AFTER = /^(?:(?: by | sur |\/)\d|(?!ht|ttc|ea|inc|ex|net)[a-z])/;
 export const TAX_NOTE = pattern`^ ?(?:ht|ttc|hors taxes?|(?:plus|\+|ex|inc) ?${VAT})`;
 export const PER = /^(?: ?\/ ?| (?:per|par|an?|the|every|de la|du|le|la) | (?:de )?l['  ])/;
-export const EACH_AFTER = pattern`^ ?(?:each|ea|apiece|a (?:piece|pop|head|time|go)|pp|(?:la )?piece
+export const EACH_AFTER = pattern`^ ?(?:each|ea|apiece|a (?:piece|pop|head|time|go|pair(?! of))|pp|(?:la )?piece
   |pce|chacune?|chaque|l'une?)\b`;
 export const HOURLY_AFTER = /^ ?p\/?h\b/;
 const IS = String.raw`(?:[ :=]|'s|\b(?:is|of|to|at|de|est|a|c'est)\b)*$`;
@@ -100,10 +102,11 @@ export const IN_PLACE_OF = pattern`^,? \(?(?:instead of|rather than|(?:and )?not
   |(?:au lieu|a la place) d[eu]s?|plutot que|et non|(?:et |non )?pas)
   (?: (?:the|my|usual|normal|rate|price|of|les?|mon|mes|tarif|prix|habituel|de))* $`;
 export const CORRECTION = pattern`\b(?:no|nope|sorry|wait|hang on|actually|i mean|rather(?! than)|oops
-  |make (?:it|that)|scratch that|correction|instead(?! of)|non|pardon|attends?|attendez|en fait
+  |make (?:it|that)|scratch that|tell a lie|correction|instead(?! of)|non|pardon|attends?|attendez|en fait
   |plutot(?! que)|enfin|finalement|je veux dire|je corrige|oups)\b`;
 export const GOES_ON = /\b(?:and|plus|also|then|forgot|another|et|puis|aussi|oublie|autre)\b|\+/;
 export const ENDS_AN_ITEM = pattern`[,;.!?](?= |$)|\n|${GOES_ON}`;
 export const WITHDRAWAL = pattern`\b(?:scrap|scratch|forget|cancel|drop|skip|remove|delete
   |(?:take|leave)(?=(?: [a-z]+){0,3} (?:off|out)\b(?! to\b))|never mind|(?:don't|do not) (?:charge|bill|include)|no need for|get rid of
-  |(?:enleve|retire|oublie|annule|supprime|vire|efface)[rz]?|laissez? tomber|(?:compte|mets) pas)\b`;
+  |(?:(?:tu|on) l(?:'|[ae]s? ))?(?:enleve|retire|oublie|annule|supprime|vire|efface)[rsz]?
+  |laissez? tomber|(?:compte|mets) pas)\b`;

@@ -30,7 +30,7 @@ const MULTIPLIERS: [RegExp, number][] = [
 const MINOR_UNITS = /^(?:p|c| ?(?:pence|cents?|centimes?|cts?))(?![a-z'])/;
 const MORE = /^ (?:more|extra|additional)\b/;
 const DIRECTION = /^(?: long\b| wide\b| high\b| de (?:long|larg|haut)[a-z]*)?/;
-const BY = pattern`${DIRECTION} ?(?:x|\*|by|sur|par|fois) ?`;
+const BY = pattern`${DIRECTION} ?(?:x|\*|by|sur|par|fois|(?<=(?:long|wide|large) )(?:and|et)) ?`;
 
 /** Reads a measure piece by piece, moving `end` over each piece that is there. */
 class MeasureReader {

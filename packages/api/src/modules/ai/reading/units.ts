@@ -21,7 +21,7 @@ const UNIT_WORDS = leading<SaidUnit>([
 
 /** "$" stands for whichever dollar the document is in. */
 const CURRENCY_WORDS = leading([
-  ['EUR', '€(?:uros?)?|euros?|eur|balles|(?<! )e(?! (?:etage|arr))'],
+  ['EUR', '€(?:uros?)?|euros?|eur|balles|(?<! )e(?! (?:etage|arr|sans asc))'],
   ['GBP', '£|pounds?|quid|gbp|livres sterling'],
   ['$', String.raw`\$|dollars?|bucks`],
   ['CHF', 'chf|(?:swiss )?francs?(?: suisses?)?'],
