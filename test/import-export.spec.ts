@@ -54,7 +54,9 @@ test('a broken price list is refused with its row, and the mended one is importe
 }) => {
   await page.goto('/account/import?kind=services');
   await chooseFile(page, ['Name;Unit;Price', '"Tiling;m2;45,50']);
-  await expect(page.getByText('A quotation mark is never closed. See row 2.')).toBeVisible();
+  await expect(
+    page.getByText('A quotation mark is never closed, or a cell is far too long. See row 2.'),
+  ).toBeVisible();
 
   await chooseFile(page, ['Name;Unit;Price', 'Tiling;m2;45,50']);
   await tap(page, 'Import 1 service');

@@ -64,5 +64,9 @@ it('names the cause and the row when the file is unreadable', async () => {
   const fields = importRefusalFields({ cause: 'broken_quotes', row: 7 });
   api.failNext('transfer.previewImport', 400, { code: 'import_unreadable', fields });
   await pick(api);
-  expect(await screen.findByText('A quotation mark is never closed. See row 7.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      'A quotation mark is never closed, or a cell is far too long. See row 7.',
+    ),
+  ).toBeOnTheScreen();
 });

@@ -1,7 +1,16 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { confirm, DateField, DialogHost, ListRow, Sheet } from '@/components/ui';
+import {
+  confirm,
+  DateField,
+  DialogHost,
+  ListRow,
+  Sheet,
+  TextField,
+  toast,
+  ToastHost,
+} from '@/components/ui';
 import { Overlay } from '@/components/ui/Overlay';
 import { TapShield } from '@/components/ui/TapShield';
 import { pickDate } from '../support/fields';
@@ -75,4 +84,35 @@ test('a dialog covers the spot of the tap that opened it, for a moment', () => {
   expect(shield()).toHaveStyle({ left: 200, top: 430 });
   act(() => jest.advanceTimersByTime(500));
   expect(shield()).toBeNull();
+});
+
+test('a row covers the tapped spot only until a swipe could follow', () => {
+  render(
+    <>
+      <ListRow title="Open" onPress={jest.fn()} />
+      <TapShield />
+    </>,
+  );
+  fireEvent.press(screen.getByLabelText('Open'), { nativeEvent: { pageX: 200, pageY: 430 } });
+
+  const shield = () => screen.queryByTestId('tap-shield', { includeHiddenElements: true });
+  expect(shield()).not.toBeNull();
+  act(() => jest.advanceTimersByTime(250));
+  expect(shield()).toBeNull();
+});
+
+test.each([
+  ['a tap on it', () => fireEvent.press(screen.getByText('No price'))],
+  ['typing', () => fireEvent.changeText(screen.getByLabelText('Price'), '8')],
+])('%s puts a toast away', (_, respond) => {
+  render(
+    <>
+      <TextField label="Price" />
+      <ToastHost />
+    </>,
+  );
+  act(() => toast.error('No price'));
+  expect(screen.getByText('No price')).toBeOnTheScreen();
+  respond();
+  expect(screen.queryByText('No price')).toBeNull();
 });

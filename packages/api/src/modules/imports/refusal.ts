@@ -12,7 +12,7 @@ const MESSAGES: Record<ImportRefusal['cause'], string> = {
   not_csv: 'This is not a CSV file in a known encoding. Save it again as CSV UTF-8.',
   too_many_rows: `The file has more than ${LIMITS.maxImportRows} rows.`,
   too_many_columns: `The file has more than ${MAX_IMPORT_COLUMNS} columns.`,
-  broken_quotes: 'A quoted cell is not closed properly.',
+  broken_quotes: 'A quoted cell is not closed properly, or is far too long.',
   bad_row: 'It cannot be read. Correct it, or pass skip_bad_rows.',
 };
 

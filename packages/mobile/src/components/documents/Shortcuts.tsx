@@ -22,7 +22,7 @@ export function Shortcuts({ shortcuts }: { shortcuts: Shortcut[] }): ReactElemen
         <Touchable
           key={label}
           label={label}
-          singleTap
+          singleTap="briefly"
           aria-busy={loading}
           disabled={disabled}
           onPress={() => void onPress()}

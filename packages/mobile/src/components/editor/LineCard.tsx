@@ -54,12 +54,14 @@ function LineToolbar({
       {!(isFirst && isLast) && (
         <>
           <IconButton
+            repeats
             icon="arrow-up"
             label={t('lines.moveUp', { number })}
             disabled={isFirst}
             onPress={() => move(-1)}
           />
           <IconButton
+            repeats
             icon="arrow-down"
             label={t('lines.moveDown', { number })}
             disabled={isLast}

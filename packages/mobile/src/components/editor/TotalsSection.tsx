@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TotalsPanel } from '@/components/documents/TotalsPanel';
 import { Card, Notice, Section } from '@/components/ui';
@@ -29,9 +29,13 @@ const Breakdown = memo(function Breakdown({ reading }: { reading: DraftReading }
 });
 
 function LiveTotals(): ReactElement {
+  const reading = useDraft(selectReading);
+  const [shown, setShown] = useState(reading);
   // The totals bar answers each keystroke. This is seldom in sight, so it waits for a pause.
-  const reading = useDebounced(useDraft(selectReading), TYPING_PAUSE_MS);
-  return <Breakdown reading={useDeferredValue(reading)} />;
+  const hasPaused = useDebounced(reading, TYPING_PAUSE_MS) === reading;
+  const isWanted = useDraft((state) => state.spotlight === 'totals');
+  if ((hasPaused || isWanted) && shown !== reading) setShown(reading);
+  return <Breakdown reading={shown} />;
 }
 
 export function TotalsSection(): ReactElement {

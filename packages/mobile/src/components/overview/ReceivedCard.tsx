@@ -58,12 +58,14 @@ export function ReceivedCard({ figures }: { figures: CurrencyOverview }): ReactE
             </Text>
           </Touchable>
           <IconButton
+            repeats
             icon="arrow-back"
             label={t('chart.previous')}
             disabled={selected === 0}
             onPress={() => select(selected - 1)}
           />
           <IconButton
+            repeats
             icon="arrow-forward"
             label={t('chart.next')}
             disabled={selected === latest}

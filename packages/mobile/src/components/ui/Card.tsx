@@ -24,7 +24,7 @@ export function Card({ stripe, flush, style, onPress, label, ...props }: CardPro
     style,
   ];
   return onPress ? (
-    <Touchable {...props} label={label} singleTap onPress={onPress} style={look} />
+    <Touchable {...props} label={label} singleTap="briefly" onPress={onPress} style={look} />
   ) : (
     <View {...props} style={look} />
   );

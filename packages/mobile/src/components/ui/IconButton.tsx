@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 export interface IconButtonProps extends Required<Action> {
   color?: ColorName;
   disabled?: boolean;
+  /** Each of several quick taps counts, as on an arrow that moves a line. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -16,10 +18,12 @@ export function IconButton({
   onPress,
   color = 'secondary',
   disabled,
+  repeats,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
+      singleTap={!repeats && 'briefly'}
       onPress={() => void onPress()}
       disabled={disabled}
       style={styles.button}

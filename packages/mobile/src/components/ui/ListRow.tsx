@@ -61,7 +61,7 @@ export function ListRow({
   return (
     <Touchable
       label={accessibilityLabel}
-      singleTap
+      singleTap="briefly"
       onPress={() => void onPress()}
       disabled={disabled}
       style={style}

@@ -4,17 +4,21 @@ import { create } from 'zustand';
 import { size } from '@/theme';
 
 const DOUBLE_TAP_MS = 500;
+/** The shield stops a swipe too, and one soon follows the tap that opens something to read. */
+const QUICK_DOUBLE_TAP_MS = 250;
+
+export type Shielding = boolean | 'briefly';
 
 interface LastTap {
   /** Null once a second tap would no longer make a double one. */
   spot: { left: number; top: number } | null;
-  isShielded: boolean;
+  isShielded: Shielding;
 }
 
 const useLastTap = create<LastTap>(() => ({ spot: null, isShielded: false }));
 
 /** A key press has no position, and needs no shield. */
-export function noteTap(event: GestureResponderEvent | undefined, isShielded: boolean): void {
+export function noteTap(event: GestureResponderEvent | undefined, isShielded: Shielding): void {
   const { pageX, pageY } = event?.nativeEvent ?? {};
   if (pageX && pageY) useLastTap.setState({ spot: { left: pageX, top: pageY }, isShielded });
 }
@@ -37,12 +41,13 @@ function Cover(): ReactElement | null {
  * there, and the second half of a double tap would press it unread: Send, then Send for good.
  */
 export function TapShield(): ReactElement {
-  const spot = useLastTap((tap) => tap.spot);
+  const { spot, isShielded } = useLastTap();
+  const durationMs = isShielded === 'briefly' ? QUICK_DOUBLE_TAP_MS : DOUBLE_TAP_MS;
   useEffect(() => {
     if (!spot) return;
-    const timer = setTimeout(() => useLastTap.setState({ spot: null }), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => useLastTap.setState({ spot: null }), durationMs);
     return () => clearTimeout(timer);
-  }, [spot]);
+  }, [spot, durationMs]);
   return <Cover />;
 }
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { toast } from '@/stores/toast.store';
 import { space, useTheme } from '@/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 import { SingleLineInput } from './SingleLineInput';
@@ -46,6 +47,7 @@ export function TextField({
   inputStyle,
   onFocus,
   onBlur,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
@@ -70,6 +72,11 @@ export function TextField({
         {...KEYBOARDS[kind]}
         {...input}
         {...(focused && WHILE_FOCUSED)}
+        onChangeText={(text) => {
+          // Above the keyboard, a toast lies just where the field does.
+          toast.dismiss();
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

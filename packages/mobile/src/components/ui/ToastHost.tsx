@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { toast, useToast } from '@/stores/toast.store';
 import { makeStyles, radius, shadow, size, space } from '@/theme';
 import { Icon } from './Icon';
@@ -10,7 +10,7 @@ const LOOKS = {
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6000 },
 } as const;
 
-/** Toasts sit just above a screen's buttons, tabs or keyboard, and let taps through. */
+/** Toasts sit just above a screen's buttons, tabs or keyboard. A tap or typing puts one away. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const floor = useToast((state) => state.floor);
@@ -26,12 +26,17 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.layer, { height: floor ?? '100%' }]}>
       {shown && (
-        <View testID="toast" style={[styles.toast, styles[shown.kind]]}>
+        <Pressable
+          testID="toast"
+          tabIndex={-1}
+          onPress={toast.dismiss}
+          style={[styles.toast, styles[shown.kind]]}
+        >
           <Icon name={LOOKS[shown.kind].icon} color={LOOKS[shown.kind].color} />
           <Text variant="label" style={styles.message}>
             {shown.message}
           </Text>
-        </View>
+        </Pressable>
       )}
     </View>
   );
@@ -46,7 +51,7 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.sm,
     justifyContent: 'flex-end',
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',

@@ -8,13 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/theme';
-import { noteTap } from './TapShield';
+import { noteTap, type Shielding } from './TapShield';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. */
   label: string;
   /** A double tap counts once, whatever takes this one's place in between. */
-  singleTap?: boolean;
+  singleTap?: Shielding;
   style?: StyleProp<ViewStyle>;
 }
 
