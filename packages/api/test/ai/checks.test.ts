@@ -110,6 +110,8 @@ describe('a line is flagged for', () => {
       ['Editing', 2400, 0.085],
       'unit_price: rounded',
     ],
+    ['a price as quantity', 'Pergola 1900', ['Pergola', 1900, 0], 'quantity: unclear'],
+    ['a quantity as price', 'Tags, 45 at 8 €', ['Tags', 1, 45], 'quantity: unclear'],
     ['a size as price', 'Motor 20 Nm, 285 €', ['Motor', 1, 20], 'unit_price: unclear'],
     [
       "the previous item's price",
@@ -147,6 +149,7 @@ describe('a line is flagged for', () => {
   });
 
   it.each([
+    ['DJ 5 hours at 70 €, meet at gate 12', ['Gate', 1, 12]],
     ['She hits 50 and wants a DJ, 5 hours at 70', ['Hits 50', 1, 50]],
     ['Saturday 18 I was out all night as the DJ, 5 hours at 70', ['DJ fee', 1, 18]],
   ])('a stray number that became its price: %s', async (text, stray) => {

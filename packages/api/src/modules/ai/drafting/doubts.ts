@@ -35,6 +35,26 @@ const unlikelyPrice: Doubt = (trace, reading, all) => {
     : [];
 };
 
+/** Only its place says that a bare number is a price, so it must stand beside its own work. */
+const strandedPrice: Doubt = ({ price, anchor, line }, reading, all) => {
+  if (!price || !anchor || price.kind !== 'number' || price.basis || all.length === 1) return [];
+  const between = reading.words.filter((word) => overlap(word, covering([anchor, price])));
+  const isBeside = between.every(({ key }) => hasKin(key, keysOf(line.work)));
+  const isOddOneOut =
+    !/^ (?:for|pour|de) /.test(reading.folded.slice(price.end)) &&
+    all.every((other) => other.price === price || other.price?.currency);
+  return isBeside && !isOddOneOut ? [] : [flag('unit_price', 'unclear', quote(reading, price))];
+};
+
+/** "Pergola 1900" is not 1,900 pergolas, and in "tags, 45 at 8" the 45 is no price. */
+const rolesConfused: Doubt = ({ quantity, price }, reading) => {
+  const isPrice = (figure: Figure): boolean =>
+    isLikelyPrice(figure, reading.folded, reading.figures);
+  const figure = quantity && price ? undefined : (quantity ?? price);
+  const isConfused = figure?.kind === 'number' && isPrice(figure) === (figure === quantity);
+  return isConfused ? [flag('quantity', 'unclear', quote(reading, figure))] : [];
+};
+
 /** After "no wait", a figure that belongs to no other work is this line's. */
 const correctedLater: Doubt = ({ core }, reading, all) => {
   const next = core && reading.figures.find(({ start }) => start >= core.end);
@@ -146,5 +166,7 @@ export const doubtsAboutLine = allOf(
   billsTheTotal,
   secondThoughts,
   correctedLater,
+  strandedPrice,
+  rolesConfused,
   inventedWork,
 );
