@@ -48,10 +48,10 @@ const strandedPrice: Doubt = ({ price, anchor, line }, reading, all) => {
 
 /** "Pergola 1900" is not 1,900 pergolas, and in "tags, 45 at 8" the 45 is no price. */
 const rolesConfused: Doubt = ({ quantity, price }, reading) => {
-  const isPrice = (figure: Figure): boolean =>
-    isLikelyPrice(figure, reading.folded, reading.figures);
-  const figure = quantity && price ? undefined : (quantity ?? price);
-  const isConfused = figure?.kind === 'number' && isPrice(figure) === (figure === quantity);
+  const figure = quantity ?? price;
+  if ((quantity && price) || figure?.kind !== 'number') return [];
+  const readsAsPrice = isLikelyPrice(figure, reading.folded, reading.figures);
+  const isConfused = quantity ? readsAsPrice : !readsAsPrice;
   return isConfused ? [flag('quantity', 'unclear', quote(reading, figure))] : [];
 };
 
