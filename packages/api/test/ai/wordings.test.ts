@@ -17,6 +17,8 @@ describe('a rightly copied figure stays right', () => {
     ['Coaching 6 séances à 42 au lieu des 50 habituels', 6, 42, 42],
     ['Repair 120 with the 20% VAT already in it', 1, 120, 100],
     ['Repair 120 with the VAT already in', 1, 120, 100],
+    ['Plaquettes avant 85', 1, 85, 85],
+    ['Edit the episode 150', 1, 150, 150],
     ['Audit, March\nDays: 2.5\nDay rate: 880', 2.5, 880, 880],
     ['Painting 4 days instead of 3 at 250', 4, 250, 250],
     ['Peinture à 220 € et non 250 €', 1, 220, 220],

@@ -53,8 +53,10 @@ export const NOT_AN_AMOUNT = pattern`(?<![\d.,])\b(?:\d{4}-\d\d-\d\d|\d\d?[/.-]\
   |\d\d? ?h(?:\d\d)? ?(?:a|-) ?\d\d? ?h(?:\d\d)?|[a-z]{1,2}\d[a-z\d]? \d(?!hr)[a-z]{2}
   |\d+(?:st|nd|rd|th|er|ere|eme))\b|\+\d\d(?:[ .-]?\d){8,11}|(?<=^|\n)\d\d?[.)](?= )`;
 export const LABEL_BEFORE = pattern`(?:\b(?:number|numero|no\.|(?:at|for) no|ref|reference|order|po|commande|art
-  |article|app?t|ap?part(?:e?ment)?|siret|siren|version|serie|episode|chapter|chapitre|plot|parcelle
-  |after|before|apres|avant|turning|aged)|n°|#)[ .:#-]*$`;
+  |article|app?t|ap?part(?:e?ment)?|siret|siren|version|serie|turning|aged)|n°|#)[ .:#-]*$`;
+/** "Episode 23" is a label, but in "edit the episode 150" the number is a price. */
+export const SMALL_LABEL_BEFORE =
+  /\b(?:episode|chapter|chapitre|plot|parcelle|after|before|apres) $/;
 export const DAY_BEFORE = pattern`\b(?:${MONTH}|le|(?:mon|tues|wednes|thurs|fri|satur|sun)day the) $`;
 const STREET = 'rue|avenue|av|bd|boulevard|impasse|allee|chemin|route|quai|place d[eu]s?';
 export const STREET_BEFORE = pattern`\b${STREET}\b\D*$`;

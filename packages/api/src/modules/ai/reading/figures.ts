@@ -52,7 +52,7 @@ function isLabel(measure: Measure, { text, before, after }: Surroundings): boole
     cues.STREET_AFTER.test(text.slice(measure.end)) ||
     (!mayBeAmount &&
       (cues.LABEL_BEFORE.test(before) ||
-        (value <= 31 && cues.DAY_BEFORE.test(before)) ||
+        (value <= 31 && (cues.DAY_BEFORE.test(before) || cues.SMALL_LABEL_BEFORE.test(before))) ||
         (Number.isInteger(value) && value > 2010 && value < 2040)))
   );
 }
