@@ -64,29 +64,39 @@ function readNote(note: string): { client: string | null; items: string[] } {
 }
 
 function draft(message: string): DraftAnswer {
-  const { client, items } = readNote(/^Note in \w+: ([^]*)\n---\n/m.exec(message)?.[1] ?? '');
-  return { client, lines: items.map(readItem) };
+  const { client, items } = readNote(/^Note in \w+: ([^]*)\n---$/m.exec(message)?.[1] ?? '');
+  const lines = items.map(readItem);
+  return { client, prices: lines.map(({ price }) => price).filter(Boolean), lines };
 }
 
 /** Reads "add <item>", "remove <line>", and a new quantity or price for a line. */
 function revise(message: string): RevisionAnswer {
   const [listed = '', request = ''] = message.split(/^Request: /m);
-  const labels = [...listed.matchAll(/^- (.*): /gm)].map(([, label = '']) => label);
+  const labels = [...listed.matchAll(/^\d+\. (.*): /gm)].map(([, label = '']) => label);
   const { client, items } = readNote(request.replace(/ (?:and|et) /g, ', '));
 
-  const edits = items.flatMap((item): RevisionAnswer['edits'] => {
-    const added = /^(?:add|r?ajouter?) (.*)/i.exec(item)?.[1];
-    if (added) return [{ action: 'add', ...readItem(added) }];
+  const edits = items.flatMap((words): RevisionAnswer['edits'] => {
+    const added = /^(?:add|r?ajouter?) (.*)/i.exec(words)?.[1];
+    const { work: name, quantity, price } = readItem(added ?? words);
+    if (added) return [{ words, action: 'add', name, quantity, price }];
 
-    const words = item.toLowerCase().match(/\p{L}{4,}/gu) ?? [];
+    const said = words.toLowerCase().match(/\p{L}{4,}/gu) ?? [];
     const work =
-      labels.find((label) => words.some((word) => label.toLowerCase().includes(word))) ?? labels[0];
+      labels.find((label) => said.some((word) => label.toLowerCase().includes(word))) ?? labels[0];
     if (!work) return [];
-    if (/^(?:remove|delete|drop|enlève|supprime|retire)/i.test(item))
-      return [{ action: 'remove', work }];
-    return [{ action: 'set', ...readItem(item), work }];
+    if (/^(?:remove|delete|drop|enlève|supprime|retire)/i.test(words))
+      return [{ words, action: 'remove', work }];
+    if (!price && name === words) return [];
+    return [
+      {
+        words,
+        action: 'set',
+        work,
+        ...(price && quantity === 1 ? { price } : { quantity, price }),
+      },
+    ];
   });
-  return { edits: client ? [...edits, { action: 'client', name: client }] : edits };
+  return { edits: client ? [...edits, { words: client, action: 'client', name: client }] : edits };
 }
 
 export function standInAnswer(name: string, message: string): DraftAnswer | RevisionAnswer {

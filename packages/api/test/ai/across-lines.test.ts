@@ -84,3 +84,35 @@ describe('a rate on two lines', () => {
     expect(reasons(lines[1])).toContain('unit_price: unclear');
   });
 });
+
+describe('a slip of the model', () => {
+  it('gives a measure back to the line in whose words it stands', async () => {
+    const draft = await drafted('mowing 60 euros hedge 25 metres at 6 euros a metre', [
+      ['Mowing', 25, 60],
+      ['Hedge', 1, 6],
+    ]);
+    expect([draft.lines.map((line) => line.quantity), draft.uncertain]).toEqual([[1, 25], []]);
+  });
+
+  it.each([
+    ['Tap 85, two weeks to pay', 'Payment due in 2 weeks'],
+    ['Tap 85', 'Garden tap'],
+  ])('adds no line to %j for %j', async (text, work) => {
+    expect(
+      (
+        await drafted(text, [
+          ['Tap', 1, 85],
+          [work, 1, 0],
+        ])
+      ).lines,
+    ).toHaveLength(1);
+  });
+
+  it('does not lose unpriced work that it translated', async () => {
+    const { lines } = await drafted('Robinet 85, débouchage', [
+      ['Robinet', 1, 85],
+      ['Unblocking', 1, 0],
+    ]);
+    expect(reasons(lines[1])).toContain('description: not_said');
+  });
+});

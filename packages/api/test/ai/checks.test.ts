@@ -12,6 +12,8 @@ describe('code calculates', () => {
     ['Porte 143 € TTC (TVA 10 %)', ['Porte', 1, 143], [1, 'flat', 130]],
     ['Door 180 including paint plus VAT', ['Door', 1, 180], [1, 'flat', 180]],
     ['Paint 3 doors, 300 for the lot', ['Paint doors', 3, 300], [1, 'flat', 300]],
+    ['Travel 140 km at 0.45', ['Travel', 1, 0.45], [140, 'km', 0.45]],
+    ['3 hours of labour at 58', ['3 h of labour', 1, 58], [3, 'hour', 58]],
     ['3 blinds at 90', ['3 blinds', 1, 90], [3, 'unit', 90]],
     ['Painting, 4 days at 200 a day', ['Painting', 1, 200], [4, 'day', 200]],
   ])('%s', async (text, line, expected) => {
@@ -110,6 +112,7 @@ describe('a line is flagged for', () => {
       ['Editing', 2400, 0.085],
       'unit_price: rounded',
     ],
+    ['a size before a whole price', 'Gate 3.5 m at 900', ['Gate', 3.5, 900], 'quantity: unclear'],
     ['a price as quantity', 'Pergola 1900', ['Pergola', 1900, 0], 'quantity: unclear'],
     ['a quantity as price', 'Tags, 45 at 8 €', ['Tags', 1, 45], 'quantity: unclear'],
     ['a size as price', 'Motor 20 Nm, 285 €', ['Motor', 1, 20], 'unit_price: unclear'],
@@ -223,6 +226,24 @@ describe('saved services', () => {
     });
   });
 
+  it('give a flagged price to the only one that a short name can mean', async () => {
+    const booth = { name: 'Photo booth with prints', unit: 'flat', unit_price_cents: 29_000 };
+    const { lines } = await drafted('the booth', [['Booth', 1, 0]], { services: [booth] });
+    expect([lines[0].unit_price, reasons(lines[0])]).toEqual([290, ['unit_price: unclear']]);
+  });
+
+  it("give a flagged price in place of another line's", async () => {
+    const answer = [
+      ['Boiler', 1, 12],
+      ['6 valves', 6, 12],
+    ];
+    const { lines } = await drafted('A boiler and 6 valves at 12 each', answer, { services });
+    expect([lines[0].unit_price, lines[0].uncertain]).toEqual([
+      1900,
+      expect.arrayContaining(['unit_price']),
+    ]);
+  });
+
   it.each([
     ['another unit', 'tiling 2 days', ['Tiling', 2, 0], 'unit_price: no_price'],
     ['no quantity', 'do the tiling', ['Tiling', 1, 0], 'quantity: not_said'],
@@ -246,6 +267,7 @@ describe("the client's name", () => {
     ['uh Foxley Lettings tap 85', null, 'Foxley Lettings', ['client_name: unclear']],
     ['Bill Ashgrove Mutual, tap 85', 'Bill Ashgrove Mutual', 'Ashgrove Mutual', []],
     ['Bill Turner, tap 85', 'Bill Turner', 'Bill Turner', []],
+    ['Tap 85 pour Revue Sillonne.', 'Revée Sillonne', 'Revue Sillonne', []],
     ['Tap 85, Mrs Hale', null, 'Mrs Hale', []],
     ['Tap 85, at Hollin Park', null, null, []],
   ])('in %j, answered as %j', async (text, client, name, flags) => {

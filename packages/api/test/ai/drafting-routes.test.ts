@@ -3,7 +3,8 @@ import { useServer } from '../support/index.ts';
 import { amounts, reasons, useServerWithModels } from './support.ts';
 
 const PAINTING = { text: 'Paint 2 rooms, 3 days at 250 a day, client Dupont', type: 'quote' };
-const ANSWER = '{"client":"Dupont","lines":[{"work":"Paint 2 rooms","quantity":3,"price":250}]}';
+const ANSWER =
+  '{"client":"Dupont","prices":[250],"lines":[{"work":"Paint 2 rooms","quantity":3,"price":250}]}';
 
 describe('with a language model', () => {
   const { server, models } = useServerWithModels({
@@ -81,7 +82,7 @@ describe('with a language model', () => {
     ['talks nonsense', 'nonsense'],
     ['stops half way', { text: ANSWER.slice(0, 50) }],
     ['answers in another shape', { text: '{"items":[]}' }],
-    ['finds nothing to bill', { text: '{"client":null,"lines":[]}' }],
+    ['finds nothing to bill', { text: '{"client":null,"prices":[],"lines":[]}' }],
   ])('answers 422 without retrying when the model %s', async (_, reply) => {
     models.chat.next.push(reply);
     const { status, body } = await (

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { accountFor, readCases, readJsonLines } from '../../../../bench/drafting/cases.ts';
 import { score } from '../../../../bench/drafting/score.ts';
-import { draftDocument } from '../../src/modules/ai/index.ts';
+import { draftDocument, reviseDraft } from '../../src/modules/ai/index.ts';
 import replies from './fixtures/recorded-replies.json' with { type: 'json' };
 import { amounts, answering, neverAborted, recordingForm, useServerWithModels } from './support.ts';
 
@@ -47,14 +47,14 @@ describe('whole replies of real servers', () => {
 });
 
 describe("a real model's answers to the tuning cases", () => {
-  const cases = readCases(
-    new URL('../../../../bench/drafting/cases/tuning.jsonl', import.meta.url),
+  const cases = ['tuning', 'changes-tuning'].flatMap((name) =>
+    readCases(new URL(`../../../../bench/drafting/cases/${name}.jsonl`, import.meta.url)),
   );
   const recorded = readJsonLines(new URL('fixtures/recorded-answers.jsonl', import.meta.url));
 
   it.each(recorded)('$id scores no worse than it did', async ({ id, answers, right, flagged }) => {
     const testCase = cases.find((one) => one.id === id);
-    const draft = await draftDocument(
+    const draft = await (testCase.draft ? reviseDraft : draftDocument)(
       testCase,
       accountFor(testCase),
       answering(...answers),

@@ -48,3 +48,11 @@ it.each([
   const verdict = score(testCase, { client, lines, vat_rate: PROFILE_VAT_RATE, uncertain });
   expect(Object.keys(verdict).filter((key) => verdict[key] === true)).toEqual(verdicts);
 });
+
+it('scores a change that did nothing as wrong, but not as unflagged, since the app says so', () => {
+  const client = { name: 'Dupont', email: null };
+  const draft = { client, lines: [gate], vat_rate: PROFILE_VAT_RATE, uncertain: [] };
+  const change = { ...testCase, draft };
+  expect(score(change, draft)).toMatchObject({ right: false, wrongUnflagged: false });
+  expect(score(change, { ...draft, lines: [gate, gate] }).wrongUnflagged).toBe(true);
+});

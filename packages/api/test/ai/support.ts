@@ -35,6 +35,7 @@ export function answering(...answers) {
 
 export const anAnswer = (lines, client = null) => ({
   client,
+  prices: lines.map(([, , price]) => price),
   lines: lines.map(([work, quantity, price, vat]) => ({ work, quantity, price, vat })),
 });
 
@@ -54,8 +55,11 @@ export async function drafted(text, lines, { client = null, type = 'quote', ...a
   );
 }
 
+/** An edit quotes the whole request unless it has `words`. */
 export async function revised(draft, text, edits, { type = 'quote', ...account } = {}) {
-  const model = answering({ edits });
+  const model = answering({
+    edits: edits.map((edit) => ({ words: text, name: edit.work, ...edit })),
+  });
   return aiRevisionSchema.parse(
     await reviseDraft({ text, type, draft }, anAccount(account), model, neverAborted),
   );

@@ -1,3 +1,4 @@
+import { keysBesidesCorrection } from '../reading/corrections.ts';
 import { CORRECTION, WITHDRAWAL } from '../reading/cues.ts';
 import type { Reading } from '../reading/reading.ts';
 import { covering, gap, pattern, spansOf, type Span } from '../reading/spans.ts';
@@ -14,7 +15,9 @@ function remarks(cue: RegExp, work: string, { words, folded }: Reading): Span[] 
   const mentions = words.filter((word) => hasKin(word.key, keys));
   return spansOf(folded, cue).flatMap((opening) => {
     const earlier = mentions.filter((word) => word.end <= opening.start).map((word) => word.key);
-    const next = words.find((word) => word.start >= opening.end);
+    const next = words.find(
+      ({ start, key }) => start >= opening.end && keysBesidesCorrection(key).length > 0,
+    );
     const isAboutWork = next && gap(opening, next) < NEARBY_CHARS && hasKin(next.key, earlier);
     return isAboutWork ? [covering([opening, next])] : [];
   });

@@ -1,5 +1,5 @@
-import { LIMITS, type AiDraft, type DraftRequest } from '@saybill/shared';
-import type { Reading } from '../reading/reading.ts';
+import { LIMITS, type AiDraft, type DraftRequest, type Flag } from '@saybill/shared';
+import { quote, type Reading } from '../reading/reading.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { Account } from './account.ts';
 import { withoutWithdrawn } from './afterthoughts.ts';
@@ -7,13 +7,14 @@ import { checkClientEmail, checkClientName, overlookedName } from './client.ts';
 import { signsOfMisreading } from './doubts.ts';
 import type { DraftAnswer } from './draft-question.ts';
 import { flag, flaggedFields, withoutRepeats } from './flags.ts';
-import { countSkippedPrices, flagLeftovers } from './leftovers.ts';
+import { flagLeftovers } from './leftovers.ts';
 import { buildLine } from './lines.ts';
 import { omittedItems, omittedServices } from './omissions.ts';
 import type { MentionedService } from './saved-services.ts';
+import { review, type Review } from './second-look.ts';
 import { withoutSlips } from './slips.ts';
 import { checkCurrency, checkPeriod } from './terms.ts';
-import { traceLines } from './traces.ts';
+import { traceLines, type Trace } from './traces.ts';
 import { documentRate } from './vat.ts';
 
 /** All that a draft may come from. */
@@ -29,13 +30,11 @@ class UnusableAnswer extends Error {
   override readonly name = 'UnusableAnswer';
 }
 
-interface CheckedDraft {
+interface CheckedDraft extends Review {
   draft: AiDraft;
-  /** How many of the doubts are about the model's reading, and not the user's wording. */
-  misreadings: number;
 }
 
-/** Dropping a doubtful line would lower the counts too, so the other's work must all be kept. */
+/** Dropping a doubtful line would lower the counts too, so no work or price may be lost. */
 export function isSounder(one: CheckedDraft, other: CheckedDraft): boolean {
   const kept = one.draft.lines.flatMap(({ description }) => keysOf(description));
   const keepsWork = other.draft.lines.every(
@@ -44,9 +43,25 @@ export function isSounder(one: CheckedDraft, other: CheckedDraft): boolean {
   );
   const flagCount = ({ draft }: CheckedDraft): number =>
     draft.lines.flatMap(({ flags }) => flags).length;
+  const unusedCount = ({ draft }: CheckedDraft): number =>
+    draft.flags.filter(({ reason }) => reason === 'unused_price').length;
   return (
-    keepsWork && (one.misreadings - other.misreadings || flagCount(one) - flagCount(other)) < 0
+    keepsWork &&
+    unusedCount(one) <= unusedCount(other) &&
+    (one.misread.length - other.misread.length || flagCount(one) - flagCount(other)) < 0
   );
+}
+
+/** The model billed a lone amount that it had not listed as a charge, so it is in two minds. */
+function unlisted(
+  { line, price, quantity }: Trace,
+  { prices }: DraftAnswer,
+  reading: Reading,
+): Flag[] {
+  const isWorkAtARate = !!quantity && price?.basis === 'each';
+  return price && !isWorkAtARate && !prices.includes(line.price)
+    ? [flag('unit_price', 'unclear', quote(reading, price))]
+    : [];
 }
 
 /** Holds a model's answer to the user's words, calculates, and flags what remains in doubt. */
@@ -67,11 +82,12 @@ export function checkedDraft(
   const rate = documentRate(reading, traces, profile.default_vat_bp);
   const chargesVat = profile.vat_regime === 'standard';
   const context = { reading, traces, services, currency, documentVatBp: rate.bp, chargesVat };
-  const lines = traces.map((trace) => buildLine(trace, context));
+  const lines = traces.map((trace) => buildLine(trace, context, unlisted(trace, answer, reading)));
 
   const email = checkClientEmail(reading);
   const period = checkPeriod(reading, request.type);
-  const omissions = omittedItems(reading, { ...answer, client });
+  const omitted = omittedItems(reading, { ...answer, client });
+  const omissions = omitted.map((item) => quote(reading, item));
   const unbilled = omittedServices(services, [
     ...answer.lines.map(({ work }) => work),
     ...omissions,
@@ -84,10 +100,7 @@ export function checkedDraft(
   ]);
 
   return {
-    misreadings:
-      omissions.length +
-      countSkippedPrices(reading, traces) +
-      traces.filter((trace) => signsOfMisreading(trace, reading, traces).length > 0).length,
+    ...review(reading, traces, answer.prices, omitted),
     draft: {
       client: { name: name.value, email: email.value },
       lines,

@@ -42,6 +42,24 @@ export function overlookedName({ simplified }: Reading, lines: readonly Answered
   return { value, flags: isTitled(name) ? [] : [flag('client_name', 'unclear', value)] };
 }
 
+/** A model may miscopy a name, so one that nearly stands in the text is taken from there. */
+function asWritten(name: string, { text, folded }: Reading): string {
+  const wanted = nameWords(name);
+  const said = new Set(folded.split(/[^\p{L}\d]+/u));
+  if (wanted.every((word) => said.has(word))) return name;
+  const words = text.split(/[\s,;:()]+|\.$/);
+  const { length } = name.split(' ');
+  const phrases = words
+    .map((_, index) => ({
+      name: words
+        .slice(index, index + length)
+        .join(' ')
+        .replace(/[.!?]$/, ''),
+    }))
+    .filter((phrase) => nameWords(phrase.name).length === wanted.length);
+  return similarlyNamed(name, phrases)[0]?.name ?? name;
+}
+
 /** The client's name, if it is in the user's words and reads like a name there. */
 export function checkClientName(
   answered: string | null,
@@ -49,7 +67,7 @@ export function checkClientName(
   clients: Account['clients'],
 ): Checked {
   const name = clip(
-    (answered ?? '').replace(/\s+/g, ' ').replace(LEADING_ORDER, ''),
+    asWritten((answered ?? '').replace(/\s+/g, ' ').replace(LEADING_ORDER, ''), reading),
     LIMITS.maxNameChars,
   );
   const said = new Set(reading.folded.split(/[^\p{L}\d]+/u));

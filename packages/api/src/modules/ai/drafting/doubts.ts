@@ -3,7 +3,7 @@ import { CORRECTION, ENDS_AN_ITEM } from '../reading/cues.ts';
 import { canBeQuantity, isLikelyPrice, looksLikePrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { covering, fold, gap, overlap } from '../reading/spans.ts';
-import { hasKin, keysOf } from '../reading/words.ts';
+import { countsThings, hasKin, keysOf } from '../reading/words.ts';
 import { afterthoughts } from './afterthoughts.ts';
 import { flag } from './flags.ts';
 import { isTotalOf, unusedFigures } from './leftovers.ts';
@@ -124,11 +124,21 @@ function pricesEarlierItem(figure: Figure, { core, price }: Trace, reading: Read
   return !!price && isLikelyPrice(figure, folded, figures) && ENDS_AN_ITEM.test(between);
 }
 
+/** Nor is the 47 of "flat 47, cleaning 5 h at 27" a reason to doubt what is plainly said after it. */
+function precedesPlainFigures(figure: Figure, trace: Trace, { folded }: Reading): boolean {
+  const { quantity, price } = trace;
+  if (figure.kind !== 'number' || !price || countsThings(folded.slice(figure.end))) return false;
+  const isPlain = price.basis === 'each' ? !!quantity?.unit : price.basis === 'whole';
+  const between = folded.slice(figure.end, covering(usedFigures([trace])).start);
+  return isPlain && ENDS_AN_ITEM.test(between);
+}
+
 /** A figure left over in a line's own words may be the one that it should have had. */
 const passedOver: Doubt = (trace, reading, all) =>
   unusedFigures(reading, all)
     .filter((figure) => trace.passage && overlap(figure, trace.passage))
     .filter((figure) => !pricesEarlierItem(figure, trace, reading))
+    .filter((figure) => !precedesPlainFigures(figure, trace, reading))
     .flatMap((figure) => [
       ...(canBeQuantity(figure) ? [flag('quantity', 'unclear', quote(reading, figure))] : []),
       ...(looksLikePrice(figure, reading.folded)
@@ -145,9 +155,14 @@ const billsTheTotal: Doubt = (trace, reading, all) => {
 };
 
 const secondThoughts: Doubt = ({ line }, reading) =>
-  afterthoughts(line.work, reading).map((words) =>
-    flag('unit_price', 'unclear', quote(reading, words)),
-  );
+  afterthoughts(line.work, reading).flatMap((words) => {
+    // As in "sorry, it's 14 hinges".
+    const mayCount = reading.figures.some((one) => canBeQuantity(one) && overlap(one, words));
+    return [
+      flag('unit_price', 'unclear', quote(reading, words)),
+      ...(mayCount ? [flag('quantity', 'unclear', quote(reading, words))] : []),
+    ];
+  });
 
 function allOf(...doubts: Doubt[]): Doubt {
   return (trace, reading, all) => doubts.flatMap((doubt) => doubt(trace, reading, all));

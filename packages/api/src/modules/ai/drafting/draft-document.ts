@@ -4,8 +4,8 @@ import { readText } from '../reading/reading.ts';
 import type { Account } from './account.ts';
 import { checkedDraft, isSounder } from './checked-draft.ts';
 import { draftQuestion, secondQuestion } from './draft-question.ts';
-import { skippedUnpriced } from './omissions.ts';
 import { mentionedServices } from './saved-services.ts';
+import { excerptToReread, withReread } from './second-look.ts';
 
 /** Turns a description into a draft. The model says what each figure is for; code does the rest. */
 export async function draftDocument(
@@ -21,11 +21,14 @@ export async function draftDocument(
 
   const answer = await model.answer(draftQuestion(reading, serviceNames), signal);
   const first = checkedDraft(answer, sources);
-  if (first.misreadings === 0) return first.draft;
+  const excerpt = excerptToReread(reading, first);
+  if (!excerpt) return first.draft;
 
   const second = await model
-    .answer(secondQuestion(reading, serviceNames, skippedUnpriced(reading, answer)), signal)
-    .then((again) => checkedDraft(again, sources))
+    .answer(secondQuestion(reading, excerpt, serviceNames), signal)
+    .then(({ lines }) =>
+      checkedDraft({ ...answer, lines: withReread(reading, first, lines) }, sources),
+    )
     // A flagged draft is better than none, so it stands if the model fails or time runs out now.
     .catch(() => first);
   return (isSounder(second, first) ? second : first).draft;

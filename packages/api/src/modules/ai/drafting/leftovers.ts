@@ -5,6 +5,7 @@ import { quote, type Reading } from '../reading/reading.ts';
 import { blankOut, overlap, pattern, spansOf, splitAt } from '../reading/spans.ts';
 import { keysOf, nextTellingWord, startsWithPlural, tellingWords } from '../reading/words.ts';
 import { flag } from './flags.ts';
+import { namesOrSizes } from './strays.ts';
 import { joinsTwoItems, usedFigures, type Trace } from './traces.ts';
 
 /** "2 painters, 3 days at 200" and "3 visits of 2 hours" may multiply the time. */
@@ -72,7 +73,7 @@ function findUnused(reading: Reading, traces: readonly Trace[]): Figure[] {
     traces
       .filter(({ passage }) => passage && overlap(passage, figure))
       .some((trace) =>
-        [describesWork, wasCorrected, repeatsPrice].some((explains) =>
+        [describesWork, namesOrSizes, wasCorrected, repeatsPrice].some((explains) =>
           explains(figure, trace, reading),
         ),
       );
@@ -89,16 +90,6 @@ export function unusedFigures(reading: Reading, traces: readonly Trace[]): Figur
   const unused = knownUnused.get(traces) ?? findUnused(reading, traces);
   knownUnused.set(traces, unused);
   return unused;
-}
-
-/** How many prices are unused, less one that the user may have corrected or taken back. */
-export function countSkippedPrices(reading: Reading, traces: readonly Trace[]): number {
-  const { folded, figures } = reading;
-  const unused = unusedFigures(reading, traces).filter((one) =>
-    isLikelyPrice(one, folded, figures),
-  );
-  const rest = blankOut(folded, figures).slice(unused[0]?.end ?? folded.length);
-  return unused.length - (CORRECTION.test(rest) || WITHDRAWAL.test(rest) ? 1 : 0);
 }
 
 /** Whatever the user said that bears on the amount and is on no line. */

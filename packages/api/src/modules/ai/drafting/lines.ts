@@ -1,6 +1,6 @@
-import { fromCents, LIMITS, type AiLine, type Unit } from '@saybill/shared';
+import { fromCents, LIMITS, type AiLine, type Flag, type Unit } from '@saybill/shared';
 import { clip, quote, type Reading } from '../reading/reading.ts';
-import { covering } from '../reading/spans.ts';
+import { covering, nearest } from '../reading/spans.ts';
 import { toDocumentUnit } from '../reading/units.ts';
 import { toAmounts } from './amounts.ts';
 import { doubtsAboutLine } from './doubts.ts';
@@ -46,9 +46,22 @@ export function sourceText(
   return clip([earlier, words].filter(Boolean).join(' … '), LIMITS.maxDescriptionChars) || null;
 }
 
+/** In "4 hems and 6 buttons at 2", a saved price for hems is likelier than the buttons' rate. */
+function withoutBorrowedPrice(trace: Trace, { traces, services }: LineContext): Trace {
+  const { line, price, anchor, sharesRate } = trace;
+  if (!price || !anchor || sharesRate) return trace;
+  const rivals = traces.flatMap((other) => (other.price === price && other.anchor) || []);
+  const unpriced = { ...trace, price: undefined, line: { ...line, price: 0 } };
+  const isBorrowed = nearest(rivals, [price]) !== anchor;
+  return isBorrowed && serviceFor(line.work, saidUnit(unpriced), services)?.isCertain
+    ? unpriced
+    : trace;
+}
+
 /** A checked line: its figures come from the user's words or a saved service, or are flagged. */
-export function buildLine(trace: Trace, context: LineContext): AiLine {
+export function buildLine(answered: Trace, context: LineContext, doubts: Flag[] = []): AiLine {
   const { reading, traces, currency, documentVatBp } = context;
+  const trace = withoutBorrowedPrice(answered, context);
   const { line, price } = trace;
   const unit = saidUnit(trace);
   const match = serviceFor(line.work, unit, context.services);
@@ -74,7 +87,8 @@ export function buildLine(trace: Trace, context: LineContext): AiLine {
   const isGuessedService = !isPriced && match?.isCertain === false;
   const flags = withoutRepeats([
     ...(!isPriced && !service ? [flag('unit_price', 'no_price')] : []),
-    ...doubtsAboutLine(trace, reading, traces),
+    ...doubtsAboutLine(answered, reading, traces),
+    ...doubts,
     ...(isGuessedService
       ? [flag('unit_price', 'unclear', trace.passage && quote(reading, trace.passage))]
       : []),

@@ -15,11 +15,11 @@ const REMARK = pattern`^ ?(?:he|she|they|it|that|his|her|their|you|ils?|elles?|t
   |\b(?:send|e?-?mail|name|is|are|thanks?|envoie|est|merci)\b|${CORRECTION}|${WITHDRAWAL}`;
 
 /** The items that the text leaves to be priced, if the answer has no line for them. */
-export function skippedUnpriced(reading: Reading, { lines }: DraftAnswer): string[] {
+function skippedUnpriced({ folded }: Reading, { lines }: DraftAnswer): Span[] {
   if (lines.some(({ price }) => price === 0)) return [];
-  return splitAt(reading.folded, ENDS_AN_ITEM)
-    .filter(({ start, end }) => PRICE_TO_COME.test(reading.folded.slice(start, end)))
-    .map((item) => quote(reading, item));
+  return splitAt(folded, ENDS_AN_ITEM).filter(({ start, end }) =>
+    PRICE_TO_COME.test(folded.slice(start, end)),
+  );
 }
 
 /** The items of the text's list that have no figure, and of which the answer has no word. */
@@ -41,12 +41,15 @@ function unreadItems({ folded, words, figures, emails }: Reading, read: readonly
   });
 }
 
-/** The user's words for each item that seems to want a line, and has none. */
-export function omittedItems(reading: Reading, answer: DraftAnswer): string[] {
+/** Each item that seems to want a line, and has none. */
+export function omittedItems(reading: Reading, answer: DraftAnswer): Span[] {
   const unpriced = skippedUnpriced(reading, answer);
-  const accountedFor = [answer.client ?? '', ...answer.lines.map(({ work }) => work), ...unpriced];
-  const unread = unreadItems(reading, accountedFor.flatMap(keysOf));
-  return [...unpriced, ...unread.map((item) => quote(reading, item))];
+  const accountedFor = [
+    answer.client ?? '',
+    ...answer.lines.map(({ work }) => work),
+    ...unpriced.map((item) => quote(reading, item)),
+  ];
+  return [...unpriced, ...unreadItems(reading, accountedFor.flatMap(keysOf))];
 }
 
 /** Saved services that the text names in full. It may not mean to bill them: "including travel". */

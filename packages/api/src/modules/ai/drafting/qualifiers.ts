@@ -20,6 +20,9 @@ const SIZE_OF_ONE =
   /\b(?:set|pack|box|lot|boite|jeu|session|seance|atelier)(?: [a-z]+)? (?:of|de) $/;
 const PER_PACK = pattern`^(?: ?/ ?| (?:per|par|a|la|le) )
   (thousand|hundred|dozen|douzaine|paire?|pack|paquet|box|boite|carton|set)\b`;
+/** "Gate 3.5 m at 900" and "DJ 5 h at 600" more likely give the whole price than a rate. */
+const SMALL_UNITS = ['metre', 'm²', 'km', 'hour'];
+const STEEP_RATE = 200;
 
 function mayNotMultiply({ quantity, price }: Trace, { folded }: Reading): boolean {
   if (!quantity || quantity.value === 1 || price?.basis !== 'each') return false;
@@ -28,6 +31,7 @@ function mayNotMultiply({ quantity, price }: Trace, { folded }: Reading): boolea
   return (
     (pack !== undefined && !pattern`${pack}e?s\b`.test(folded)) ||
     (!price.per && (SIZE_OF_ONE.test(before) || /^, all in\b/.test(folded.slice(price.end)))) ||
+    (!price.per && SMALL_UNITS.includes(quantity.unit ?? '') && price.value >= STEEP_RATE) ||
     // "A 3-day workshop" is one thing, and "à 14h" a time of day.
     (/\b(?:an?|vers) $/.test(before) && (quantity.unit === 'hour' || !price.per))
   );

@@ -47,15 +47,28 @@ export interface ServiceMatch {
   isCertain: boolean;
 }
 
-/** The saved service whose whole name is in a line's description. */
+/** "The photo booth" may be the saved "Photo booth with prints", if it can be no other. */
+function shortenedName(
+  described: readonly string[],
+  candidates: readonly MentionedService[],
+): ServiceMatch | null {
+  const [only, another] = candidates.filter(
+    ({ keys }) => described.length > 0 && described.every((key) => hasKin(key, keys)),
+  );
+  return only && !another ? { service: only.service, isCertain: false } : null;
+}
+
+/** The saved service that a line's description names. */
 export function serviceFor(
   description: string,
   saidUnit: Unit | undefined,
   mentioned: readonly MentionedService[],
 ): ServiceMatch | null {
   const described = keysOf(description);
-  const [best, second] = mentioned
-    .filter(({ service }) => !saidUnit || saidUnit === 'unit' || saidUnit === service.unit)
+  const candidates = mentioned.filter(
+    ({ service }) => !saidUnit || saidUnit === 'unit' || saidUnit === service.unit,
+  );
+  const [best, second] = candidates
     .filter(({ service, keys }) =>
       keys.length === 0
         ? searchKey(service.name) === searchKey(description)
@@ -66,7 +79,7 @@ export function serviceFor(
       isExact: searchKey(match.service.name) === searchKey(description),
     }))
     .sort((a, b) => Number(b.isExact) - Number(a.isExact) || b.keys.length - a.keys.length);
-  if (!best) return null;
+  if (!best) return shortenedName(described, candidates);
 
   // "Pipe 15 mm" and "Pipe 22 mm" have the same words.
   const hasTwin = second?.keys.length === best.keys.length;

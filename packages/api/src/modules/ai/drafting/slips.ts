@@ -2,7 +2,7 @@ import { keysBesidesCorrection } from '../reading/corrections.ts';
 import { CORRECTION, GOES_ON } from '../reading/cues.ts';
 import { shownValue } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { blankOut, covering, fold } from '../reading/spans.ts';
+import { blankOut, covering, fold, overlap } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { AnsweredLine } from './draft-question.ts';
 import { statesTotal } from './leftovers.ts';
@@ -10,16 +10,58 @@ import { traceLines, usedFigures, type Trace } from './traces.ts';
 
 // Slips that small models keep making. Mending one drops a figure, so each test is strict.
 
-/** An unpriced line such as "Total" or the client's name. */
+const ABOUT_TERMS =
+  /^(?:pay|payment|payable|due|net|terms|weeks?|valid|paiement|reglement|echeance|valable|semaines?)$/;
+
+/** An unpriced line such as "Total", "Payment due" or the client's name. */
 function isPadding({ work, quantity, price }: AnsweredLine, client: string | null): boolean {
   const clientKeys = keysOf(client ?? '');
-  return quantity === 1 && price === 0 && keysOf(work).every((key) => clientKeys.includes(key));
+  return (
+    quantity === 1 &&
+    price === 0 &&
+    keysOf(work).every((key) => clientKeys.includes(key) || ABOUT_TERMS.test(key))
+  );
 }
 
 /** "Pads 39" is not 39 at 39. */
-function withoutEchoedPrice(line: AnsweredLine, { figures }: Reading): AnsweredLine {
+export function withoutEchoedPrice<Line extends AnsweredLine>(
+  line: Line,
+  { figures }: Reading,
+): Line {
   const mentions = figures.filter((figure) => shownValue(figure) === line.price);
   return line.quantity === line.price && mentions.length === 1 ? { ...line, quantity: 1 } : line;
+}
+
+/** In "mowing 60, hedge 25 m at 6", the 25 stands between the hedge and its rate. */
+function withoutBorrowedQuantity(trace: Trace, _: number, traces: readonly Trace[]): AnsweredLine {
+  const { line, quantity } = trace;
+  const isBorrowed = traces.some(
+    ({ anchor, price }) =>
+      !!quantity &&
+      !!anchor &&
+      anchor !== trace.anchor &&
+      price?.basis === 'each' &&
+      overlap(quantity, covering([anchor, price])),
+  );
+  return isBorrowed && trace.price && !trace.price.basis ? { ...line, quantity: 1 } : line;
+}
+
+/** An unpriced line with a word that wasn't said, when no word of the text is left for it. */
+function isMadeUp(
+  { line }: Trace,
+  all: readonly Trace[],
+  client: string | null,
+  reading: Reading,
+): boolean {
+  if (line.quantity !== 1 || line.price !== 0) return false;
+  const said = reading.words.map(({ key }) => key);
+  const others = all.filter((other) => other.line !== line).map((other) => other.line.work);
+  const accountedFor = [client ?? '', ...others].flatMap(keysOf);
+  return (
+    keysOf(line.work).some((key) => !hasKin(key, said)) &&
+    said.length <= accountedFor.length &&
+    said.every((key) => hasKin(key, accountedFor))
+  );
 }
 
 function isTotal(trace: Trace, traces: readonly Trace[], reading: Reading): boolean {
@@ -47,14 +89,13 @@ export function withoutSlips(
   client: string | null,
   reading: Reading,
 ): AnsweredLine[] {
-  const traces = traceLines(
-    reading,
-    answered
-      .filter((line) => !isPadding(line, client))
-      .map((line) => withoutEchoedPrice(line, reading)),
-  );
+  const unpadded = answered
+    .filter((line) => !isPadding(line, client))
+    .map((line) => withoutEchoedPrice(line, reading));
+  const traces = traceLines(reading, traceLines(reading, unpadded).map(withoutBorrowedQuantity));
   const lines = new Map<Trace, AnsweredLine>();
-  for (const trace of traces.filter((one) => !isTotal(one, traces, reading))) {
+  for (const trace of traces) {
+    if (isTotal(trace, traces, reading) || isMadeUp(trace, traces, client, reading)) continue;
     const first = restated(trace, [...lines.keys()], reading) ?? trace;
     const line = lines.get(first) ?? trace.line;
     lines.set(first, {

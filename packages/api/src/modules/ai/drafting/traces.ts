@@ -1,4 +1,4 @@
-import { ENDS_AN_ITEM, EVERY_PRICE, GOES_ON } from '../reading/cues.ts';
+import { ENDS_AN_ITEM, EVERY_PRICE, GOES_ON, TIMES } from '../reading/cues.ts';
 import { canBePrice, canBeQuantity, shownValue, type Figure } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
 import { covering, nearest, splitAt, overlap, type Span } from '../reading/spans.ts';
@@ -27,6 +27,9 @@ const BREAKS = [
   /(?:,| \+) (?!(?:[\d.,]+ ?% )?(?:vat|tva)\b)/,
   / (?:and|then|plus|et|puis|ensuite) /,
 ];
+
+/** What comes before the measure in "a 3 m gate" and "un portail de 3 m". */
+const SIZE_OF_A_THING = /\b(?:an?|the|of|de|forfait|pack|package) $/;
 
 /** Where a description's words occur, leaving out those that other lines have too if it can. */
 function mentions(reading: Reading, keys: string[], othersKeys: string[]): Word[] {
@@ -69,13 +72,17 @@ function completeQuantity(trace: Trace, free: readonly Figure[], folded: string)
   if (line.quantity !== 1 || !passage) return;
   const own = free.filter((figure) => canBeQuantity(figure) && overlap(figure, passage));
   const priced = own.filter((figure) => {
+    const isMeasure = !!figure.unit && !SIZE_OF_A_THING.test(folded.slice(0, figure.start));
+    const opensWork = isMeasure && line.work.startsWith(`${shownValue(figure)} `);
     if (line.price === 0) {
-      return (
-        ` ${line.work}`.includes(` ${figure.value} `) && countsThings(folded.slice(figure.end))
-      );
+      const isInWork = ` ${line.work}`.includes(` ${figure.value} `);
+      return opensWork || (isInWork && countsThings(folded.slice(figure.end)));
     }
     if (price?.basis !== 'each') return false;
-    if (figure.unit) return figure.unit === price.per;
+    if (figure.unit && price.per) return figure.unit === price.per;
+    if (figure.unit) {
+      return opensWork || (isMeasure && TIMES.test(folded.slice(figure.end, price.start)));
+    }
     const isPerItem = (price.per ?? 'unit') === 'unit';
     return isPerItem && figure.end < price.start && countsThings(folded.slice(figure.end));
   });

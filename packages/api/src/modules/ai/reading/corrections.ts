@@ -34,7 +34,11 @@ function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
 
 function corrects(text: string, folded: string, slip: Figure, next: Figure): boolean {
   const between = folded.slice(slip.reach, next.start);
+  const isFarOff =
+    ['price', 'number'].includes(slip.kind) &&
+    Math.max(slip.value, next.value) > MAX_SLIP * Math.min(slip.value, next.value);
   if (
+    isFarOff ||
     !CORRECTION.test(between) ||
     CHANGES_SUBJECT.test(between) ||
     !isSameKind(folded, slip, next)
@@ -84,9 +88,6 @@ export function applyCorrections(
     }
     // A period is kept in days, so "two weeks, no, three" has lost its unit.
     const lacksUnit = figure.kind === 'number' && ['due', 'validity'].includes(slip.kind);
-    const isFarOff =
-      ['price', 'number'].includes(slip.kind) &&
-      Math.max(slip.value, figure.value) > MAX_SLIP * Math.min(slip.value, figure.value);
     kept[kept.length - 1] = {
       ...slip,
       ...figure,
@@ -94,7 +95,7 @@ export function applyCorrections(
       kind: figure.kind === 'number' ? slip.kind : figure.kind,
       basis: figure.basis ?? slip.basis,
       per: figure.basis === 'whole' ? undefined : (figure.per ?? slip.per),
-      isAmbiguous: lacksUnit || isFarOff || (slip.kind !== 'vat' && figure.isAmbiguous),
+      isAmbiguous: lacksUnit || (slip.kind !== 'vat' && figure.isAmbiguous),
     };
   }
   return kept;

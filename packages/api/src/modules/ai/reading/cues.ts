@@ -79,11 +79,14 @@ export const ADJUSTMENT_AFTER = pattern`^ (?:off|discount|deposit|up ?front|alre
   |de (?:remise|reduction|rabais)(?! en)|d'acompte|deja (?:paye|verse|regle)s?)\b`;
 
 export const AT_BEFORE = /(?:\b(?:at|(?<!\by )a|(?:rate|taux) ?:)|@|(?<![a-z])x|(?<!^|\n)\*) ?$/;
+/** All that stands between a quantity and its rate. */
+export const TIMES = /^ ?(?:at|a|@|x|\*) ?$/;
 export const COSTS_BEFORE = /\b(?:was|costs?|charged?|coute|prends|compte)(?: her| him| them)? $/;
 export const SIZE_BEFORE = /\d(?: by | sur |\/)$/;
 export const SIZE_AFTER = /^(?:(?: by | sur |\/)\d|(?!ht|ttc|ea|inc|ex|net)[a-z])/;
 export const TAX_NOTE = pattern`^ ?(?:ht|ttc|hors taxes?|(?:plus|\+|ex|inc) ?${VAT})`;
-export const PER = /^(?: ?\/ ?| (?:per|par|an?|the|every|de la|du|le|la) | (?:de )?l['  ])/;
+export const PER =
+  /^(?: ?\/ ?| (?:per|par|an?|the|every|de la|du|le|la) | (?:de )?l(?:['  ]|(?=heure)))/;
 export const EACH_AFTER = pattern`^ ?(?:each|ea|apiece|a (?:piece|pop|head|time|go|pair(?! of))|pp|(?:la )?piece
   |pce|chacune?|chaque|l'une?)\b`;
 export const HOURLY_AFTER = /^ ?p\/?h\b/;

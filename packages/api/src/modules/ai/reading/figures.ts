@@ -37,6 +37,7 @@ function isOrdinaryWord(measure: Measure, { text, folded, before, after }: Surro
   if (word === 'neuf') return !startsWithPlural(after) && !/(?<!remise?) a $/.test(before);
   return (
     /^(?:one|une?|cents)$/.test(word) ||
+    (word === 'zero' && /^[ -]rated/.test(after)) ||
     (word === 'sept' && /^\.? ?\d/.test(after)) ||
     /^\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}/u.test(text.slice(measure.start))
   );

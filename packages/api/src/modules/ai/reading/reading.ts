@@ -48,7 +48,8 @@ function simplify(text: string, figure: Figure): string {
   if (!measure || measure === ANY_CURRENCY) return String(shownValue(figure));
   // The unit keeps its language, so that the model answers in it.
   const word = /\b(?:days?|jour\p{L}*|weeks?|semaines?|months?|mois)|(?<![a-z])[dj]$/iu.exec(said);
-  return `${shownValue(figure)} ${word?.[0] ?? SIGNS[measure] ?? measure}`;
+  const more = /\b(?:more|extra|additional|another)\b/i.test(said) ? ' more' : '';
+  return `${shownValue(figure)}${more} ${word?.[0] ?? SIGNS[measure] ?? measure}`;
 }
 
 export function readText(typed: string): Reading {

@@ -12,10 +12,10 @@ import {
 import type { Trace } from '../drafting/traces.ts';
 import { includesVat, toBasisPoints } from '../drafting/vat.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import type { Span } from '../reading/spans.ts';
+import { overlap, spansOf, type Span } from '../reading/spans.ts';
 import { countsThings, hasKin, keysOf } from '../reading/words.ts';
 import type { Edit } from './edit-schema.ts';
-import { LESS, MORE } from './intents.ts';
+import { LESS, MORE, ONE_OF_THEM } from './intents.ts';
 
 const NEW_VALUE = /\b(?:to|at|a) $/;
 
@@ -25,6 +25,12 @@ function saidAction(figure: Span, { passage }: Trace, { folded }: Reading): Edit
   if (NEW_VALUE.test(folded.slice(0, figure.start))) return 'set';
   if (LESS.test(words)) return 'less';
   return MORE.test(words) ? 'more' : 'set';
+}
+
+/** The "one" of "one more walk" is too common a word to be read as a figure. */
+function quantityWords({ line, quantity, passage }: Trace, { folded }: Reading): Span | undefined {
+  if (quantity ?? line.quantity !== 1) return quantity;
+  return spansOf(folded, ONE_OF_THEM).find((words) => !passage || overlap(words, passage));
 }
 
 /** An edit's figures, or undefined for those that it leaves alone. */
@@ -50,6 +56,13 @@ function mayBeTotal(line: AiLine, { line: edit, price }: Trace<Edit>): boolean {
   return edit.action !== 'set' || Math.abs(price.value - line.unit_price) > line.unit_price / 2;
 }
 
+/** On 50 meals at 21, "buffet for 65" is nearer to the quantity than to the price. */
+function mayBeQuantity(line: AiLine, { line: edit, quantity, price }: Trace<Edit>): boolean {
+  if (edit.action !== 'set' || quantity || price?.kind !== 'number' || price.basis) return false;
+  const distance = (old: number): number => Math.abs(Math.log(price.value / old));
+  return line.quantity !== 1 && distance(line.quantity) < distance(line.unit_price);
+}
+
 /** "2 days of plastering" is not about the painting, and "travel 50" hardly counts journeys. */
 function mayCountOtherWork(line: AiLine, { quantity }: Trace, { folded }: Reading): boolean {
   if (!quantity) return false;
@@ -67,6 +80,7 @@ function unclearFields(
   isMeant: boolean,
   reading: Reading,
 ): FlagField[] {
+  if (mayBeQuantity(line, trace)) return ['quantity', 'unit_price'];
   const { action } = trace.line;
   const edited = editedFigures(trace);
   const isAsSaid = (figure?: Span): boolean =>
@@ -79,7 +93,7 @@ function unclearFields(
   const isQuantityClear =
     edited.quantity === undefined
       ? keepsUnit || unit === 'flat'
-      : isAsSaid(trace.quantity) && isCoherent;
+      : isAsSaid(quantityWords(trace, reading)) && isCoherent;
   const isPriceClear = edited.price === undefined ? keepsUnit : isAsSaid(trace.price) && isCoherent;
   return [
     ...(isQuantityClear && !mayCountOtherWork(line, trace, reading) ? [] : (['quantity'] as const)),
@@ -150,9 +164,9 @@ export function changeFigures<Line extends AiLine>(
 
 export function rename<Line extends AiLine>(line: Line, name: string, reading: Reading): Line {
   const said = reading.words.map(({ key }) => key);
-  if (!keysOf(name).some((key) => hasKin(key, said))) return line;
-  const known = [...said, ...keysOf(line.description)];
-  const isSaid = keysOf(name).every((key) => hasKin(key, known));
+  const added = keysOf(name).filter((key) => !hasKin(key, keysOf(line.description)));
+  if (!(added.length > 0 ? added : keysOf(name)).some((key) => hasKin(key, said))) return line;
+  const isSaid = added.every((key) => hasKin(key, said));
   return withFlags(
     { ...line, description: toDescription(name) },
     ['description'],

@@ -2,21 +2,27 @@ import type { AiLine } from '@saybill/shared';
 import { z } from 'zod';
 import { priceChoice, quantityChoice } from '../drafting/choices.ts';
 import type { AnsweredLine } from '../drafting/draft-question.ts';
-import { canBePrice, canBeQuantity } from '../reading/figures.ts';
+import { WITHDRAWAL } from '../reading/cues.ts';
+import { canBePrice, canBeQuantity, type FigureKind } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { EVERY_LINE, LESS, MORE, REMOVAL } from './intents.ts';
+import { LESS, MORE, NAMING, ONE_OF_THEM } from './intents.ts';
+import { saidScalings, type Scaling } from './scale-line.ts';
 import { labelOf, namedLines } from './targets.ts';
 
 /** `work` names the line, and a figure that wasn't said is 0. */
 export interface Edit extends AnsweredLine {
-  action: 'set' | 'more' | 'less' | 'add' | 'remove' | 'rename' | 'client';
-  /** The new description, or the client's name. */
+  /** The part of the request that asks for it. Having to quote, a model makes up fewer edits. */
+  words: string;
+  action: 'set' | 'more' | 'less' | 'add' | 'remove' | 'rename' | 'client' | 'none' | Scaling;
+  /** The description of a new or renamed line, or the client's name. */
   name?: string;
 }
 
 export interface RevisionAnswer {
-  edits: (Pick<Edit, 'action'> & Partial<Edit>)[];
+  edits: (Pick<Edit, 'words' | 'action'> & Partial<Edit>)[];
 }
+
+const TERMS: FigureKind[] = ['vat', 'due', 'validity', 'adjustment'];
 
 function when<Value>(condition: boolean, value: Value): Value[] {
   return condition ? [value] : [];
@@ -26,45 +32,57 @@ function lineChoice(lines: readonly AiLine[]): z.ZodString {
   return z.string().meta({ enum: [...new Set(lines.map(labelOf))] });
 }
 
-/**
- * Only the edits that the request's words could ask for, and only as many. Offered more, a small
- * model goes on editing until it is cut off.
- */
-export function editSchema(reading: Reading, lines: readonly AiLine[]): z.ZodType<RevisionAnswer> {
-  const { folded, figures } = reading;
-  const named = EVERY_LINE.test(folded) || lines.length === 1 ? lines : namedLines(reading, lines);
-  const amounts = figures.filter((figure) => canBePrice(figure) || canBeQuantity(figure));
+function mayNameSomeone({ text, folded, figures }: Reading): boolean {
+  const isAboutALine = figures.length > 0 || WITHDRAWAL.test(folded);
+  return !isAboutALine || NAMING.test(folded) || / \p{Lu}\p{L}/u.test(text);
+}
 
-  const change = z.object({
+/** Only the figures of the request, and only the edits that its words could ask for. */
+export function editSchema(reading: Reading, lines: readonly AiLine[]): z.ZodType<RevisionAnswer> {
+  const { folded, figures, emails } = reading;
+  const words = z.string().trim();
+  const name = z.string().trim();
+  const work = lineChoice(lines);
+  const named = lines.length === 1 ? lines : namedLines(reading, lines);
+  const saysOne = ONE_OF_THEM.test(folded);
+  const hasQuantity = saysOne || figures.some(canBeQuantity);
+  const hasPrice = figures.some(canBePrice);
+  // Code reads these by itself, but a model that has quoted one needs a way out.
+  const hasTerms = emails.length > 0 || figures.some(({ kind }) => TERMS.includes(kind));
+  const quantity = quantityChoice(reading, ...when(saysOne, 1));
+  const price = priceChoice(reading);
+
+  const sum = z.object({
+    words,
     action: z.enum([
       'set',
       ...when(MORE.test(folded), 'more' as const),
       ...when(LESS.test(folded), 'less' as const),
     ]),
-    work: lineChoice(lines),
-    quantity: quantityChoice(reading, 0),
-    price: priceChoice(reading, 0),
+    work,
   });
-  const edit = z.union([
-    change.extend({ action: z.enum(['add']), work: z.string() }),
-    z.object({ action: z.enum(['client']), name: z.string() }),
-    ...when(
-      lines.length > 0 && amounts.some(canBeQuantity),
-      change.extend({ quantity: quantityChoice(reading) }),
-    ),
-    ...when(
-      lines.length > 0 && amounts.some(canBePrice),
-      change.extend({ price: priceChoice(reading) }),
-    ),
-    ...when(
-      named.length > 0 && REMOVAL.test(folded),
-      z.object({ action: z.enum(['remove']), work: lineChoice(named) }),
-    ),
+  const editsOfALine = [
+    ...when(hasQuantity && hasPrice, sum.extend({ quantity, price })),
+    ...when(hasQuantity, sum.extend({ quantity })),
+    ...when(hasPrice, sum.extend({ price })),
+    z.object({ words, action: z.enum(['remove', ...saidScalings(reading)]), work }),
     ...when(
       named.length > 0,
-      z.object({ action: z.enum(['rename']), work: lineChoice(named), name: z.string() }),
+      z.object({ words, action: z.enum(['rename']), work: lineChoice(named), name }),
     ),
+  ];
+  const edit = z.union([
+    z.object({
+      words,
+      action: z.enum(['add']),
+      name,
+      quantity: quantityChoice(reading, 1),
+      price: priceChoice(reading, 0),
+    }),
+    ...when(mayNameSomeone(reading), z.object({ words, action: z.enum(['client']), name })),
+    ...when(hasTerms, z.object({ words, action: z.enum(['none']) })),
+    ...(lines.length > 0 ? editsOfALine : []),
   ]);
-  const maxItems = amounts.length + named.length + 1;
-  return z.object({ edits: z.array(edit).meta({ maxItems }) });
+  const said = figures.filter((figure) => canBePrice(figure) || canBeQuantity(figure));
+  return z.object({ edits: z.array(edit).meta({ maxItems: said.length + lines.length + 2 }) });
 }

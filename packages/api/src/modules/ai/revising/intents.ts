@@ -1,13 +1,19 @@
 import { WITHDRAWAL } from '../reading/cues.ts';
 import { pattern } from '../reading/spans.ts';
 
-// Words without which a request can't be asking for that kind of edit. All match folded text.
+// Words that bear out the kind of edit that the model chose. All match folded text.
 
 export const MORE = pattern`\+|\b(?:more|extra|another|additional|add|up|raise|increase
-  |(?:r?ajoute|augmente)[rz]?|(?:de|en) plus|supplementaires?)\b`;
+  |(?:r?ajoute|augmente)[rsz]?|(?:de|en) plus|supplementaires?)\b`;
 export const LESS = pattern`\b(?:less|fewer|off|down|lower|reduce|cut|remove|moins|reduis
-  |(?:baisse|diminue|enleve|retire)[rz]?)\b`;
-export const REMOVAL = pattern`${WITHDRAWAL}|(?:\b(?:no|not|without|off|out|pas|plus de|sans)|n't)\b`;
-export const ONE_OF_THEM = /\b(?:one of|(?:an?|one|une?) (?!off|out)[a-z]+)\b/;
-export const KEEPING = /\b(?:keep|leave|stays?|(?:garde|laisse)[rz]?)\b/;
+  |(?:baisse|diminue|enleve|retire)[rsz]?)\b`;
+export const REMOVAL = pattern`${WITHDRAWAL}
+  |(?:\b(?:no|not|without|off|out|lose|ditch|pas|plus de|sans|suppr)|n't)\b`;
+export const ONE_OF_THEM = pattern`(?<!\b(?:the(?: [a-z]+)?|this|that|last) )\bone\b
+  |\b(?:an?|another|une?) (?!off|out)[a-z]+`;
+export const REPLACING =
+  /\b(?:change[rsz]?|passe[rsz]?|should be|make (?:it|the)|instead|au lieu)\b/;
+export const NAMING = pattern`\b(?:cliente?|customer|name|nom|for|pour|chez|bill|invoice|factur[a-z]+
+  |mr|mrs|ms|miss|mister|missus|mme|monsieur|madame)\b`;
+export const KEEPING = /\b(?:keep|leave|stays?|(?:garde|laisse)[rsz]?)\b/;
 export const EVERY_LINE = /\b(?:all|every|everything|both|tout|tous|toutes|partout|les deux)\b/;

@@ -9,21 +9,18 @@ import type { Account } from '../drafting/account.ts';
 import { checkClientEmail, checkClientName } from '../drafting/client.ts';
 import { flagLeftovers } from '../drafting/leftovers.ts';
 import { flag, flaggedFields, replaceFlags } from '../drafting/flags.ts';
-import { buildLine, saidUnit, type LineContext } from '../drafting/lines.ts';
 import { mentionedServices } from '../drafting/saved-services.ts';
 import { checkCurrency, checkPeriod } from '../drafting/terms.ts';
 import { traceLines, type Trace } from '../drafting/traces.ts';
 import { toBasisPoints } from '../drafting/vat.ts';
 import type { LanguageModel } from '../models/language-model.ts';
-import { readText, type Reading } from '../reading/reading.ts';
-import { askedEdits } from './asked-edits.ts';
-import { changeFigures, rename, withFlags } from './change-line.ts';
-import type { Edit } from './edit-schema.ts';
+import { readText } from '../reading/reading.ts';
+import { askedEdits, figureChanges, hasFigures } from './asked-edits.ts';
+import { EVERY_LINE } from './intents.ts';
+import { readRequest, withoutOldFigures } from './request.ts';
+import { reviseLines } from './revise-lines.ts';
 import { reviseVat } from './revise-vat.ts';
 import { revisionQuestion } from './revision-question.ts';
-import { isAskedToGo, lineLabelled, meantLine, unappliedWishes } from './targets.ts';
-
-type RevisedLine = AiRevision['lines'][number];
 
 /** Whether a price that was pointed out as unused is one that this request gives to a line. */
 function isNowUsed({ reason, words = '' }: Flag, traces: readonly Trace[]): boolean {
@@ -33,45 +30,6 @@ function isNowUsed({ reason, words = '' }: Flag, traces: readonly Trace[]): bool
   );
 }
 
-function reviseLines(
-  lines: RevisedLine[],
-  edits: readonly Edit[],
-  traces: readonly Trace<Edit>[],
-  context: LineContext,
-): RevisedLine[] {
-  const { reading } = context;
-  const kept = lines.flatMap((original) => {
-    const isOwn = (edit: Edit): boolean =>
-      edit.action !== 'add' && lineLabelled(edit.work, lines) === original;
-    const ownEdit = (action: Edit['action']): Edit | undefined =>
-      edits.find((edit) => edit.action === action && isOwn(edit));
-    if (ownEdit('remove') && isAskedToGo(original, lines, reading)) return [];
-
-    const name = ownEdit('rename')?.name;
-    let line = name ? rename(original, name, reading) : original;
-    for (const trace of traces.filter((one) => isOwn(one.line))) {
-      const isMeant = meantLine(reading, lines, trace.passage, saidUnit(trace)) === original;
-      line = changeFigures(line, trace, isMeant, context);
-    }
-    return [withFlags(line, [], unappliedWishes(original, lines, !!ownEdit('remove'), reading))];
-  });
-  const added = traces
-    .filter((trace) => trace.line.action === 'add' && trace.core)
-    .map((trace) => ({ ...buildLine(trace, context), origin: null }));
-  return [...kept, ...added];
-}
-
-/** In "take 20 off the painting" the amount is no discount: it goes into that line's price. */
-function readRequest(text: string): Reading {
-  const reading = readText(text);
-  const figures = reading.figures.map((figure) =>
-    figure.kind === 'adjustment' && reading.folded.startsWith(' off the ', figure.end)
-      ? { ...figure, kind: 'price' as const }
-      : figure,
-  );
-  return { ...reading, figures };
-}
-
 /** Applies a spoken or typed change. The model lists edits, so it can't disturb the rest. */
 export async function reviseDraft(
   { text, type, draft, ...request }: ReviseRequest,
@@ -79,16 +37,19 @@ export async function reviseDraft(
   model: LanguageModel,
   signal: AbortSignal,
 ): Promise<AiRevision> {
-  const reading = readRequest(text);
-  const services = mentionedServices(reading, account.services);
+  const asked = readRequest(text, draft.lines.length);
+  const services = mentionedServices(asked, account.services);
   const serviceNames = services.map(({ service }) => service.name);
-  const answer = await model.answer(revisionQuestion(reading, draft.lines, serviceNames), signal);
-  const edits = askedEdits(answer, draft.lines, reading);
-  const hasFigures = ({ action }: Edit): boolean =>
-    !['remove', 'rename', 'client'].includes(action);
-  const traces = traceLines(reading, edits.filter(hasFigures)).filter(
-    ({ line, price }) => line.quantity !== 0 || line.price !== 0 || price,
-  );
+  const answer = await model.answer(revisionQuestion(asked, draft.lines, serviceNames), signal);
+  const edits = askedEdits(answer, draft.lines, asked);
+  const reading = withoutOldFigures(asked, figureChanges(edits, draft.lines));
+  const traces = traceLines(reading, edits.filter(hasFigures))
+    .filter(({ line, price }) => line.quantity !== 0 || line.price !== 0 || price)
+    // Lines that have their prices already share a new one only if the request says so.
+    .map((trace) => ({
+      ...trace,
+      sharesRate: trace.sharesRate && EVERY_LINE.test(reading.folded),
+    }));
 
   const currency = request.currency ?? account.profile.currency;
   const vat = reviseVat(
@@ -105,7 +66,7 @@ export async function reviseDraft(
     documentVatBp: toBasisPoints(vat_rate),
     chargesVat,
   };
-  const lines = reviseLines(vat.lines, edits, traces, context);
+  const { lines, flags: missingWork } = reviseLines(vat.lines, edits, context);
   const overflow = lines.splice(LIMITS.maxLines);
 
   const saidName = edits.find((edit) => edit.action === 'client')?.name ?? null;
@@ -125,6 +86,7 @@ export async function reviseDraft(
       ...[name, email, vat, period].flatMap((checked) => checked.flags),
       ...checkCurrency(reading, currency),
       ...flagLeftovers(reading, traces),
+      ...missingWork,
       ...overflow.map((line) => flag('lines', 'unclear', line.description)),
     ],
   );

@@ -2,7 +2,7 @@ import type { AiLine, Flag } from '@saybill/shared';
 import { flag } from '../drafting/flags.ts';
 import { saidRates, toBasisPoints } from '../drafting/vat.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { covering, overlap } from '../reading/spans.ts';
+import { covering, overlap, pattern } from '../reading/spans.ts';
 import { withFlags } from './change-line.ts';
 import { clausesOf, namedLines } from './targets.ts';
 
@@ -15,12 +15,15 @@ export function reviseVat<Line extends AiLine>(
 ): { lines: Line[]; rate: number | null; flags: Flag[] } {
   const rates = saidRates(reading).map((figure) => {
     const clause = covering(clausesOf(reading).filter((one) => overlap(one, figure)));
+    // Dictation runs on, so a line's name after the rate counts only if "on" or "for" leads to it.
+    const leadsOn = pattern`^(?: \w+){0,3} ${SAYS_WHERE}`.test(reading.folded.slice(figure.reach));
     return {
       rate: toBasisPoints(figure.value) / 100,
-      named: namedLines(reading, lines, clause),
+      named: namedLines(reading, lines, leadsOn ? clause : { ...clause, end: figure.end }),
       // As in "add a boiler at 900 with 5 % VAT".
       mayBeNarrower:
         SAYS_WHERE.test(reading.folded.slice(clause.start, clause.end)) ||
+        namedLines(reading, lines, clause).length > 0 ||
         reading.figures.some((other) => other !== figure && overlap(other, clause)),
       isAmbiguous: figure.isAmbiguous,
       flags: [flag('vat_rate', 'unclear', quote(reading, clause))],

@@ -1,11 +1,8 @@
-import { searchKey, type AiLine, type Flag, type Unit } from '@saybill/shared';
-import { flag } from '../drafting/flags.ts';
-import { OTHER_PRICE } from '../drafting/qualifiers.ts';
-import { canBeQuantity } from '../reading/figures.ts';
-import { clip, quote, type Reading } from '../reading/reading.ts';
+import { searchKey, type AiLine, type Unit } from '@saybill/shared';
+import { clip, type Reading } from '../reading/reading.ts';
 import { overlap, splitAt, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
-import { KEEPING, ONE_OF_THEM, REMOVAL } from './intents.ts';
+import { isLineNumber } from './request.ts';
 
 const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 const MAX_LABEL_CHARS = 60;
@@ -22,7 +19,7 @@ export function labelOf({ description }: AiLine): string {
   return clip(description.replace(/["\\\s]+/g, ' '), MAX_LABEL_CHARS) || '?';
 }
 
-/** The lines that the request, or a part of it, names by a word or by position. Likeliest first. */
+/** The lines that the request, or a part of it, names by a word, place or old figure. Best first. */
 function rank(
   reading: Reading,
   lines: readonly AiLine[],
@@ -30,7 +27,16 @@ function rank(
 ): { line: AiLine; score: number }[] {
   const said = reading.words.filter((word) => !part || overlap(word, part)).map(({ key }) => key);
   const text = reading.folded.slice(part?.start, part?.end);
-  const placed = POSITIONS.filter(([words]) => words.test(text)).map(([, at]) => lines.at(at));
+  const placed = [
+    ...POSITIONS.filter(([words]) => words.test(text)).map(([, at]) => lines.at(at)),
+    ...reading.figures
+      .filter((figure) => figure.kind === 'label' && (!part || overlap(figure, part)))
+      .flatMap((figure) =>
+        isLineNumber(figure, reading.folded)
+          ? [lines[figure.value - 1]]
+          : lines.filter((line) => [line.quantity, line.unit_price].includes(figure.value)),
+      ),
+  ];
   return lines
     .map((line) => {
       const keys = keysOf(line.description);
@@ -60,43 +66,6 @@ export function meantLine(
 
 export function clausesOf({ folded }: Reading): Span[] {
   return splitAt(folded, BETWEEN_CLAUSES);
-}
-
-/** A removed line can't carry a flag, so one goes only if the request names it best and says to. */
-export function isAskedToGo(line: AiLine, lines: readonly AiLine[], reading: Reading): boolean {
-  const { folded, figures } = reading;
-  return clausesOf(reading).some((clause) => {
-    const ranked = rank(reading, lines, clause);
-    const words = folded.slice(clause.start, clause.end);
-    const own = figures.filter((figure) => overlap(figure, clause));
-    const isPartial =
-      (line.quantity > 1 && ONE_OF_THEM.test(words)) ||
-      own.some((figure) => canBeQuantity(figure) && figure.value < line.quantity);
-    // In "drop the brushes and the gate", the second clause goes on from the first.
-    const goesOn = own.length === 0 && !KEEPING.test(words);
-    return (
-      ranked.some((one) => one.line === line && one.score === ranked[0]?.score) &&
-      !isPartial &&
-      REMOVAL.test(goesOn ? folded : words)
-    );
-  });
-}
-
-/** Flags for what a request asks of a line and no edit did: "travel is free", "take one off". */
-export function unappliedWishes(
-  line: AiLine,
-  lines: readonly AiLine[],
-  wasToBeRemoved: boolean,
-  reading: Reading,
-): Flag[] {
-  return clausesOf(reading).flatMap((clause) => {
-    const words = reading.folded.slice(clause.start, clause.end);
-    const isFree = OTHER_PRICE.test(words);
-    const isAsked = isFree || (wasToBeRemoved && REMOVAL.test(words));
-    return isAsked && (lines.length === 1 || namedLines(reading, [line], clause).length > 0)
-      ? [flag(isFree ? 'unit_price' : 'quantity', 'unclear', quote(reading, clause))]
-      : [];
-  });
 }
 
 export function lineLabelled(label: string, lines: readonly AiLine[]): AiLine | undefined {
