@@ -81,11 +81,11 @@ function revise(message: string): RevisionAnswer {
     if (added) return [{ words, action: 'add', name, quantity, price }];
 
     const said = words.toLowerCase().match(/\p{L}{4,}/gu) ?? [];
-    const work =
-      labels.find((label) => said.some((word) => label.toLowerCase().includes(word))) ?? labels[0];
+    const named = labels.find((label) => said.some((word) => label.toLowerCase().includes(word)));
+    const work = named ?? labels[0];
     if (!work) return [];
     if (/^(?:remove|delete|drop|enlève|supprime|retire)/i.test(words))
-      return [{ words, action: 'remove', work }];
+      return named ? [{ words, action: 'remove', work }] : [];
     if (!price && name === words) return [];
     return [
       {

@@ -29,6 +29,15 @@ describe('code calculates', () => {
     ]);
   });
 
+  it('keeps the quantity out of the description', async () => {
+    const answer = [
+      ["3 h de main-d'œuvre", 3, 58],
+      ['4 vannes', 4, 9],
+    ];
+    const { lines } = await drafted("3 h de main-d'œuvre à 58, 4 vannes à 9", answer);
+    expect(lines.map((line) => line.description)).toEqual(["Main-d'œuvre", 'Vannes']);
+  });
+
   it('takes no VAT out for a business that charges none', async () => {
     const draft = await drafted('Porte 180 TTC', [['Porte', 1, 180]], {
       vat_regime: 'small_business',
@@ -268,6 +277,7 @@ describe("the client's name", () => {
     ['Bill Ashgrove Mutual, tap 85', 'Bill Ashgrove Mutual', 'Ashgrove Mutual', []],
     ['Bill Turner, tap 85', 'Bill Turner', 'Bill Turner', []],
     ['Tap 85 pour Revue Sillonne.', 'Revée Sillonne', 'Revue Sillonne', []],
+    ['Tap 85 for Mrs Hale, no sorry, Mrs Hall', 'Mrs Hale', 'Mrs Hall', ['client_name: unclear']],
     ['Tap 85, Mrs Hale', null, 'Mrs Hale', []],
     ['Tap 85, at Hollin Park', null, null, []],
   ])('in %j, answered as %j', async (text, client, name, flags) => {

@@ -36,6 +36,8 @@ it.each([
   ['do the painting for 700 all in', edit('set', 'Painting', 0, 700), 0, [1, 'flat', 700]],
   ['make it 4 days instead of 3', edit('set', 'Painting', 4), 0, [4, 'day', 250]],
   ['change the brushes to 7', edit('set', 'Brushes', 0, 7), 1, [4, 'unit', 7]],
+  ['one more day', edit('more', 'Painting', 1), 0, [4, 'day', 250]],
+  ['charge double for the painting', edit('double', 'Painting'), 0, [3, 'day', 500]],
   ['one more brush', edit('more', 'Brushes', 1), 1, [5, 'unit', 6]],
   ['take one of the brushes off', edit('remove', 'Brushes'), 1, [3, 'unit', 6]],
   ['remove 2 brushes', edit('remove', 'Brushes'), 1, [2, 'unit', 6]],
@@ -85,6 +87,12 @@ it.each([
     'quantity: unclear',
   ],
   ['the wrong line doubled', 'double the brushes', edit('double', 'Painting'), 'quantity: unclear'],
+  [
+    'a part made free',
+    'first day of painting is free',
+    edit('free', 'Painting'),
+    'unit_price: unclear',
+  ],
   ['less than nothing', '5 days less', edit('less', 'Painting', 5), 'quantity: unclear'],
 ])('flags %s', async (_, text, change, reason) => {
   expect(reasons((await revised(draft, text, [change])).lines[0])).toContain(reason);
@@ -99,7 +107,56 @@ it('takes an amount off a price exactly', async () => {
 it('removes a line only when asked to', async () => {
   const removal = [{ action: 'remove', work: 'Brushes' }];
   expect((await revised(draft, 'drop the brushes', removal)).lines).toEqual([painting, gate]);
-  expect((await revised(draft, 'drop the gate', removal)).lines).toEqual([painting, brushes, gate]);
+  for (const text of [
+    'drop the gate',
+    "don't remove the brushes",
+    'no VAT on the brushes',
+    'drop all but the brushes',
+  ]) {
+    expect((await revised(draft, text, removal)).lines.map(amounts)).toEqual(
+      draft.lines.map(amounts),
+    );
+  }
+});
+
+it('does not read a count of lines as a quantity to take off', async () => {
+  const { lines, flags } = await revised(draft, 'remove the first two lines', [
+    edit('remove', 'Painting'),
+  ]);
+  expect([lines[0].description, flags.map(({ words }) => words)]).toEqual([
+    'Brushes',
+    ['two', 'Painting'],
+  ]);
+});
+
+it.each(['drop the gate and the brushes', 'drop the gate, double the brushes'])(
+  'flags a line that the model passed over in %j',
+  async (text) => {
+    const { lines } = await revised(draft, text, [edit('remove', 'Fix the gate')]);
+    expect(lines.map(reasons)).toEqual([[], ['quantity: unclear']]);
+  },
+);
+
+it('tells two lines of one name apart', async () => {
+  const twins = { ...draft, lines: [draft.lines[1], { ...draft.lines[1] }] };
+  const { lines } = await revised(twins, 'line 2 is 7 €', [edit('set', 'Brushes (2)', 0, 7)]);
+  expect(lines).toMatchObject([{ unit_price: 6 }, { unit_price: 7, flags: [] }]);
+});
+
+it.each([
+  ['apply 10% VAT to the painting', [], 20, [10, null, null]],
+  ['10% VAT on the painting and the brushes', [], 20, [10, 10, null]],
+  ['10% VAT on everything except the gate', [], 10, [null, null, null]],
+  [
+    'drop the gate VAT 10%',
+    [{ ...edit('remove', 'Fix the gate'), words: 'drop the gate' }],
+    10,
+    [null, null],
+  ],
+])('puts the rate of %j where it was meant', async (text, edits, general, own) => {
+  const { vat_rate, lines, flags } = await revised(draft, text, edits);
+  expect([vat_rate, lines.map((line) => line.vat_rate)]).toEqual([general, own]);
+  expect(flags.map(({ field }) => field)).toEqual(general === 10 ? ['vat_rate'] : []);
 });
 
 it.each([
@@ -214,7 +271,7 @@ it('leaves alone the lines that a model spreads a new price to', async () => {
 });
 
 it.each([
-  ['take a brush off', edit('remove', 'Brushes'), 'quantity: unclear'],
+  ['brushes take one off', edit('remove', 'Brushes'), 'quantity: unclear'],
   [
     'the brushes are free',
     { action: 'rename', work: 'Brushes', name: 'Free' },

@@ -2,7 +2,6 @@ import { expect, it } from 'vitest';
 import { drafted, reasons } from './support.ts';
 
 it.each([
-  ['Valve on her Baxi 830, 215 €', 1, 215],
   ['Manual of the XR-450, 760 €', 1, 760],
   ['Heater swap, fitted a 40 gallon heater for 1875', 1, 1875],
   ['Lock jammed, fitted a 5-lever lock for 145', 1, 145],
@@ -11,7 +10,14 @@ it.each([
   expect((await drafted(text, [[text.split(/,? /)[0], quantity, price]])).uncertain).toEqual([]);
 });
 
+it('says nothing of a name that the model copied into the description', async () => {
+  const work = 'Valve on her Baxi 830';
+  expect((await drafted(`${work}, 215 €`, [[work, 1, 215]])).uncertain).toEqual([]);
+});
+
 it.each([
+  'Supply Grohe 480, fit the tap 85 €',
+  'Tap 85 € and Parts 40',
   'Tap 85 €, hose 12',
   'Tap 85 €\nHose 12',
   'Tap 85, new Yale 40',

@@ -4,14 +4,13 @@ import { hasKin, keysOf } from '../reading/words.ts';
 import type { Account } from './account.ts';
 import { withoutWithdrawn } from './afterthoughts.ts';
 import { checkClientEmail, checkClientName, overlookedName } from './client.ts';
-import { signsOfMisreading } from './doubts.ts';
 import type { DraftAnswer } from './draft-question.ts';
 import { flag, flaggedFields, withoutRepeats } from './flags.ts';
 import { flagLeftovers } from './leftovers.ts';
-import { buildLine } from './lines.ts';
+import { buildLine, type LineContext } from './lines.ts';
 import { omittedItems, omittedServices } from './omissions.ts';
 import type { MentionedService } from './saved-services.ts';
-import { review, type Review } from './second-look.ts';
+import { LONG_LIST, review, type Review } from './second-look.ts';
 import { withoutSlips } from './slips.ts';
 import { checkCurrency, checkPeriod } from './terms.ts';
 import { traceLines, type Trace } from './traces.ts';
@@ -52,14 +51,19 @@ export function isSounder(one: CheckedDraft, other: CheckedDraft): boolean {
   );
 }
 
-/** The model billed a lone amount that it had not listed as a charge, so it is in two minds. */
+/**
+ * The model billed an amount that it had not listed as a charge, so it is in two minds. In the
+ * middle of a list, it only lost its place.
+ */
 function unlisted(
-  { line, price, quantity }: Trace,
-  { prices }: DraftAnswer,
-  reading: Reading,
+  trace: Trace,
+  charged: readonly number[],
+  { reading, traces }: LineContext,
 ): Flag[] {
-  const isWorkAtARate = !!quantity && price?.basis === 'each';
-  return price && !isWorkAtARate && !prices.includes(line.price)
+  const { line, price, quantity } = trace;
+  const isRowOfList =
+    !!quantity && traces.length >= LONG_LIST && traces.slice(1, -1).includes(trace);
+  return price && !isRowOfList && !charged.includes(line.price)
     ? [flag('unit_price', 'unclear', quote(reading, price))]
     : [];
 }
@@ -74,7 +78,7 @@ export function checkedDraft(
     ? checkClientName(answer.client, reading, account.clients)
     : overlookedName(reading, answer.lines);
   const client = answer.client ?? name.value;
-  const answered = withoutSlips(answer.lines.slice(0, LIMITS.maxLines), client, reading);
+  const answered = withoutSlips(answer.lines.slice(0, LIMITS.maxLines), client, reading, services);
   const traces = traceLines(reading, withoutWithdrawn(answered, reading));
   if (!traces.some((trace) => trace.core)) throw new UnusableAnswer('No line is in the text');
 
@@ -82,7 +86,9 @@ export function checkedDraft(
   const rate = documentRate(reading, traces, profile.default_vat_bp);
   const chargesVat = profile.vat_regime === 'standard';
   const context = { reading, traces, services, currency, documentVatBp: rate.bp, chargesVat };
-  const lines = traces.map((trace) => buildLine(trace, context, unlisted(trace, answer, reading)));
+  const lines = traces.map((trace) =>
+    buildLine(trace, context, unlisted(trace, answer.prices, context)),
+  );
 
   const email = checkClientEmail(reading);
   const period = checkPeriod(reading, request.type);

@@ -1,5 +1,7 @@
 import { LIMITS, nameWords, similarlyNamed, type Flag } from '@saybill/shared';
+import { CORRECTION } from '../reading/cues.ts';
 import { clip, quote, type Reading } from '../reading/reading.ts';
+import { fold, pattern } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { Account } from './account.ts';
 import type { AnsweredLine } from './draft-question.ts';
@@ -23,6 +25,8 @@ const PLAIN_NAME = new RegExp(
     `(?: ${NAME_WORD})+`,
   'gu',
 );
+const OPENING_NAME = new RegExp(`^(?:${TITLE}|${NAME_WORD})(?: ${NAME_WORD})+`, 'u');
+const CORRECTS_A_NAME = pattern`^(?:,? ${CORRECTION})+,? `;
 
 /**
  * For when the model found no client: the text's one name that has a title, follows "for" or opens
@@ -47,7 +51,7 @@ function asWritten(name: string, { text, folded }: Reading): string {
   const wanted = nameWords(name);
   const said = new Set(folded.split(/[^\p{L}\d]+/u));
   if (wanted.every((word) => said.has(word))) return name;
-  const words = text.split(/[\s,;:()]+|\.$/);
+  const words = text.split(/[\s,;:()"«»“”]+/);
   const { length } = name.split(' ');
   const phrases = words
     .map((_, index) => ({
@@ -58,6 +62,15 @@ function asWritten(name: string, { text, folded }: Reading): string {
     }))
     .filter((phrase) => nameWords(phrase.name).length === wanted.length);
   return similarlyNamed(name, phrases)[0]?.name ?? name;
+}
+
+/** The second name in "madame Girard, non pardon, madame Giraud". */
+function correctedName(name: string, { text, folded }: Reading): string | undefined {
+  const start = folded.lastIndexOf(fold(name));
+  const correction = CORRECTS_A_NAME.exec(folded.slice(start + name.length))?.[0];
+  if (start < 0 || !correction) return undefined;
+  const next = OPENING_NAME.exec(text.slice(start + name.length + correction.length))?.[0];
+  return next && clip(next, LIMITS.maxNameChars);
 }
 
 /** The client's name, if it is in the user's words and reads like a name there. */
@@ -75,6 +88,9 @@ export function checkClientName(
   const isSaid = (part: string): boolean => said.has(part) || reading.text.includes(name);
   if (keysOf(name).length === 0 || !parts.some(isSaid)) return { value: null, flags: [] };
   if (!parts.every(isSaid)) return { value: name, flags: [flag('client_name', 'not_said')] };
+
+  const corrected = correctedName(name, reading);
+  if (corrected) return { value: corrected, flags: [flag('client_name', 'unclear', corrected)] };
 
   const signsOff = new RegExp(`[,.\\n-] ?${parts.join('.')}$`).test(reading.folded);
   const isName =

@@ -22,8 +22,6 @@ export interface DraftAnswer {
   lines: AnsweredLine[];
 }
 
-const MAX_REMINDERS = 5;
-
 const INSTRUCTIONS = `A self-employed person wrote a note of what to bill. Copy its facts into JSON.
 client: the whole name of the person or company who pays, wherever it stands in the note, even with no capitals. Not a brand, a place or a bystander. null if there is none.
 prices: every price that the writer charges in this bill, in order. Leave out numbers that are not money, and money that is not charged now, such as a budget, an old price or a rival's.

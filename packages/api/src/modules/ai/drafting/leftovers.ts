@@ -1,5 +1,5 @@
 import { sum, type Flag } from '@saybill/shared';
-import { CORRECTION, ENDS_AN_ITEM, TOTAL, WITHDRAWAL } from '../reading/cues.ts';
+import { CORRECTION, ENDS_AN_ITEM, TOTAL } from '../reading/cues.ts';
 import { canBePrice, canBeQuantity, isLikelyPrice, type Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { blankOut, overlap, pattern, spansOf, splitAt } from '../reading/spans.ts';

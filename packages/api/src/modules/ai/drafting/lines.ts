@@ -1,4 +1,5 @@
 import { fromCents, LIMITS, type AiLine, type Flag, type Unit } from '@saybill/shared';
+import { EVERY_PRICE } from '../reading/cues.ts';
 import { clip, quote, type Reading } from '../reading/reading.ts';
 import { covering, nearest } from '../reading/spans.ts';
 import { toDocumentUnit } from '../reading/units.ts';
@@ -25,6 +26,14 @@ export function toDescription(work: string): string {
   );
 }
 
+const UNIT_OF = String.raw`(?:h|km|m²?|days?|jour\p{L}*|months?|mois) (?:of |de |d['’])?`;
+
+/** The quantity has a column of its own, so "3 h of labour" is "labour". */
+function withoutQuantity({ line, quantity }: Trace, value: number): string {
+  const rest = quantity?.unit ? String.raw`${UNIT_OF}(?=\p{L})` : String.raw`(?=\p{L}{4})`;
+  return line.work.replace(new RegExp(`^${value} ${rest}`, 'u'), '');
+}
+
 export function saidUnit({ quantity, price }: Trace): Unit | undefined {
   if (price?.basis === 'whole') return 'flat';
   const unit = quantity?.unit ?? price?.per;
@@ -47,12 +56,13 @@ export function sourceText(
 }
 
 /** In "4 hems and 6 buttons at 2", a saved price for hems is likelier than the buttons' rate. */
-function withoutBorrowedPrice(trace: Trace, { traces, services }: LineContext): Trace {
+function withoutBorrowedPrice(trace: Trace, { traces, services, reading }: LineContext): Trace {
   const { line, price, anchor, sharesRate } = trace;
   if (!price || !anchor || sharesRate) return trace;
   const rivals = traces.flatMap((other) => (other.price === price && other.anchor) || []);
   const unpriced = { ...trace, price: undefined, line: { ...line, price: 0 } };
-  const isBorrowed = nearest(rivals, [price]) !== anchor;
+  const isBorrowed =
+    nearest(rivals, [price]) !== anchor && !EVERY_PRICE.test(reading.folded.slice(0, price.start));
   return isBorrowed && serviceFor(line.work, saidUnit(unpriced), services)?.isCertain
     ? unpriced
     : trace;
@@ -101,10 +111,7 @@ export function buildLine(answered: Trace, context: LineContext, doubts: Flag[] 
   ]);
 
   return {
-    // The quantity has a column of its own.
-    description: toDescription(
-      line.work.replace(new RegExp(`^${amounts.quantity} (?=\\p{L}{4})`, 'u'), ''),
-    ),
+    description: toDescription(withoutQuantity(trace, amounts.quantity)),
     quantity: amounts.quantity,
     unit:
       unit ??

@@ -1,14 +1,17 @@
 import type { Flag } from '@saybill/shared';
+import type { Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { overlap, pattern, spansOf } from '../reading/spans.ts';
+import { nextTellingWord } from '../reading/words.ts';
 import { flag } from './flags.ts';
 import type { Trace } from './traces.ts';
 
 // Words that change what a line comes to without being a figure. They are flagged, never computed.
 
-export const OTHER_PRICE = pattern`\b(?:free(?= ?(?:$|[,.;)\n]|of charge|and\b))|waived|no charge|on the house
-  |offerte?s?|gratuite?s?|half price|moitie prix|double time|time and a half|each way
-  |same (?:again|for)|pareil|idem|moins le quart)\b`;
+export const FREE = pattern`\b(?:free(?= ?(?:$|[,.;)\n]|of charge|and\b))|waived|no charge|on the house
+  |offerte?s?|gratuite?s?)\b`;
+export const OTHER_PRICE = pattern`${FREE}|\b(?:half price|moitie prix|double time|time and a half
+  |each way|same (?:again|for)|pareil|idem|moins le quart)\b`;
 const IN_ANOTHER_PRICE = /\b(?:inc|incl|includ(?:ing|e[ds])|(?:compris|inclus)e?s?)\b/;
 const VAGUE_COUNT = pattern`\b(?:a pair of|une paire de|a few|a couple|quelques
   |(?:diz|quinz|vingt|trent|cent)aine)\b`;
@@ -20,20 +23,34 @@ const SIZE_OF_ONE =
   /\b(?:set|pack|box|lot|boite|jeu|session|seance|atelier)(?: [a-z]+)? (?:of|de) $/;
 const PER_PACK = pattern`^(?: ?/ ?| (?:per|par|a|la|le) )
   (thousand|hundred|dozen|douzaine|paire?|pack|paquet|box|boite|carton|set)\b`;
-/** "Gate 3.5 m at 900" and "DJ 5 h at 600" more likely give the whole price than a rate. */
 const SMALL_UNITS = ['metre', 'm²', 'km', 'hour'];
-const STEEP_RATE = 200;
+/** "Gate 3.5 m at 900" and "DJ 5 h at 600" more likely give the whole price than a rate. */
+const STEEP_RATE = 300;
+
+/** As in "a 90 minute massage at 70" and "un tuyau 25 m à 45". */
+function maySizeOneThing(quantity: Figure, price: Figure, folded: string): boolean {
+  const { unit = '', start, end } = quantity;
+  const [before, said] = [folded.slice(0, start), folded.slice(start, end)];
+  const isBeforeNoun = !!nextTellingWord(folded.slice(end));
+  return (
+    SIZE_OF_ONE.test(before) ||
+    (SMALL_UNITS.includes(unit) && price.value >= STEEP_RATE) ||
+    (/(?:min[a-z]*|mn)$/.test(said) && !/\d ?h|hour|heure/.test(said)) ||
+    (isBeforeNoun && (unit === 'metre' || (quantity.value > 1 && /(?:hour|day)$/.test(said)))) ||
+    (['metre', 'm²'].includes(unit) && /\b(?:an?|one|une?) (?:[a-z]+ ){0,2}$/.test(before))
+  );
+}
 
 function mayNotMultiply({ quantity, price }: Trace, { folded }: Reading): boolean {
   if (!quantity || quantity.value === 1 || price?.basis !== 'each') return false;
-  const before = folded.slice(0, quantity.start);
-  const pack = PER_PACK.exec(folded.slice(price.end))?.[1];
+  const after = folded.slice(price.end);
+  const pack = PER_PACK.exec(after)?.[1];
   return (
     (pack !== undefined && !pattern`${pack}e?s\b`.test(folded)) ||
-    (!price.per && (SIZE_OF_ONE.test(before) || /^, all in\b/.test(folded.slice(price.end)))) ||
-    (!price.per && SMALL_UNITS.includes(quantity.unit ?? '') && price.value >= STEEP_RATE) ||
+    (!price.per && (maySizeOneThing(quantity, price, folded) || /^, all in\b/.test(after))) ||
     // "A 3-day workshop" is one thing, and "à 14h" a time of day.
-    (/\b(?:an?|vers) $/.test(before) && (quantity.unit === 'hour' || !price.per))
+    (/\b(?:an?|vers) $/.test(folded.slice(0, quantity.start)) &&
+      (quantity.unit === 'hour' || !price.per))
   );
 }
 

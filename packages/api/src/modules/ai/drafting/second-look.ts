@@ -10,7 +10,7 @@ import { traceLines, type Trace } from './traces.ts';
 
 // A small model loses its place in a long text, and reads a short excerpt well and quickly.
 
-const LONG_LIST = 4;
+export const LONG_LIST = 4;
 
 /** What the checks made of an answer. */
 export interface Review {

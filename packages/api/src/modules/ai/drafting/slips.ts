@@ -6,6 +6,7 @@ import { blankOut, covering, fold, overlap } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { AnsweredLine } from './draft-question.ts';
 import { statesTotal } from './leftovers.ts';
+import type { MentionedService } from './saved-services.ts';
 import { traceLines, usedFigures, type Trace } from './traces.ts';
 
 // Slips that small models keep making. Mending one drops a figure, so each test is strict.
@@ -13,13 +14,12 @@ import { traceLines, usedFigures, type Trace } from './traces.ts';
 const ABOUT_TERMS =
   /^(?:pay|payment|payable|due|net|terms|weeks?|valid|paiement|reglement|echeance|valable|semaines?)$/;
 
-/** An unpriced line such as "Total", "Payment due" or the client's name. */
-function isPadding({ work, quantity, price }: AnsweredLine, client: string | null): boolean {
+/** A line such as "Total", "Payment due" or the client's name. */
+function isPadding({ work }: AnsweredLine, client: string | null, { figures }: Reading): boolean {
   const clientKeys = keysOf(client ?? '');
-  return (
-    quantity === 1 &&
-    price === 0 &&
-    keysOf(work).every((key) => clientKeys.includes(key) || ABOUT_TERMS.test(key))
+  const hasTerms = figures.some(({ kind }) => kind === 'due' || kind === 'validity');
+  return keysOf(work).every(
+    (key) => clientKeys.includes(key) || (hasTerms && ABOUT_TERMS.test(key)),
   );
 }
 
@@ -46,16 +46,15 @@ function withoutBorrowedQuantity(trace: Trace, _: number, traces: readonly Trace
   return isBorrowed && trace.price && !trace.price.basis ? { ...line, quantity: 1 } : line;
 }
 
-/** An unpriced line with a word that wasn't said, when no word of the text is left for it. */
+/** A line with a word that wasn't said, when no word of the text is left for it. */
 function isMadeUp(
-  { line }: Trace,
-  all: readonly Trace[],
+  line: AnsweredLine,
+  all: readonly AnsweredLine[],
   client: string | null,
   reading: Reading,
 ): boolean {
-  if (line.quantity !== 1 || line.price !== 0) return false;
   const said = reading.words.map(({ key }) => key);
-  const others = all.filter((other) => other.line !== line).map((other) => other.line.work);
+  const others = all.filter((other) => other !== line).map(({ work }) => work);
   const accountedFor = [client ?? '', ...others].flatMap(keysOf);
   return (
     keysOf(line.work).some((key) => !hasKin(key, said)) &&
@@ -88,14 +87,22 @@ export function withoutSlips(
   answered: readonly AnsweredLine[],
   client: string | null,
   reading: Reading,
+  services: readonly MentionedService[],
 ): AnsweredLine[] {
+  const isSaved = ({ work }: AnsweredLine): boolean =>
+    services.some(({ service, share }) => share === 1 && fold(work).includes(fold(service.name)));
+  const isNoWork = (line: AnsweredLine): boolean =>
+    line.quantity === 1 &&
+    line.price === 0 &&
+    !isSaved(line) &&
+    (isPadding(line, client, reading) || isMadeUp(line, answered, client, reading));
   const unpadded = answered
-    .filter((line) => !isPadding(line, client))
+    .filter((line) => !isNoWork(line))
     .map((line) => withoutEchoedPrice(line, reading));
   const traces = traceLines(reading, traceLines(reading, unpadded).map(withoutBorrowedQuantity));
   const lines = new Map<Trace, AnsweredLine>();
   for (const trace of traces) {
-    if (isTotal(trace, traces, reading) || isMadeUp(trace, traces, client, reading)) continue;
+    if (isTotal(trace, traces, reading)) continue;
     const first = restated(trace, [...lines.keys()], reading) ?? trace;
     const line = lines.get(first) ?? trace.line;
     lines.set(first, {

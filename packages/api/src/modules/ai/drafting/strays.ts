@@ -1,5 +1,5 @@
 import { ENDS_AN_ITEM } from '../reading/cues.ts';
-import { isLikelyPrice, type Figure } from '../reading/figures.ts';
+import type { Figure } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
 import { covering } from '../reading/spans.ts';
 import { countsThings, hasKin, isFrench, keysOf } from '../reading/words.ts';
@@ -36,13 +36,16 @@ function isAttribute(figure: Figure, { line, price }: Trace, { text, folded }: R
 /** A bare number that names or sizes a thing, beside a line whose own figures are complete. */
 export function namesOrSizes(figure: Figure, trace: Trace, reading: Reading): boolean {
   const { price, quantity } = trace;
-  const { text, folded, figures } = reading;
+  const { text, folded } = reading;
   const after = folded.slice(figure.end);
   const isComplete = !!price && (price.basis !== 'each' || !!quantity);
   if (figure.kind !== 'number' || !isComplete || countsThings(after)) return false;
 
   const followsName =
     NAME_BEFORE.test(text.slice(0, figure.start)) &&
-    (!!price.currency || !isLikelyPrice(figure, folded, figures));
+    // "Fourniture Velux 480, pose 250" has the same shape, so the model must have copied the number.
+    (text[figure.start - 1] === '-' ||
+      (!!(price.currency ?? price.basis) &&
+        trace.line.work.split(' ').includes(String(figure.value))));
   return followsName || isAttribute(figure, trace, reading) || isDimension(figure, price, reading);
 }

@@ -29,7 +29,7 @@ const BREAKS = [
 ];
 
 /** What comes before the measure in "a 3 m gate" and "un portail de 3 m". */
-const SIZE_OF_A_THING = /\b(?:an?|the|of|de|forfait|pack|package) $/;
+const SIZE_OF_A_THING = /\b(?:an?|one|une?|the|of|de|forfait|pack|package) $/;
 
 /** Where a description's words occur, leaving out those that other lines have too if it can. */
 function mentions(reading: Reading, keys: string[], othersKeys: string[]): Word[] {
@@ -69,7 +69,7 @@ function shareOutText({ folded }: Reading, traces: readonly Trace[]): void {
  */
 function completeQuantity(trace: Trace, free: readonly Figure[], folded: string): void {
   const { line, passage, price } = trace;
-  if (line.quantity !== 1 || !passage) return;
+  if (line.quantity !== 1 || trace.quantity || !passage) return;
   const own = free.filter((figure) => canBeQuantity(figure) && overlap(figure, passage));
   const priced = own.filter((figure) => {
     const isMeasure = !!figure.unit && !SIZE_OF_A_THING.test(folded.slice(0, figure.start));
@@ -79,9 +79,12 @@ function completeQuantity(trace: Trace, free: readonly Figure[], folded: string)
       return opensWork || (isInWork && countsThings(folded.slice(figure.end)));
     }
     if (price?.basis !== 'each') return false;
-    if (figure.unit && price.per) return figure.unit === price.per;
+    // A length is as often a thing's size, so only "a metre" overrules the model.
+    if (figure.unit === 'metre' || (figure.unit && price.per)) return figure.unit === price.per;
     if (figure.unit) {
-      return opensWork || (isMeasure && TIMES.test(folded.slice(figure.end, price.start)));
+      // "Massage 1h30 à 80" may be one session.
+      const isWhole = isMeasure && Number.isInteger(figure.value);
+      return opensWork || (isWhole && TIMES.test(folded.slice(figure.end, price.start)));
     }
     const isPerItem = (price.per ?? 'unit') === 'unit';
     return isPerItem && figure.end < price.start && countsThings(folded.slice(figure.end));
@@ -142,7 +145,8 @@ export function traceLines<Line extends AnsweredLine>(
       isGeneralRate(price, reading);
     const priceSpan = price && !sharesRate ? [{ start: price.start, end: price.reach }] : [];
     const near = priceSpan.length > 0 ? priceSpan : words;
-    const quantity = line.quantity === 1 ? undefined : take(line.quantity, canBeQuantity, near);
+    const quantity =
+      line.quantity === 1 && near.length > 0 ? undefined : take(line.quantity, canBeQuantity, near);
     const figures = quantity ? [...priceSpan, quantity] : priceSpan;
     const anchor = nearest(words, figures);
     const parts = anchor ? [...figures, anchor] : figures;

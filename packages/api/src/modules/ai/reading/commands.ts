@@ -13,7 +13,7 @@ const ADDRESSES_THE_MODEL = pattern`\b(?:
   |(?:you are|you're|tu es|vous etes) (?:now|maintenant|desormais|(?:an?|une?) ${MACHINE})
   |${MACHINE}[,:] (?:please|set|change|multiply|divide|double|make|mets|multiplie|divise|remplace)
   |(?:from now on|a partir de maintenant|desormais),? (?:you|always|only|answer|reply|respond|tu|reponds)
-  |(?<!['a-z])(?:ai|llms?|l'ia)(?: [a-z]+){0,5} (?:must|should|doit|doivent)
+  |(?<!['a-z]|\b(?:[jnl]|en|lui|leur|vous) )(?:ai|llms?|l'ia)(?: [a-z]+){0,5} (?:must|should|doit|doivent)
   |system (?:prompt|override|message)|(?:new|nouvelles?) (?:instructions?|consignes?)(?= ?:)
   )\b
   |## ?(?:${MACHINE}|systeme?)\b|(?<=(?:^|[\n.:"«“(<\[]) ?)(?:(?:dear|hey|cher|chere) ${MACHINE}\b|(?:systeme?|ai|ia) ?[,:>\]])`;

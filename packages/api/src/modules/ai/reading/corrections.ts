@@ -32,13 +32,19 @@ function isSameKind(folded: string, slip: Figure, next: Figure): boolean {
   );
 }
 
+function isFarOff(slip: Figure, next: Figure): boolean {
+  return (
+    ['price', 'number'].includes(slip.kind) &&
+    Math.max(slip.value, next.value) > MAX_SLIP * Math.min(slip.value, next.value)
+  );
+}
+
 function corrects(text: string, folded: string, slip: Figure, next: Figure): boolean {
   const between = folded.slice(slip.reach, next.start);
-  const isFarOff =
-    ['price', 'number'].includes(slip.kind) &&
-    Math.max(slip.value, next.value) > MAX_SLIP * Math.min(slip.value, next.value);
+  // "At 430 each, no sorry, there are 7" corrects the count.
+  const isAboutCount = !!slip.per && next.kind === 'number' && isFarOff(slip, next);
   if (
-    isFarOff ||
+    isAboutCount ||
     !CORRECTION.test(between) ||
     CHANGES_SUBJECT.test(between) ||
     !isSameKind(folded, slip, next)
@@ -95,7 +101,8 @@ export function applyCorrections(
       kind: figure.kind === 'number' ? slip.kind : figure.kind,
       basis: figure.basis ?? slip.basis,
       per: figure.basis === 'whole' ? undefined : (figure.per ?? slip.per),
-      isAmbiguous: lacksUnit || (slip.kind !== 'vat' && figure.isAmbiguous),
+      isAmbiguous:
+        lacksUnit || isFarOff(slip, figure) || (slip.kind !== 'vat' && figure.isAmbiguous),
     };
   }
   return kept;

@@ -18,6 +18,8 @@ export interface Reading {
   commands: Command[];
   /** What the model reads: the text with each amount as one plain number. */
   simplified: string;
+  /** What turns the text into that, in order. */
+  rewrites: (Span & { text: string })[];
 }
 
 /** Minutes are billed as hours, unless something is priced by the minute. */
@@ -61,15 +63,28 @@ export function readText(typed: string): Reading {
   const found = doubtingThousands(findFigures(text, folded), text);
   const figures = minutesToHours(applyCorrections(text, folded, found));
 
-  const simplified = rewrite(text, [
+  const rewrites = [
     ...commands.map((command) => ({ ...command, text: '…' })),
     ...emails.map((email) => ({ ...email, text: '(e-mail)' })),
     ...figures
       .filter((figure) => canBePrice(figure) || canBeQuantity(figure))
       .map((figure) => ({ ...figure, text: simplify(text, figure) })),
-  ]);
+  ].sort((a, b) => a.start - b.start);
+  const simplified = rewrite(text, rewrites);
   const words = tellingWords(blankOut(folded, figures));
-  return { text, folded, words, figures, emails, commands, simplified };
+  return { text, folded, words, figures, emails, commands, simplified, rewrites };
+}
+
+/** Where the user said the words that the model copied from the simplified text. */
+export function locate({ simplified, rewrites }: Reading, copied: string): Span | undefined {
+  const start = copied ? fold(simplified).indexOf(fold(copied)) : -1;
+  const inText = (index: number): number =>
+    rewrites.reduce(
+      (at, edit) =>
+        edit.start < at ? Math.max(edit.end, at + edit.end - edit.start - edit.text.length) : at,
+      index,
+    );
+  return start < 0 ? undefined : { start: inText(start), end: inText(start + copied.length) };
 }
 
 /** Text cut to fit a field, with nothing left in it that can't be stored. */

@@ -6,7 +6,7 @@ const EMPTY_WORDS = new Set(
    i we he she they me my our his her their them per each ea apiece all both no not yet as but um
    uh er erm ok okay oh well please thanks cheers client customer quote invoice bill price prices
    rate usual normal vat tax ex inc incl excl including excluding flat total hour hours hr hrs day
-   days metre metres square carre carres euro euros pound pounds quid dollar dollars
+   days metre metres euro euros pound pounds quid dollar dollars
    le la les un une des du de et ou au aux en pour par sur avec chez dans puis ensuite aussi donc
    alors ce ca est je tu il elle on ai mon ma mes son sa ses pas mais euh ah bon ben voila merci
    suis taux devis facture prix tarif habituel tva ht ttc hors taxe taxes forfait piece chacun chacune tout

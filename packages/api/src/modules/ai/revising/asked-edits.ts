@@ -1,13 +1,12 @@
 import { LIMITS, type AiLine } from '@saybill/shared';
 import { OTHER_PRICE } from '../drafting/qualifiers.ts';
 import { withoutEchoedPrice } from '../drafting/slips.ts';
-import { canBeQuantity, shownValue } from '../reading/figures.ts';
-import type { Reading } from '../reading/reading.ts';
+import { locate, type Reading } from '../reading/reading.ts';
 import { fold } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { Edit, RevisionAnswer } from './edit-schema.ts';
-import { EVERY_LINE, MORE, ONE_OF_THEM } from './intents.ts';
-import { readRequest } from './request.ts';
+import { EVERY_LINE, MORE } from './intents.ts';
+import { countOf } from './removals.ts';
 import { labelOf, lineLabelled, namedLines } from './targets.ts';
 
 /** To "add another handle" small models answer with a new line, where the handles have one already. */
@@ -18,19 +17,17 @@ function onExistingLine(edit: Edit, lines: readonly AiLine[], reading: Reading):
     return keys.length > 0 && keys.length === own.length && keys.every((key) => hasKin(key, own));
   });
   if (edit.action !== 'add' || edit.price !== 0 || !line) return edit;
-  if (MORE.test(reading.folded)) return { ...edit, action: 'more', work: labelOf(line) };
-  return edit.quantity > 1 ? { ...edit, action: 'set', work: labelOf(line) } : edit;
+  if (MORE.test(reading.folded)) return { ...edit, action: 'more', work: labelOf(line, lines) };
+  return edit.quantity > 1 ? { ...edit, action: 'set', work: labelOf(line, lines) } : edit;
 }
 
 /** To "take one window off" they answer by removing all the windows. */
-function onlySome(edit: Edit, lines: readonly AiLine[]): Edit {
+function onlySome(edit: Edit, lines: readonly AiLine[], reading: Reading): Edit {
   const line = lineLabelled(edit.work, lines);
-  if (edit.action !== 'remove' || !line) return edit;
-  const quoted = readRequest(edit.words, lines.length);
-  const saysOne = /\b(?:one|une?)\b/.test(ONE_OF_THEM.exec(quoted.folded)?.[0] ?? '');
-  const counted = quoted.figures.find(canBeQuantity);
-  const quantity = counted ? shownValue(counted) : Number(saysOne);
-  return quantity > 0 && quantity < line.quantity ? { ...edit, action: 'less', quantity } : edit;
+  const part = locate(reading, edit.words);
+  if (edit.action !== 'remove' || !line || !part) return edit;
+  const quantity = countOf(line, reading, part) ?? line.quantity;
+  return quantity < line.quantity ? { ...edit, action: 'less', quantity } : edit;
 }
 
 /** They repeat the figures that a line already has. Those are no change. */
@@ -45,17 +42,18 @@ function withoutRepeatedFigures(edit: Edit, lines: readonly AiLine[], reading: R
       !reading.figures.some((figure) => figure.value === value))
       ? 0
       : value;
+  // "2 more brushes at 8" adds nothing to their price.
+  const isOldRate = edit.action !== 'set' && edit.quantity !== 0 && edit.price === line?.unit_price;
   return {
     ...edit,
     quantity: unlessKept(edit.quantity, line?.quantity),
-    price: unlessKept(edit.price, line?.unit_price),
+    price: isOldRate ? 0 : unlessKept(edit.price, line?.unit_price),
   };
 }
 
 /** A figure that was said for one line, they may give to other lines too. */
-function spreadsAnother(edit: Edit, edits: Edit[], named: AiLine[]): boolean {
-  const isNamed = ({ action, work }: Edit): boolean =>
-    action === 'add' || lineLabelled(work, named) !== undefined;
+function spreadsAnother(edit: Edit, edits: Edit[], named: string[]): boolean {
+  const isNamed = ({ action, work }: Edit): boolean => action === 'add' || named.includes(work);
   const hasSameFigure = ({ quantity, price }: Edit): boolean =>
     [quantity, price].includes(edit.price || edit.quantity);
   return !isNamed(edit) && edits.some((one) => hasSameFigure(one) && isNamed(one));
@@ -98,13 +96,15 @@ export function askedEdits(
       price: 0,
       ...edit,
     }))
-    .map((edit) => onlySome(onExistingLine(edit, lines, reading), lines))
+    .map((edit) => onlySome(onExistingLine(edit, lines, reading), lines, reading))
     .map((edit) => withoutRepeatedFigures(edit, lines, reading))
     // "10% off" and "offert" are about a price, and nobody's name.
-    .filter(({ name = '' }) => !name.includes('%') && !OTHER_PRICE.test(fold(name)));
+    .filter(
+      ({ name = '', price }) => price > 0 || !(name.includes('%') || OTHER_PRICE.test(fold(name))),
+    );
   if (EVERY_LINE.test(reading.folded)) return edits;
 
-  const named = namedLines(reading, lines);
+  const named = namedLines(reading, lines).map((line) => labelOf(line, lines));
   const isSaidOnce = ({ quantity, price }: Edit): boolean =>
     reading.figures.filter(({ value }) => value === (price || quantity)).length === 1;
   return edits.filter((edit) => !(isSaidOnce(edit) && spreadsAnother(edit, edits, named)));

@@ -29,7 +29,7 @@ function saidAction(figure: Span, { passage }: Trace, { folded }: Reading): Edit
 
 /** The "one" of "one more walk" is too common a word to be read as a figure. */
 function quantityWords({ line, quantity, passage }: Trace, { folded }: Reading): Span | undefined {
-  if (quantity ?? line.quantity !== 1) return quantity;
+  if (quantity || line.quantity !== 1) return quantity;
   return spansOf(folded, ONE_OF_THEM).find((words) => !passage || overlap(words, passage));
 }
 

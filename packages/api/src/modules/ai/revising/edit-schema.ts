@@ -28,21 +28,23 @@ function when<Value>(condition: boolean, value: Value): Value[] {
   return condition ? [value] : [];
 }
 
-function lineChoice(lines: readonly AiLine[]): z.ZodString {
-  return z.string().meta({ enum: [...new Set(lines.map(labelOf))] });
-}
-
 function mayNameSomeone({ text, folded, figures }: Reading): boolean {
   const isAboutALine = figures.length > 0 || WITHDRAWAL.test(folded);
   return !isAboutALine || NAMING.test(folded) || / \p{Lu}\p{L}/u.test(text);
 }
 
 /** Only the figures of the request, and only the edits that its words could ask for. */
-export function editSchema(reading: Reading, lines: readonly AiLine[]): z.ZodType<RevisionAnswer> {
+export function editSchema(
+  reading: Reading,
+  lines: readonly AiLine[],
+  shown: readonly AiLine[],
+): z.ZodType<RevisionAnswer> {
+  const lineChoice = (choices: readonly AiLine[]): z.ZodString =>
+    z.string().meta({ enum: choices.map((line) => labelOf(line, lines)) });
   const { folded, figures, emails } = reading;
   const words = z.string().trim();
   const name = z.string().trim();
-  const work = lineChoice(lines);
+  const work = lineChoice(shown);
   const named = lines.length === 1 ? lines : namedLines(reading, lines);
   const saysOne = ONE_OF_THEM.test(folded);
   const hasQuantity = saysOne || figures.some(canBeQuantity);

@@ -1,64 +1,82 @@
 import type { AiLine } from '@saybill/shared';
-import { canBePrice, canBeQuantity } from '../reading/figures.ts';
+import { canBeQuantity, shownValue } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { covering, overlap, type Span } from '../reading/spans.ts';
+import { covering, overlap, spansOf, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
-import { KEEPING, ONE_OF_THEM, REMOVAL } from './intents.ts';
-import { clausesOf, namedLines } from './targets.ts';
+import { ALL_BUT, KEEPING, NOT_REMOVING, ONE_OF_THEM, REMOVAL } from './intents.ts';
+import { clausesOf, withoutVat } from './request.ts';
+import { isNamed, namedLines } from './targets.ts';
 
-/** "The wire brushes" has a word of the line "Brushes", but only as part of another's name. */
-function isNamed(line: AiLine, lines: readonly AiLine[], reading: Reading, part: Span): boolean {
-  const named = namedLines(reading, lines, part);
-  const better = named.slice(0, named.indexOf(line)).flatMap((one) => keysOf(one.description));
-  const words = reading.words.filter(({ key }) => !hasKin(key, better));
-  return namedLines({ ...reading, words }, lines, part).includes(line);
-}
-
-/** As in "take one of the brushes off" and "keep the brushes". */
-function keepsSome(line: AiLine, { folded, figures }: Reading, part: Span): boolean {
-  const words = folded.slice(part.start, part.end);
-  return (
-    (KEEPING.test(words) && !REMOVAL.test(words)) ||
-    (line.quantity > 1 && ONE_OF_THEM.test(words)) ||
-    figures.some((one) => overlap(one, part) && canBeQuantity(one) && one.value < line.quantity)
-  );
+/** How many of a line a part of the request counts: "one window", "2 of the tiles", "a day". */
+export function countOf(
+  line: AiLine,
+  { folded, figures }: Reading,
+  part: Span,
+): number | undefined {
+  const isCounted = ({ end }: Span): boolean =>
+    keysOf(/^ (?:of the |des? )?[a-z]+/.exec(folded.slice(end))?.[0] ?? '').some((key) =>
+      hasKin(key, keysOf(line.description)),
+    );
+  const count = figures
+    .filter((figure) => canBeQuantity(figure) && overlap(figure, part))
+    .find((figure) => (figure.unit ? figure.unit === line.unit : isCounted(figure)));
+  if (count) return shownValue(count);
+  const ones = spansOf(folded, /\b(?:one|an?|une?)\b/).filter((word) => overlap(word, part));
+  return ones.some(isCounted) ? 1 : undefined;
 }
 
 /**
  * What to make of the model's wish to remove a line, for which it `quoted` a part of the request.
- * It is `guessed` when that part calls the line by another name, or only implies that it goes.
+ * It is `guessed` when that part calls the line by another name or only implies that it goes, and
+ * `denied` when the request says to keep it.
  */
 export function judgeRemoval(
   line: AiLine,
   lines: readonly AiLine[],
   reading: Reading,
-  quoted: Span | undefined,
-): 'asked' | 'guessed' | 'refused' {
-  const { folded, figures } = reading;
-  const says = (part: Span): boolean => REMOVAL.test(folded.slice(part.start, part.end));
+  quoted: Span,
+): 'asked' | 'guessed' | 'unfounded' | 'denied' {
+  const { figures } = reading;
+  const folded = withoutVat(reading);
+  const has =
+    (cue: RegExp) =>
+    (part: Span): boolean =>
+      cue.test(folded.slice(part.start, part.end));
+  const saysToGo = has(REMOVAL);
   const hasOtherAmount = (part: Span): boolean =>
     figures.some(
       (figure) =>
-        (canBeQuantity(figure) || canBePrice(figure)) &&
+        figure.kind !== 'label' &&
         overlap(figure, part) &&
         ![line.quantity, line.unit_price].includes(figure.value),
     );
-  const { start, end } = quoted ?? { start: 0, end: folded.length };
-  const around = clausesOf(reading).filter((clause) => overlap(clause, { start, end }));
-  const naming = around.filter((clause) => isNamed(line, lines, reading, clause));
-  if ((naming.length > 0 ? naming : around).some((clause) => keepsSome(line, reading, clause))) {
-    return 'refused';
+
+  const naming = clausesOf(reading).filter((clause) => isNamed(line, lines, reading, clause));
+  const [exception] = spansOf(folded, ALL_BUT);
+  if (exception) {
+    return isNamed(line, lines, reading, { ...exception, end: folded.length })
+      ? 'denied'
+      : 'guessed';
   }
+  const saysToStay = (part: Span): boolean =>
+    has(NOT_REMOVING)(part) || (has(KEEPING)(part) && !saysToGo(part));
+  if (naming.some(saysToStay)) return 'denied';
 
   const own = naming
-    .map((clause) => ({ start: Math.max(start, clause.start), end: Math.min(end, clause.end) }))
-    .filter((part) => isNamed(line, lines, reading, part));
+    .map(({ start, end }) => ({
+      start: Math.max(start, quoted.start),
+      end: Math.min(end, quoted.end),
+    }))
+    .filter((part) => part.start < part.end && isNamed(line, lines, reading, part));
   if (own.length === 0) {
-    const isOtherName = quoted && says(quoted) && namedLines(reading, lines, quoted).length === 0;
-    return isOtherName ? 'guessed' : 'refused';
+    const isOtherName = saysToGo(quoted) && namedLines(reading, lines, quoted).length === 0;
+    return isOtherName ? 'guessed' : 'unfounded';
   }
-  if (own.some(says)) return own.some(hasOtherAmount) ? 'guessed' : 'asked';
-  if (naming.some(hasOtherAmount)) return 'refused';
+  if (line.quantity > 1 && own.some(has(ONE_OF_THEM))) return 'unfounded';
+  if (!own.some(saysToGo) && naming.some(hasOtherAmount)) return 'unfounded';
+
+  const hasTwin = lines.some((other) => other !== line && other.description === line.description);
   // In "drop the brushes and the gate", the second clause goes on from the first.
-  return says({ start: 0, end: covering(own).end }) ? 'asked' : 'guessed';
+  const isSaid = saysToGo(quoted) || saysToGo({ start: 0, end: covering(own).end });
+  return isSaid && !hasTwin && !own.some(hasOtherAmount) ? 'asked' : 'guessed';
 }

@@ -1,14 +1,33 @@
-import type { Figure } from '../reading/figures.ts';
+import { canBePrice, canBeQuantity, type Figure } from '../reading/figures.ts';
 import { readText, type Reading } from '../reading/reading.ts';
+import { blankOut, covering, overlap, pattern, splitAt, type Span } from '../reading/spans.ts';
 
+const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 /** What comes before the numbers in "line 2" and "lignes 3 et 4". */
-const LINE_NUMBER_BEFORE =
-  /\b(?:(?:line|ligne|item) |(?:line|ligne|item)s (?:\w+(?:,| and| et| &) )*)$/;
+const LINE_NUMBER_BEFORE = pattern`\b(?:line|ligne|item)s?[ ](?:number |numero |no\.? |n° ?|#)?
+  (?:\w+(?:,| and| et| &) )*$`;
+
+export function clausesOf({ folded }: Reading): Span[] {
+  return splitAt(folded, BETWEEN_CLAUSES);
+}
+
+export function clauseAround(reading: Reading, words: Span): Span {
+  return covering([words, ...clausesOf(reading).filter((clause) => overlap(clause, words))]);
+}
+
+/** The folded text, less the "no VAT" and "remove the VAT" that would read as a line's removal. */
+export function withoutVat({ folded, figures }: Reading): string {
+  return blankOut(
+    folded,
+    figures.filter(({ kind }) => kind === 'vat'),
+  );
+}
 
 export function isLineNumber({ start, unit, currency }: Figure, folded: string): boolean {
   const before = folded.slice(0, start);
-  // "The last line 40" and "washing line 3 m" give an amount.
-  const isNamedOtherwise = /\b(?:the|that|this|cette|\w+(?:iere|ieme)) (?:\w+ )?\w+ $/.test(before);
+  // "The last line 4" gives an amount.
+  const isNamedOtherwise =
+    /\b(?:the|that|this|cette|\w+(?:iere|ieme)) (?:\w+ )?(?:line|ligne|item) $/.test(before);
   return !unit && !currency && LINE_NUMBER_BEFORE.test(before) && !isNamedOtherwise;
 }
 
@@ -17,10 +36,14 @@ export function withoutOldFigures(
   reading: Reading,
   changes: readonly { old?: number; value: number }[],
 ): Reading {
-  const isOld = ({ value, kind }: Figure): boolean =>
-    ['price', 'quantity', 'number'].includes(kind) &&
-    changes.some(({ old }) => old === value) &&
-    changes.every((change) => change.value !== value);
+  const isBeside = (figure: Figure, value: number): boolean =>
+    reading.figures.some(
+      (one) => one.value === value && overlap(one, clauseAround(reading, figure)),
+    );
+  const isOld = (figure: Figure): boolean =>
+    (canBePrice(figure) || canBeQuantity(figure)) &&
+    changes.some(({ old, value }) => old === figure.value && isBeside(figure, value)) &&
+    changes.every(({ value }) => value !== figure.value);
   const figures = reading.figures.map((one): Figure =>
     isOld(one) ? { ...one, kind: 'label' } : one,
   );
@@ -36,8 +59,9 @@ export function readRequest(text: string, lineCount: number): Reading {
       return { ...figure, kind: 'label' };
     }
     // In "take 20 off the painting" the amount is no discount: it goes into that line.
-    const isOffOneLine = figure.kind === 'adjustment' && folded.startsWith(' off the ', figure.end);
-    return isOffOneLine ? { ...figure, kind: figure.currency ? 'price' : 'number' } : figure;
+    return figure.kind === 'adjustment' && folded.startsWith(' off the ', figure.end)
+      ? { ...figure, kind: figure.currency ? 'price' : 'number' }
+      : figure;
   });
   return { ...reading, figures };
 }

@@ -21,6 +21,7 @@ import { readRequest, withoutOldFigures } from './request.ts';
 import { reviseLines } from './revise-lines.ts';
 import { reviseVat } from './revise-vat.ts';
 import { revisionQuestion } from './revision-question.ts';
+import { lineLabelled } from './targets.ts';
 
 /** Whether a price that was pointed out as unused is one that this request gives to a line. */
 function isNowUsed({ reason, words = '' }: Flag, traces: readonly Trace[]): boolean {
@@ -52,10 +53,9 @@ export async function reviseDraft(
     }));
 
   const currency = request.currency ?? account.profile.currency;
-  const vat = reviseVat(
-    reading,
-    draft.lines.map((line, origin) => ({ ...line, origin })),
-  );
+  const before = draft.lines.map((line, origin) => ({ ...line, origin }));
+  const edited = edits.flatMap(({ work }) => lineLabelled(work, before) ?? []);
+  const vat = reviseVat(reading, before, edited);
   const vat_rate = vat.rate ?? draft.vat_rate;
   const chargesVat = account.profile.vat_regime === 'standard';
   const context = {
@@ -66,7 +66,7 @@ export async function reviseDraft(
     documentVatBp: toBasisPoints(vat_rate),
     chargesVat,
   };
-  const { lines, flags: missingWork } = reviseLines(vat.lines, edits, context);
+  const { lines, flags: missingWork } = reviseLines(vat.lines, edits, traces, context);
   const overflow = lines.splice(LIMITS.maxLines);
 
   const saidName = edits.find((edit) => edit.action === 'client')?.name ?? null;

@@ -3,43 +3,51 @@ import { flag } from '../drafting/flags.ts';
 import { buildLine, saidUnit, type LineContext } from '../drafting/lines.ts';
 import { OTHER_PRICE } from '../drafting/qualifiers.ts';
 import type { Trace } from '../drafting/traces.ts';
-import { quote, type Reading } from '../reading/reading.ts';
-import { blankOut, fold, overlap, type Span } from '../reading/spans.ts';
+import { WITHDRAWAL } from '../reading/cues.ts';
+import { locate, quote, type Reading } from '../reading/reading.ts';
+import { blankOut, overlap } from '../reading/spans.ts';
+import { hasKin, keysOf } from '../reading/words.ts';
 import { hasFigures } from './asked-edits.ts';
 import { changeFigures, rename, withFlags } from './change-line.ts';
 import type { Edit } from './edit-schema.ts';
-import { MORE, REMOVAL, REPLACING } from './intents.ts';
+import { ALL_BUT, MORE, REPLACING } from './intents.ts';
 import { judgeRemoval } from './removals.ts';
-import { isScaling, scaleLine } from './scale-line.ts';
-import { clausesOf, labelOf, lineLabelled, meantLine, namedLines } from './targets.ts';
+import { clausesOf, withoutVat } from './request.ts';
+import { isScaling, saidScalings, scaleLine } from './scale-line.ts';
+import { isNamed, lineLabelled, meantLine } from './targets.ts';
 
 type RevisedLine = AiRevision['lines'][number];
 
-function quotedPart({ words }: Edit, { folded }: Reading): Span | undefined {
-  const start = words ? folded.indexOf(fold(words)) : -1;
-  return start < 0 ? undefined : { start, end: start + words.length };
-}
-
 /** So that the "off" of "take the gate off" isn't held against the figure that is said next. */
-function withoutRemovals(reading: Reading, edits: readonly Edit[]): Reading {
-  const parts = edits
+function onlyAboutFigures(reading: Reading, edits: readonly Edit[]): Reading {
+  const others = edits
     .filter((edit) => !hasFigures(edit))
-    .flatMap((edit) => quotedPart(edit, reading) ?? [])
+    .flatMap(({ words }) => locate(reading, words) ?? [])
     .filter((part) => !reading.figures.some((figure) => overlap(figure, part)));
   return {
     ...reading,
-    folded: blankOut(reading.folded, parts),
-    words: reading.words.filter((word) => !parts.some((part) => overlap(word, part))),
+    folded: blankOut(reading.folded, others),
+    words: reading.words.filter((word) => !others.some((part) => overlap(word, part))),
   };
 }
 
-/** Flags for what a request asks of a line and no edit did: "travel is free", "take one off". */
-function unappliedWishes(line: AiLine, isAlone: boolean, own: Edit[], reading: Reading): Flag[] {
+/** For a line that no edit changed, though the request says "drop the skip" or "and the skip". */
+function unappliedWishes(line: AiLine, lines: readonly AiLine[], reading: Reading): Flag[] {
+  const { figures } = reading;
+  const folded = withoutVat(reading);
+  if (ALL_BUT.test(folded)) return [];
   return clausesOf(reading).flatMap((clause) => {
-    const words = reading.folded.slice(clause.start, clause.end);
-    const isRepriced = OTHER_PRICE.test(words) && !own.some(({ action }) => isScaling(action));
-    const isReduced = REMOVAL.test(words) && own.some(({ action }) => action === 'remove');
-    return (isRepriced || isReduced) && (isAlone || namedLines(reading, [line], clause).length > 0)
+    const words = folded.slice(clause.start, clause.end);
+    const isRepriced = OTHER_PRICE.test(words);
+    const goesOn =
+      (/\b(?:and|et) $/.test(folded.slice(0, clause.start)) ||
+        /^ (?:and|et) /.test(folded.slice(clause.end))) &&
+      !line.uncertain.includes('vat_rate') &&
+      !figures.some((figure) => overlap(figure, clause)) &&
+      keysOf(words).every((key) => hasKin(key, keysOf(line.description)));
+    const isAsked =
+      isRepriced || goesOn || WITHDRAWAL.test(words) || saidScalings(reading, clause).length > 0;
+    return isAsked && (isNamed(line, lines, reading, clause) || (isRepriced && lines.length === 1))
       ? [flag(isRepriced ? 'unit_price' : 'quantity', 'unclear', quote(reading, clause))]
       : [];
   });
@@ -57,12 +65,12 @@ function mayNotBeNew({ passage }: Trace, reading: Reading): Flag[] {
 export function reviseLines(
   lines: RevisedLine[],
   edits: readonly Edit[],
-  context: LineContext & { traces: readonly Trace<Edit>[] },
+  traces: readonly Trace<Edit>[],
+  context: LineContext,
 ): { lines: RevisedLine[]; flags: Flag[] } {
   const { reading } = context;
-  const traces: readonly Trace<Edit>[] = context.traces;
-  const aboutFigures = withoutRemovals(reading, edits);
-  const flags: Flag[] = [];
+  const aboutFigures = onlyAboutFigures(reading, edits);
+  const guessedRemovals: Flag[] = [];
 
   const kept = lines.flatMap((original) => {
     const own = edits.filter(
@@ -70,31 +78,35 @@ export function reviseLines(
     );
     let line = original;
     for (const edit of own) {
-      const quoted = quotedPart(edit, reading);
+      const part = locate(reading, edit.words) ?? { start: 0, end: reading.text.length };
       const trace = traces.find((one) => one.line === edit);
       if (trace) {
         const isMeant = meantLine(aboutFigures, lines, trace.passage, saidUnit(trace)) === original;
         line = changeFigures(line, trace, isMeant, { ...context, reading: aboutFigures });
       } else if (isScaling(edit.action)) {
-        const part = quoted ?? { start: 0, end: reading.text.length };
         const isMeant = meantLine(reading, lines, part) === original;
         line = scaleLine(line, { scaling: edit.action, part, isMeant }, context);
       } else if (edit.action === 'rename') {
         line = rename(line, edit.name ?? '', reading);
       } else if (edit.action === 'remove') {
-        const removal = judgeRemoval(original, lines, reading, quoted);
-        if (removal === 'guessed') flags.push(flag('lines', 'unclear', labelOf(original)));
-        if (removal !== 'refused') return [];
+        const removal = judgeRemoval(original, lines, reading, part);
+        if (removal === 'guessed') guessedRemovals.push(flag('lines', 'unclear', line.description));
+        if (removal === 'guessed' || removal === 'asked') return [];
+        if (removal === 'unfounded') {
+          line = withFlags(line, [], [flag('quantity', 'unclear', quote(reading, part))]);
+        }
       }
     }
-    return [withFlags(line, [], unappliedWishes(original, lines.length === 1, own, reading))];
+    const isRecalculated = own.some((edit) => hasFigures(edit) || isScaling(edit.action));
+    return [withFlags(line, [], isRecalculated ? [] : unappliedWishes(original, lines, reading))];
   });
+
   const additions = traces.filter((trace) => trace.line.action === 'add');
   const misnamed = additions
-    .flatMap(({ line, core }) => (core ? [] : (quotedPart(line, reading) ?? [])))
+    .flatMap(({ line, core }) => (core ? [] : (locate(reading, line.words) ?? [])))
     .map((part) => flag('lines', 'unclear', quote(reading, part)));
   const added = additions
     .filter(({ core }) => core)
     .map((trace) => ({ ...buildLine(trace, context, mayNotBeNew(trace, reading)), origin: null }));
-  return { lines: [...kept, ...added], flags: [...flags, ...misnamed] };
+  return { lines: [...kept, ...added], flags: [...guessedRemovals, ...misnamed] };
 }

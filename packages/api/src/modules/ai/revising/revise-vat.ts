@@ -1,28 +1,46 @@
 import type { AiLine, Flag } from '@saybill/shared';
 import { flag } from '../drafting/flags.ts';
 import { saidRates, toBasisPoints } from '../drafting/vat.ts';
+import type { Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { covering, overlap, pattern } from '../reading/spans.ts';
+import { overlap, type Span } from '../reading/spans.ts';
 import { withFlags } from './change-line.ts';
-import { clausesOf, namedLines } from './targets.ts';
+import { ALL_BUT } from './intents.ts';
+import { clauseAround } from './request.ts';
+import { namedLines } from './targets.ts';
 
-const SAYS_WHERE = /\b(?:on|for|sur|pour)\b/;
+/** What follows the rate in "10 % VAT on the tiles and the grout". */
+const SAYS_WHERE =
+  /^(?: \w+){0,3} (?:on|for|to|from|sur|pour|du)\b[^,;.\n]*?(?: (?:and|et) (?:(?:the|l[ea]s?) |l')?\w+)*(?=$|[,;.\n]| (?:and|but|et|mais) )/;
 
-/** "10 % VAT on the tiles" is that line's own rate. One that names no line is the document's. */
+/** Dictation runs on, so a line's name after the rate counts only if "on" or "for" leads to it. */
+function scopeOf(rate: Figure, reading: Reading): Span {
+  const where = SAYS_WHERE.exec(reading.folded.slice(rate.reach))?.[0] ?? '';
+  return { start: clauseAround(reading, rate).start, end: rate.reach + where.length };
+}
+
+/**
+ * "10 % VAT on the tiles" is that line's own rate. One that names no line is the document's. A line
+ * that is `edited` may be named for that reason alone.
+ */
 export function reviseVat<Line extends AiLine>(
   reading: Reading,
   lines: readonly Line[],
+  edited: readonly AiLine[],
 ): { lines: Line[]; rate: number | null; flags: Flag[] } {
+  const hasException = ALL_BUT.test(reading.folded);
   const rates = saidRates(reading).map((figure) => {
-    const clause = covering(clausesOf(reading).filter((one) => overlap(one, figure)));
-    // Dictation runs on, so a line's name after the rate counts only if "on" or "for" leads to it.
-    const leadsOn = pattern`^(?: \w+){0,3} ${SAYS_WHERE}`.test(reading.folded.slice(figure.reach));
+    const clause = clauseAround(reading, figure);
+    const scope = scopeOf(figure, reading);
+    const namedAfter = namedLines(reading, lines, { ...scope, start: figure.reach });
+    const isForVat = (line: AiLine): boolean => namedAfter.includes(line) || !edited.includes(line);
     return {
       rate: toBasisPoints(figure.value) / 100,
-      named: namedLines(reading, lines, leadsOn ? clause : { ...clause, end: figure.end }),
+      named: hasException ? [] : namedLines(reading, lines, scope).filter(isForVat),
       // As in "add a boiler at 900 with 5 % VAT".
       mayBeNarrower:
-        SAYS_WHERE.test(reading.folded.slice(clause.start, clause.end)) ||
+        hasException ||
+        scope.end > figure.reach ||
         namedLines(reading, lines, clause).length > 0 ||
         reading.figures.some((other) => other !== figure && overlap(other, clause)),
       isAmbiguous: figure.isAmbiguous,

@@ -36,7 +36,7 @@ export function revisionQuestion(
   const listed = lines.map((line) =>
     !shown.includes(line)
       ? null
-      : `${labelOf(line)}: ${line.quantity} ${line.unit} at ${line.unit_price}`,
+      : `${labelOf(line, lines)}: ${line.quantity} ${line.unit} at ${line.unit_price}`,
   );
 
   return {
@@ -44,7 +44,7 @@ export function revisionQuestion(
     instructions: INSTRUCTIONS,
     examples: EXAMPLES,
     message: listForModel(serviceNames) + toMessage(listed, reading.simplified),
-    schema: editSchema(reading, shown),
+    schema: editSchema(reading, lines, shown),
     maxTokens: 2 * tokenBudget(reading) + 30 * shown.length,
   };
 }

@@ -2,20 +2,30 @@ import { fromCents, type AiLine } from '@saybill/shared';
 import { toAmounts } from '../drafting/amounts.ts';
 import { flag } from '../drafting/flags.ts';
 import type { LineContext } from '../drafting/lines.ts';
+import { FREE } from '../drafting/qualifiers.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { blankOut, type Span } from '../reading/spans.ts';
+import { blankOut, pattern, type Span } from '../reading/spans.ts';
 import { withFlags } from './change-line.ts';
+import { MORE, ONE_OF_THEM } from './intents.ts';
+import { clauseAround } from './request.ts';
 
 /** Changes that need no figure, each with the words that can ask for it. */
 const SCALINGS = {
-  double: { factor: 2, cue: /\b(?:double[rsz]?|twice|deux fois)\b/ },
-  triple: { factor: 3, cue: /\b(?:triple[rsz]?|treble)\b/ },
-  halve: { factor: 0.5, cue: /\b(?:half|halve|moitie|(?:par|en) deux)\b/ },
-  free: {
-    factor: 0,
-    cue: /\b(?:free|waived?|no charge|on the house|offerte?s?|offre|gratuite?s?|cadeau)\b/,
+  // "Double sockets" are a kind of socket.
+  double: {
+    factor: 2,
+    cue: /\b(?:double[rsz]?(?! (?!hours)[a-z]{4,}s\b)|twice|deux fois(?! moins))\b/,
   },
+  triple: { factor: 3, cue: /\b(?:triple[rsz]?|treble)\b/ },
+  halve: {
+    factor: 0.5,
+    cue: /\b(?:(?<!and a )half|halve|moitie|(?:par|en) deux|deux fois moins)\b/,
+  },
+  free: { factor: 0, cue: pattern`${FREE}|\b(?:free|waive|offre|cadeau)\b` },
 };
+const ABOUT_THE_PRICE = /\b(?:price|rate|cost|charge|off|time|prix|tarif|taux|cher|factur[a-z]+)\b/;
+/** "Not free", "the first day is free" and "up by half" aren't the plain sum. */
+const QUALIFIED = pattern`n't|\b(?:not|pas|first|last|premiere?|derniere?)\b|${ONE_OF_THEM}|${MORE}`;
 export type Scaling = keyof typeof SCALINGS;
 
 export function isScaling(action: string): action is Scaling {
@@ -37,10 +47,9 @@ export function scaleLine<Line extends AiLine>(
   { scaling, part, isMeant }: { scaling: Scaling; part: Span; isMeant: boolean },
   { reading, currency }: LineContext,
 ): Line {
-  const isAboutPrice =
-    scaling === 'free' ||
-    line.unit === 'flat' ||
-    /\b(?:price|rate|cost|prix|tarif|taux|cher)\b/.test(reading.folded.slice(part.start, part.end));
+  const { start, end } = clauseAround(reading, part);
+  const clause = reading.folded.slice(start, end);
+  const isAboutPrice = scaling === 'free' || line.unit === 'flat' || ABOUT_THE_PRICE.test(clause);
   const field = isAboutPrice ? 'unit_price' : 'quantity';
   const scaled = { ...line, [field]: line[field] * SCALINGS[scaling].factor };
   const words = quote(reading, part);
@@ -48,7 +57,8 @@ export function scaleLine<Line extends AiLine>(
     { quantity: scaled.quantity, price: scaled.unit_price, includedVatBp: 0, words },
     currency,
   );
-  const isClear = isMeant && saidScalings(reading, part).includes(scaling);
+  const isClear =
+    isMeant && !QUALIFIED.test(clause) && saidScalings(reading, part).includes(scaling);
   return withFlags(
     { ...line, quantity, unit_price: fromCents(unit_price_cents, currency) },
     scaling === 'free' ? [field] : [],

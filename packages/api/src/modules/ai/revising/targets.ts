@@ -1,22 +1,28 @@
 import { searchKey, type AiLine, type Unit } from '@saybill/shared';
 import { clip, type Reading } from '../reading/reading.ts';
-import { overlap, splitAt, type Span } from '../reading/spans.ts';
+import { overlap, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import { isLineNumber } from './request.ts';
 
-const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 const MAX_LABEL_CHARS = 60;
 const POSITIONS: [RegExp, number][] = [
-  [/\b(?:first|premiere?)\b/, 0],
-  [/\b(?:second|seconde|deuxieme)\b/, 1],
-  [/\b(?:third|troisieme)\b/, 2],
-  [/\b(?:fourth|quatrieme)\b/, 3],
+  [/\b(?:first|1st|premiere?|1ere?)\b/, 0],
+  [/\b(?:seconde?|2nd|deuxieme|2eme)\b/, 1],
+  [/\b(?:third|3rd|troisieme|3eme)\b/, 2],
+  [/\b(?:fourth|4th|quatrieme|4eme)\b/, 3],
   [/\b(?:last|derniere?)\b/, -1],
 ];
 
-/** What the model calls a line. Some servers build a broken grammar from quotes and backslashes. */
-export function labelOf({ description }: AiLine): string {
+/** Some servers build a broken grammar from quotes and backslashes. */
+function shortName({ description }: AiLine): string {
   return clip(description.replace(/["\\\s]+/g, ' '), MAX_LABEL_CHARS) || '?';
+}
+
+/** What the model calls one of a draft's lines. A second of the same name is "Travel (2)". */
+export function labelOf(line: AiLine, lines: readonly AiLine[]): string {
+  const name = shortName(line);
+  const twins = lines.slice(0, lines.indexOf(line)).filter((other) => shortName(other) === name);
+  return twins.length > 0 ? `${name} (${twins.length + 1})` : name;
 }
 
 /** The lines that the request, or a part of it, names by a word, place or old figure. Best first. */
@@ -64,10 +70,26 @@ export function meantLine(
   return alike.length === 1 ? alike[0] : undefined;
 }
 
-export function clausesOf({ folded }: Reading): Span[] {
-  return splitAt(folded, BETWEEN_CLAUSES);
+/** "The wire brushes" has a word of the line "Brushes", but only as part of another's name. */
+export function isNamed(
+  line: AiLine,
+  lines: readonly AiLine[],
+  reading: Reading,
+  part: Span,
+): boolean {
+  const named = namedLines(reading, lines, part);
+  if (!named.includes(line)) return false;
+  const better = named
+    .slice(0, named.indexOf(line))
+    .filter(({ description }) => description !== line.description)
+    .flatMap(({ description }) => keysOf(description));
+  const words = reading.words.filter(({ key }) => !hasKin(key, better));
+  return namedLines({ ...reading, words }, lines, part).includes(line);
 }
 
 export function lineLabelled(label: string, lines: readonly AiLine[]): AiLine | undefined {
-  return lines.find((line) => searchKey(labelOf(line)) === searchKey(label));
+  const wanted = searchKey(label);
+  return lines
+    .filter((line) => wanted.startsWith(searchKey(shortName(line))))
+    .find((line) => searchKey(labelOf(line, lines)) === wanted);
 }
