@@ -65,8 +65,12 @@ export class Chromium {
     const browser = await this.browser;
     const tab = await new Promise<Page>((resolve, reject) => {
       // Puppeteer would wait half a minute for the tab of a Chromium that has ended meanwhile.
-      browser.once('disconnected', () => reject(new Error('Chromium has ended.')));
-      browser.newPage().then(resolve, reject);
+      const giveUp = (): void => reject(new Error('Chromium has ended.'));
+      browser.on('disconnected', giveUp);
+      void browser
+        .newPage()
+        .then(resolve, reject)
+        .finally(() => browser.off('disconnected', giveUp));
     });
     await tab.setJavaScriptEnabled(false);
     await tab.setOfflineMode(true);
