@@ -86,6 +86,17 @@ describe('a rate on two lines', () => {
 });
 
 describe('a slip of the model', () => {
+  it('is mended and flagged when a long list lost a measure', async () => {
+    const answer = [
+      ['Tap', 1, 85],
+      ['Hose', 1, 12],
+      ['Trap', 1, 9],
+      ['Labour', 1, 42],
+    ];
+    const { lines } = await drafted('Tap 85\nHose 12\nTrap 9\nLabour 2 hrs @ 42', answer);
+    expect([lines[3].quantity, reasons(lines[3])]).toEqual([2, ['quantity: unclear']]);
+  });
+
   it('gives a measure back to the line in whose words it stands', async () => {
     const draft = await drafted('mowing 60 euros hedge 25 metres at 6 euros a metre', [
       ['Mowing', 25, 60],

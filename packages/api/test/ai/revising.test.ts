@@ -38,6 +38,8 @@ it.each([
   ['change the brushes to 7', edit('set', 'Brushes', 0, 7), 1, [4, 'unit', 7]],
   ['one more day', edit('more', 'Painting', 1), 0, [4, 'day', 250]],
   ['charge double for the painting', edit('double', 'Painting'), 0, [3, 'day', 500]],
+  ['add 2 more brushes at 6', edit('more', 'Brushes', 2, 6), 1, [6, 'unit', 6]],
+  ['the painting took half the time', edit('halve', 'Painting'), 0, [1.5, 'day', 250]],
   ['one more brush', edit('more', 'Brushes', 1), 1, [5, 'unit', 6]],
   ['take one of the brushes off', edit('remove', 'Brushes'), 1, [3, 'unit', 6]],
   ['remove 2 brushes', edit('remove', 'Brushes'), 1, [2, 'unit', 6]],
@@ -90,6 +92,18 @@ it.each([
   [
     'a part made free',
     'first day of painting is free',
+    edit('free', 'Painting'),
+    'unit_price: unclear',
+  ],
+  [
+    'more at another rate',
+    '2 more days, 300 a day',
+    edit('more', 'Painting', 2, 300),
+    'unit_price: unclear',
+  ],
+  [
+    'some made free',
+    '2 days of painting are free',
     edit('free', 'Painting'),
     'unit_price: unclear',
   ],
@@ -146,6 +160,12 @@ it('tells two lines of one name apart', async () => {
 it.each([
   ['apply 10% VAT to the painting', [], 20, [10, null, null]],
   ['10% VAT on the painting and the brushes', [], 20, [10, 10, null]],
+  ['painting, brushes and gate at 10% VAT', [], 20, [10, 10, 10]],
+  ['for the brushes, 10% VAT', [], 20, [null, 10, null]],
+  ['change the VAT on the gate to 10', [], 20, [null, null, 10]],
+  ['take the VAT off the gate', [], 20, [null, null, 0]],
+  ['10% VAT, just on the brushes', [], 10, [null, null, null]],
+  ['add a boiler at 900, 10% VAT', [edit('add', 'boiler', 1, 900)], 10, [null, null, null, null]],
   ['10% VAT on everything except the gate', [], 10, [null, null, null]],
   [
     'drop the gate VAT 10%',
@@ -162,6 +182,7 @@ it.each([
 it.each([
   ['drop the brushes and make the painting 4 days', ['Brushes', 'Painting'], ['Brushes']],
   ['drop the brushes and the gate', ['Brushes', 'Fix the gate'], ['Brushes', 'Fix the gate']],
+  ['remove the painting it was a mistake', ['Painting'], ['Painting']],
   ['remove the wire brushes', ['Brushes', 'Wire brushes'], ['Wire brushes']],
 ])('removes no more than %j names', async (text, answered, gone) => {
   const lines = [...draft.lines, { ...draft.lines[1], description: 'Wire brushes' }];

@@ -81,6 +81,8 @@ describe('words that may change the amount flag it', () => {
     ['Tuyau, un rouleau 25 m à 45 €', 25, 45, 'quantity'],
     ['Worktop 3 m at 180', 1, 180, 'quantity'],
     ['Massage 1h30 à 80 €', 1, 80, 'quantity'],
+    ['Skip hire 7 days at 220', 1, 220, 'quantity'],
+    ['Cours de piano mardi 17h à 30 €', 1, 30, 'quantity'],
     ['Tyres, set of 4 at 320', 4, 320, 'quantity'],
     ['Séance photo de 2h à 180 €', 2, 180, 'quantity'],
     ["Intervention à 14h, 90 € de l'heure", 1, 90, 'quantity'],

@@ -10,10 +10,10 @@ import { flagLeftovers } from './leftovers.ts';
 import { buildLine, type LineContext } from './lines.ts';
 import { omittedItems, omittedServices } from './omissions.ts';
 import type { MentionedService } from './saved-services.ts';
-import { LONG_LIST, review, type Review } from './second-look.ts';
+import { review, type Review } from './second-look.ts';
 import { withoutSlips } from './slips.ts';
 import { checkCurrency, checkPeriod } from './terms.ts';
-import { traceLines, type Trace } from './traces.ts';
+import { LONG_LIST, traceLines, type Trace } from './traces.ts';
 import { documentRate } from './vat.ts';
 
 /** All that a draft may come from. */

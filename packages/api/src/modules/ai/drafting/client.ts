@@ -47,9 +47,8 @@ export function overlookedName({ simplified }: Reading, lines: readonly Answered
 }
 
 /** A model may miscopy a name, so one that nearly stands in the text is taken from there. */
-function asWritten(name: string, { text, folded }: Reading): string {
+function asWritten(name: string, text: string, said: ReadonlySet<string>): string {
   const wanted = nameWords(name);
-  const said = new Set(folded.split(/[^\p{L}\d]+/u));
   if (wanted.every((word) => said.has(word))) return name;
   const words = text.split(/[\s,;:()"«»“”]+/);
   const { length } = name.split(' ');
@@ -79,11 +78,9 @@ export function checkClientName(
   reading: Reading,
   clients: Account['clients'],
 ): Checked {
-  const name = clip(
-    asWritten((answered ?? '').replace(/\s+/g, ' ').replace(LEADING_ORDER, ''), reading),
-    LIMITS.maxNameChars,
-  );
   const said = new Set(reading.folded.split(/[^\p{L}\d]+/u));
+  const tidied = (answered ?? '').replace(/\s+/g, ' ').replace(LEADING_ORDER, '');
+  const name = clip(asWritten(tidied, reading.text, said), LIMITS.maxNameChars);
   const parts = nameWords(name).flatMap((word) => word.match(/[\p{L}\d]+/gu) ?? []);
   const isSaid = (part: string): boolean => said.has(part) || reading.text.includes(name);
   if (keysOf(name).length === 0 || !parts.some(isSaid)) return { value: null, flags: [] };

@@ -8,7 +8,7 @@ import { afterthoughts } from './afterthoughts.ts';
 import { flag } from './flags.ts';
 import { isTotalOf, unusedFigures } from './leftovers.ts';
 import { qualified } from './qualifiers.ts';
-import { joinsTwoItems, usedFigures, type Trace } from './traces.ts';
+import { joinsTwoItems, plainlyMultiplies, usedFigures, type Trace } from './traces.ts';
 
 // A figure can be in the text and still be in the wrong place. These checks look for the signs.
 
@@ -117,6 +117,16 @@ const mismatched: Doubt = ({ quantity, price }, reading) => {
     : [];
 };
 
+/** Code multiplied by a measure that the model had left out, and only the length of the list says so. */
+const overruled: Doubt = ({ line, quantity, price }, reading) =>
+  line.quantity === 1 &&
+  quantity?.unit &&
+  quantity.value !== 1 &&
+  price &&
+  !plainlyMultiplies(quantity, price, reading.folded)
+    ? [flag('quantity', 'unclear', quote(reading, covering([quantity, price])))]
+    : [];
+
 /** The 80 of "doorbell 80, fan 140" is pointed out if unused, but is no reason to doubt the fan. */
 function pricesEarlierItem(figure: Figure, { core, price }: Trace, reading: Reading): boolean {
   const { folded, figures } = reading;
@@ -177,6 +187,7 @@ export const doubtsAboutLine = allOf(
   doubtsAboutFigures,
   unlikelyPrice,
   mismatched,
+  overruled,
   qualified,
   billsTheTotal,
   secondThoughts,

@@ -183,7 +183,7 @@ export function draftQuestion(
 
 /**
  * About the part of a note that the first answer misread. That may be all of it, so the work now
- * comes before its price, which leads a model into other mistakes.
+ * comes before its price: asked the same way, a model would give the same answer.
  */
 export function secondQuestion(
   whole: Reading,

@@ -58,7 +58,8 @@ export function sourceText(
 /** In "4 hems and 6 buttons at 2", a saved price for hems is likelier than the buttons' rate. */
 function withoutBorrowedPrice(trace: Trace, { traces, services, reading }: LineContext): Trace {
   const { line, price, anchor, sharesRate } = trace;
-  if (!price || !anchor || sharesRate) return trace;
+  const isPricedByItsUnit = !!price?.per && price.per === trace.quantity?.unit;
+  if (!price || !anchor || sharesRate || isPricedByItsUnit) return trace;
   const rivals = traces.flatMap((other) => (other.price === price && other.anchor) || []);
   const unpriced = { ...trace, price: undefined, line: { ...line, price: 0 } };
   const isBorrowed =

@@ -26,6 +26,8 @@ const PER_PACK = pattern`^(?: ?/ ?| (?:per|par|a|la|le) )
 const SMALL_UNITS = ['metre', 'm²', 'km', 'hour'];
 /** "Gate 3.5 m at 900" and "DJ 5 h at 600" more likely give the whole price than a rate. */
 const STEEP_RATE = 300;
+/** In metres. "3 m worktop" is one worktop, but "15 m cable" is cut from a reel. */
+const MAX_LENGTH_OF_A_THING = 5;
 
 /** As in "a 90 minute massage at 70" and "un tuyau 25 m à 45". */
 function maySizeOneThing(quantity: Figure, price: Figure, folded: string): boolean {
@@ -36,7 +38,8 @@ function maySizeOneThing(quantity: Figure, price: Figure, folded: string): boole
     SIZE_OF_ONE.test(before) ||
     (SMALL_UNITS.includes(unit) && price.value >= STEEP_RATE) ||
     (/(?:min[a-z]*|mn)$/.test(said) && !/\d ?h|hour|heure/.test(said)) ||
-    (isBeforeNoun && (unit === 'metre' || (quantity.value > 1 && /(?:hour|day)$/.test(said)))) ||
+    (isBeforeNoun && unit === 'metre' && quantity.value < MAX_LENGTH_OF_A_THING) ||
+    (isBeforeNoun && quantity.value > 1 && /(?:hour|day)$/.test(said)) ||
     (['metre', 'm²'].includes(unit) && /\b(?:an?|one|une?) (?:[a-z]+ ){0,2}$/.test(before))
   );
 }

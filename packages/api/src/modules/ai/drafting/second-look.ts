@@ -6,11 +6,9 @@ import { hasKin, keysOf } from '../reading/words.ts';
 import { signsOfMisreading } from './doubts.ts';
 import type { AnsweredLine } from './draft-question.ts';
 import { unusedFigures } from './leftovers.ts';
-import { traceLines, type Trace } from './traces.ts';
+import { LONG_LIST, traceLines, type Trace } from './traces.ts';
 
 // A small model loses its place in a long text, and reads a short excerpt well and quickly.
-
-export const LONG_LIST = 4;
 
 /** What the checks made of an answer. */
 export interface Review {

@@ -107,7 +107,7 @@ export function withoutSlips(
     const line = lines.get(first) ?? trace.line;
     lines.set(first, {
       ...line,
-      quantity: trace.quantity ? shownValue(trace.quantity) : line.quantity,
+      quantity: trace.quantity && first !== trace ? shownValue(trace.quantity) : line.quantity,
       price: trace.price ? trace.line.price : line.price,
     });
   }

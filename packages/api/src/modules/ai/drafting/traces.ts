@@ -28,8 +28,9 @@ const BREAKS = [
   / (?:and|then|plus|et|puis|ensuite) /,
 ];
 
-/** What comes before the measure in "a 3 m gate" and "un portail de 3 m". */
-const SIZE_OF_A_THING = /\b(?:an?|one|une?|the|of|de|forfait|pack|package) $/;
+const MAX_PRICE_PER_KM = 5;
+/** From this many lines on, a small model starts to overlook things. */
+export const LONG_LIST = 4;
 
 /** Where a description's words occur, leaving out those that other lines have too if it can. */
 function mentions(reading: Reading, keys: string[], othersKeys: string[]): Word[] {
@@ -63,28 +64,36 @@ function shareOutText({ folded }: Reading, traces: readonly Trace[]): void {
   }
 }
 
+/** "3 hours of labour at 58" and "42 km at 0.60", unlike "skip hire 7 days at 220". */
+export function plainlyMultiplies(measure: Figure, price: Figure, folded: string): boolean {
+  if (price.per) return price.per === measure.unit;
+  if (measure.unit === 'km') return price.value <= MAX_PRICE_PER_KM;
+  return /^ (?:of |de |d')/.test(folded.slice(measure.end, price.start));
+}
+
 /**
  * The model answers 1 both for "one day" and for no quantity at all, and small ones often do for
  * "3 blinds at 90". When the line's words hold a rate and one thing to multiply, that settles it.
  */
-function completeQuantity(trace: Trace, free: readonly Figure[], folded: string): void {
+function completeQuantity(
+  trace: Trace,
+  free: readonly Figure[],
+  folded: string,
+  isInLongList: boolean,
+): void {
   const { line, passage, price } = trace;
   if (line.quantity !== 1 || trace.quantity || !passage) return;
   const own = free.filter((figure) => canBeQuantity(figure) && overlap(figure, passage));
   const priced = own.filter((figure) => {
-    const isMeasure = !!figure.unit && !SIZE_OF_A_THING.test(folded.slice(0, figure.start));
-    const opensWork = isMeasure && line.work.startsWith(`${shownValue(figure)} `);
     if (line.price === 0) {
-      const isInWork = ` ${line.work}`.includes(` ${figure.value} `);
-      return opensWork || (isInWork && countsThings(folded.slice(figure.end)));
+      return figure.unit
+        ? figure.unit !== 'metre' && line.work.startsWith(`${shownValue(figure)} `)
+        : ` ${line.work}`.includes(` ${figure.value} `) && countsThings(folded.slice(figure.end));
     }
     if (price?.basis !== 'each') return false;
-    // A length is as often a thing's size, so only "a metre" overrules the model.
-    if (figure.unit === 'metre' || (figure.unit && price.per)) return figure.unit === price.per;
     if (figure.unit) {
-      // "Massage 1h30 à 80" may be one session.
-      const isWhole = isMeasure && Number.isInteger(figure.value);
-      return opensWork || (isWhole && TIMES.test(folded.slice(figure.end, price.start)));
+      const isOverlooked = isInLongList && TIMES.test(folded.slice(figure.end, price.start));
+      return isOverlooked || plainlyMultiplies(figure, price, folded);
     }
     const isPerItem = (price.per ?? 'unit') === 'unit';
     return isPerItem && figure.end < price.start && countsThings(folded.slice(figure.end));
@@ -156,6 +165,7 @@ export function traceLines<Line extends AnsweredLine>(
 
   shareOutText(reading, traces);
   const free = reading.figures.filter((figure) => !taken.has(figure));
-  for (const trace of traces) completeQuantity(trace, free, reading.folded);
+  for (const trace of traces)
+    completeQuantity(trace, free, reading.folded, lines.length >= LONG_LIST);
   return traces;
 }

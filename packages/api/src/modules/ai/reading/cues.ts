@@ -21,7 +21,7 @@ export const TAX_NOTE_BEFORE = /\b(?:ht|ttc)[ (+]*(?:a )?$/;
 export const NO_VAT = pattern`\b(?:(?:no|sans|pas de|exoneree? de|franchise (?:en base )?de
   |(?:pas|non) (?:assujettie?|soumise?) a(?: la)?|exempt from|(?:don't|do not) (?:charge|add)
   |not registered for|(?:remove|drop|take off) the|(?:enleve|retire|supprime)[rz]? la) ${VAT}
-  |not ${VAT}[ -]registered|zero[ -]rated
+  |take the ${VAT} off|not ${VAT}[ -]registered|zero[ -]rated
   |${VAT}[ -](?:exempt|free|not applicable|non applicable|does(?: not|n't) apply))`;
 const INSIDE =
   /(?:included|inclusive|incl?|in(?: it| that| there|(?=$|[,.;]))|already in|comprise|incluse|dedans)\b/;

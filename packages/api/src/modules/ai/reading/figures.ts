@@ -24,6 +24,8 @@ interface Surroundings {
   after: string;
 }
 
+/** No country charges more, so a larger number with no "%" is an amount. */
+export const MAX_BARE_VAT_RATE = 27;
 const DAYS_IN: Partial<Record<string, number>> = { day: 1, week: 7, month: 30 };
 /** A number may start a word, or follow the x of "2x40". */
 const POSSIBLE_START = /[€£$₹¥]|(?<![a-z\d])(?:[a-z\d]|(?<!\.)\.\d)|(?<=(?:\b|\d[a-z]?)x)\d/;
@@ -83,7 +85,8 @@ function asTerm(measure: Measure, { folded, before, after }: Surroundings): Figu
     return { ...figure, isAmbiguous: !isNamed && !cues.AT_BEFORE.test(before) };
   }
   // "TVA 10" is a rate, but "plus VAT, 2 valves" and "VAT 40 euros" are not.
-  const isBareRate = cues.VAT_BEFORE.test(before) && !/, ?$/.test(before) && measure.value <= 27;
+  const isBareRate =
+    cues.VAT_BEFORE.test(before) && !/, ?$/.test(before) && measure.value <= MAX_BARE_VAT_RATE;
   if (isBare && isBareRate && !startsWithPlural(after)) return term('vat');
   if (isBare && /(?<!\b(?:the|a) )\bnet ?$/.test(before) && measure.value <= 90) return term('due');
 

@@ -42,13 +42,10 @@ function withoutRepeatedFigures(edit: Edit, lines: readonly AiLine[], reading: R
       !reading.figures.some((figure) => figure.value === value))
       ? 0
       : value;
-  // "2 more brushes at 8" adds nothing to their price.
-  const isOldRate = edit.action !== 'set' && edit.quantity !== 0 && edit.price === line?.unit_price;
-  return {
-    ...edit,
-    quantity: unlessKept(edit.quantity, line?.quantity),
-    price: isOldRate ? 0 : unlessKept(edit.price, line?.unit_price),
-  };
+  const quantity = unlessKept(edit.quantity, line?.quantity);
+  // "2 more brushes at 9" adds nothing to their price. The 9 is then pointed out as unused.
+  const isRateOfThose = edit.action !== 'set' && quantity !== 0;
+  return { ...edit, quantity, price: isRateOfThose ? 0 : unlessKept(edit.price, line?.unit_price) };
 }
 
 /** A figure that was said for one line, they may give to other lines too. */
@@ -59,6 +56,14 @@ function spreadsAnother(edit: Edit, edits: Edit[], named: string[]): boolean {
   return !isNamed(edit) && edits.some((one) => hasSameFigure(one) && isNamed(one));
 }
 
+/** "10% off" and "offert" are about a price, and the name of nobody and nothing. */
+function namesAPrice({ action, name = '', price }: Edit): boolean {
+  if (price > 0) return false;
+  const folded = fold(name);
+  const isFreeWork = action === 'add' && keysOf(folded.replace(OTHER_PRICE, '')).length > 0;
+  return folded.includes('%') || (OTHER_PRICE.test(folded) && !isFreeWork);
+}
+
 /** Each figure of the edits, beside the one that it replaces, if any. */
 export function figureChanges(
   edits: readonly Edit[],
@@ -66,7 +71,9 @@ export function figureChanges(
 ): { old?: number; value: number }[] {
   return edits
     .flatMap(({ action, work, quantity, price }) => {
-      const line = action === 'set' ? lineLabelled(work, lines) : undefined;
+      const line = action === 'add' ? undefined : lineLabelled(work, lines);
+      // "2 more hours at 45" may repeat the rate.
+      if (line && action !== 'set') return [{ old: line.unit_price, value: quantity || price }];
       return [
         { old: line?.quantity, value: quantity },
         { old: line?.unit_price, value: price },
@@ -98,10 +105,7 @@ export function askedEdits(
     }))
     .map((edit) => onlySome(onExistingLine(edit, lines, reading), lines, reading))
     .map((edit) => withoutRepeatedFigures(edit, lines, reading))
-    // "10% off" and "offert" are about a price, and nobody's name.
-    .filter(
-      ({ name = '', price }) => price > 0 || !(name.includes('%') || OTHER_PRICE.test(fold(name))),
-    );
+    .filter((edit) => !namesAPrice(edit));
   if (EVERY_LINE.test(reading.folded)) return edits;
 
   const named = namedLines(reading, lines).map((line) => labelOf(line, lines));

@@ -1,11 +1,11 @@
 import type { AiLine } from '@saybill/shared';
 import { canBeQuantity, shownValue } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { covering, overlap, spansOf, type Span } from '../reading/spans.ts';
+import { overlap, spansOf, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
-import { ALL_BUT, KEEPING, NOT_REMOVING, ONE_OF_THEM, REMOVAL } from './intents.ts';
-import { clausesOf, withoutVat } from './request.ts';
-import { isNamed, namedLines } from './targets.ts';
+import { ALL_BUT, KEEPING, NOT_REMOVING, ONE, REMOVAL } from './intents.ts';
+import { clausesOf } from './request.ts';
+import { isNamed, namedLines, onlyNames, saidAbout } from './targets.ts';
 
 /** How many of a line a part of the request counts: "one window", "2 of the tiles", "a day". */
 export function countOf(
@@ -37,7 +37,7 @@ export function judgeRemoval(
   quoted: Span,
 ): 'asked' | 'guessed' | 'unfounded' | 'denied' {
   const { figures } = reading;
-  const folded = withoutVat(reading);
+  const folded = saidAbout(line, reading);
   const has =
     (cue: RegExp) =>
     (part: Span): boolean =>
@@ -58,9 +58,7 @@ export function judgeRemoval(
       ? 'denied'
       : 'guessed';
   }
-  const saysToStay = (part: Span): boolean =>
-    has(NOT_REMOVING)(part) || (has(KEEPING)(part) && !saysToGo(part));
-  if (naming.some(saysToStay)) return 'denied';
+  if (naming.some(has(NOT_REMOVING))) return 'denied';
 
   const own = naming
     .map(({ start, end }) => ({
@@ -68,15 +66,19 @@ export function judgeRemoval(
       end: Math.min(end, quoted.end),
     }))
     .filter((part) => part.start < part.end && isNamed(line, lines, reading, part));
+  if ([...naming, ...own].some((part) => has(KEEPING)(part) && !saysToGo(part))) return 'denied';
   if (own.length === 0) {
     const isOtherName = saysToGo(quoted) && namedLines(reading, lines, quoted).length === 0;
     return isOtherName ? 'guessed' : 'unfounded';
   }
-  if (line.quantity > 1 && own.some(has(ONE_OF_THEM))) return 'unfounded';
+  if (line.quantity > 1 && own.some(has(ONE))) return 'unfounded';
   if (!own.some(saysToGo) && naming.some(hasOtherAmount)) return 'unfounded';
 
   const hasTwin = lines.some((other) => other !== line && other.description === line.description);
   // In "drop the brushes and the gate", the second clause goes on from the first.
-  const isSaid = saysToGo(quoted) || saysToGo({ start: 0, end: covering(own).end });
-  return isSaid && !hasTwin && !own.some(hasOtherAmount) ? 'asked' : 'guessed';
+  const goesOn = naming.some(
+    (one) => onlyNames(one, lines, reading) && saysToGo({ ...one, start: 0 }),
+  );
+  const isPlain = !hasTwin && !own.some(hasOtherAmount) && !own.some(has(KEEPING));
+  return isPlain && (goesOn || own.some(saysToGo)) ? 'asked' : 'guessed';
 }

@@ -1,11 +1,14 @@
-import { canBePrice, canBeQuantity, type Figure } from '../reading/figures.ts';
+import { canBePrice, canBeQuantity, MAX_BARE_VAT_RATE, type Figure } from '../reading/figures.ts';
 import { readText, type Reading } from '../reading/reading.ts';
-import { blankOut, covering, overlap, pattern, splitAt, type Span } from '../reading/spans.ts';
+import { covering, overlap, pattern, splitAt, type Span } from '../reading/spans.ts';
 
 const BETWEEN_CLAUSES = /[,;.](?: |$)|\n| (?:and|but|et|mais) /;
 /** What comes before the numbers in "line 2" and "lignes 3 et 4". */
 const LINE_NUMBER_BEFORE = pattern`\b(?:line|ligne|item)s?[ ](?:number |numero |no\.? |n° ?|#)?
   (?:\w+(?:,| and| et| &) )*$`;
+/** What comes before the rate in "change the VAT on the travel to 10". */
+const LINE_VAT_BEFORE =
+  /(?<!no |de |sans |% )\b(?:vat|tva) (?:on|for|sur|d[eu]s?) (?:[a-z'-]+ ){1,4}(?:to|a|is|be) $/;
 
 export function clausesOf({ folded }: Reading): Span[] {
   return splitAt(folded, BETWEEN_CLAUSES);
@@ -13,14 +16,6 @@ export function clausesOf({ folded }: Reading): Span[] {
 
 export function clauseAround(reading: Reading, words: Span): Span {
   return covering([words, ...clausesOf(reading).filter((clause) => overlap(clause, words))]);
-}
-
-/** The folded text, less the "no VAT" and "remove the VAT" that would read as a line's removal. */
-export function withoutVat({ folded, figures }: Reading): string {
-  return blankOut(
-    folded,
-    figures.filter(({ kind }) => kind === 'vat'),
-  );
 }
 
 export function isLineNumber({ start, unit, currency }: Figure, folded: string): boolean {
@@ -57,6 +52,13 @@ export function readRequest(text: string, lineCount: number): Reading {
   const figures = reading.figures.map((figure): Figure => {
     if (figure.value <= lineCount && isLineNumber(figure, folded)) {
       return { ...figure, kind: 'label' };
+    }
+    if (
+      figure.kind === 'number' &&
+      LINE_VAT_BEFORE.test(folded.slice(0, figure.start)) &&
+      figure.value <= MAX_BARE_VAT_RATE
+    ) {
+      return { ...figure, kind: 'vat' };
     }
     // In "take 20 off the painting" the amount is no discount: it goes into that line.
     return figure.kind === 'adjustment' && folded.startsWith(' off the ', figure.end)

@@ -21,7 +21,6 @@ import { readRequest, withoutOldFigures } from './request.ts';
 import { reviseLines } from './revise-lines.ts';
 import { reviseVat } from './revise-vat.ts';
 import { revisionQuestion } from './revision-question.ts';
-import { lineLabelled } from './targets.ts';
 
 /** Whether a price that was pointed out as unused is one that this request gives to a line. */
 function isNowUsed({ reason, words = '' }: Flag, traces: readonly Trace[]): boolean {
@@ -54,8 +53,7 @@ export async function reviseDraft(
 
   const currency = request.currency ?? account.profile.currency;
   const before = draft.lines.map((line, origin) => ({ ...line, origin }));
-  const edited = edits.flatMap(({ work }) => lineLabelled(work, before) ?? []);
-  const vat = reviseVat(reading, before, edited);
+  const vat = reviseVat(reading, before, edits);
   const vat_rate = vat.rate ?? draft.vat_rate;
   const chargesVat = account.profile.vat_regime === 'standard';
   const context = {

@@ -3,18 +3,16 @@ import { flag } from '../drafting/flags.ts';
 import { buildLine, saidUnit, type LineContext } from '../drafting/lines.ts';
 import { OTHER_PRICE } from '../drafting/qualifiers.ts';
 import type { Trace } from '../drafting/traces.ts';
-import { WITHDRAWAL } from '../reading/cues.ts';
 import { locate, quote, type Reading } from '../reading/reading.ts';
 import { blankOut, overlap } from '../reading/spans.ts';
-import { hasKin, keysOf } from '../reading/words.ts';
 import { hasFigures } from './asked-edits.ts';
 import { changeFigures, rename, withFlags } from './change-line.ts';
 import type { Edit } from './edit-schema.ts';
-import { ALL_BUT, MORE, REPLACING } from './intents.ts';
+import { ALL_BUT, KEEPING, MORE, REPLACING, UNWANTED } from './intents.ts';
 import { judgeRemoval } from './removals.ts';
-import { clausesOf, withoutVat } from './request.ts';
+import { clausesOf } from './request.ts';
 import { isScaling, saidScalings, scaleLine } from './scale-line.ts';
-import { isNamed, lineLabelled, meantLine } from './targets.ts';
+import { isNamed, lineLabelled, meantLine, onlyNames, saidAbout } from './targets.ts';
 
 type RevisedLine = AiRevision['lines'][number];
 
@@ -33,20 +31,19 @@ function onlyAboutFigures(reading: Reading, edits: readonly Edit[]): Reading {
 
 /** For a line that no edit changed, though the request says "drop the skip" or "and the skip". */
 function unappliedWishes(line: AiLine, lines: readonly AiLine[], reading: Reading): Flag[] {
-  const { figures } = reading;
-  const folded = withoutVat(reading);
+  const folded = saidAbout(line, reading);
   if (ALL_BUT.test(folded)) return [];
   return clausesOf(reading).flatMap((clause) => {
     const words = folded.slice(clause.start, clause.end);
+    if (KEEPING.test(words)) return [];
     const isRepriced = OTHER_PRICE.test(words);
     const goesOn =
       (/\b(?:and|et) $/.test(folded.slice(0, clause.start)) ||
         /^ (?:and|et) /.test(folded.slice(clause.end))) &&
       !line.uncertain.includes('vat_rate') &&
-      !figures.some((figure) => overlap(figure, clause)) &&
-      keysOf(words).every((key) => hasKin(key, keysOf(line.description)));
+      onlyNames(clause, [line], reading);
     const isAsked =
-      isRepriced || goesOn || WITHDRAWAL.test(words) || saidScalings(reading, clause).length > 0;
+      isRepriced || goesOn || UNWANTED.test(words) || saidScalings(reading, clause).length > 0;
     return isAsked && (isNamed(line, lines, reading, clause) || (isRepriced && lines.length === 1))
       ? [flag(isRepriced ? 'unit_price' : 'quantity', 'unclear', quote(reading, clause))]
       : [];

@@ -5,41 +5,51 @@ import type { Figure } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
 import { overlap, type Span } from '../reading/spans.ts';
 import { withFlags } from './change-line.ts';
+import type { Edit } from './edit-schema.ts';
 import { ALL_BUT } from './intents.ts';
-import { clauseAround } from './request.ts';
-import { namedLines } from './targets.ts';
+import { clauseAround, clausesOf } from './request.ts';
+import { isNamed, lineLabelled, namedLines, onlyNames } from './targets.ts';
 
-/** What follows the rate in "10 % VAT on the tiles and the grout". */
-const SAYS_WHERE =
-  /^(?: \w+){0,3} (?:on|for|to|from|sur|pour|du)\b[^,;.\n]*?(?: (?:and|et) (?:(?:the|l[ea]s?) |l')?\w+)*(?=$|[,;.\n]| (?:and|but|et|mais) )/;
+const SAYS_WHERE = /^(?: \w+){0,3} (?:on|for|to|from|sur|pour|du)\b(?! everything| tout\b)/;
 
-/** Dictation runs on, so a line's name after the rate counts only if "on" or "for" leads to it. */
-function scopeOf(rate: Figure, reading: Reading): Span {
-  const where = SAYS_WHERE.exec(reading.folded.slice(rate.reach))?.[0] ?? '';
-  return { start: clauseAround(reading, rate).start, end: rate.reach + where.length };
+/** The words that say what a rate is for, as in "10 % VAT on the tiles, the grout and the trim". */
+function scopeOf(rate: Figure, reading: Reading, lines: readonly AiLine[]): Span {
+  const clauses = clausesOf(reading);
+  const own = clauseAround(reading, rate);
+  const isOther = (clause: Span): boolean => !onlyNames(clause, lines, reading);
+  const start = clauses.findLast((one) => one.end < own.start && isOther(one))?.end ?? 0;
+  const end = clauses.find((one) => one.start > own.end && isOther(one))?.start;
+  // Dictation runs on, so a name after the rate counts only if "on" or "for" leads to it.
+  const leadsOn =
+    SAYS_WHERE.test(reading.folded.slice(rate.reach)) ||
+    /off$/.test(reading.folded.slice(0, rate.reach));
+  return { start, end: leadsOn ? (end ?? reading.text.length) : rate.reach };
 }
 
-/**
- * "10 % VAT on the tiles" is that line's own rate. One that names no line is the document's. A line
- * that is `edited` may be named for that reason alone.
- */
+/** "10 % VAT on the tiles" is that line's own rate. One that names no line is the document's. */
 export function reviseVat<Line extends AiLine>(
   reading: Reading,
   lines: readonly Line[],
-  edited: readonly AiLine[],
+  edits: readonly Edit[],
 ): { lines: Line[]; rate: number | null; flags: Flag[] } {
+  // A line with an edit may be named for that reason alone.
+  const edited = edits.flatMap(({ work }) => lineLabelled(work, lines) ?? []);
   const hasException = ALL_BUT.test(reading.folded);
   const rates = saidRates(reading).map((figure) => {
+    const scope = scopeOf(figure, reading, lines);
+    const named = namedLines(reading, lines, scope).filter((line) =>
+      isNamed(
+        line,
+        lines,
+        reading,
+        edited.includes(line) ? { ...scope, start: figure.reach } : scope,
+      ),
+    );
     const clause = clauseAround(reading, figure);
-    const scope = scopeOf(figure, reading);
-    const namedAfter = namedLines(reading, lines, { ...scope, start: figure.reach });
-    const isForVat = (line: AiLine): boolean => namedAfter.includes(line) || !edited.includes(line);
     return {
       rate: toBasisPoints(figure.value) / 100,
-      named: hasException ? [] : namedLines(reading, lines, scope).filter(isForVat),
-      // As in "add a boiler at 900 with 5 % VAT".
+      named: hasException ? [] : named,
       mayBeNarrower:
-        hasException ||
         scope.end > figure.reach ||
         namedLines(reading, lines, clause).length > 0 ||
         reading.figures.some((other) => other !== figure && overlap(other, clause)),
@@ -47,16 +57,25 @@ export function reviseVat<Line extends AiLine>(
       flags: [flag('vat_rate', 'unclear', quote(reading, clause))],
     };
   });
+
   const [general, another] = rates.filter(({ named }) => named.length === 0);
+  const accountedFor = [...edited, ...rates.flatMap(({ named }) => named)];
+  const mayBeForOneLine =
+    hasException ||
+    edits.some(({ action }) => action === 'add') ||
+    namedLines(reading, lines).some((line) => !accountedFor.includes(line));
+  const isClear = !another && !mayBeForOneLine && !general?.mayBeNarrower && !general?.isAmbiguous;
   return {
     rate: general?.rate ?? null,
-    flags:
-      general && (another || general.mayBeNarrower || general.isAmbiguous) ? general.flags : [],
+    flags: general && !isClear ? general.flags : [],
     lines: lines.map((line) => {
       const own = rates.find(({ named }) => named.includes(line));
-      if (!own) return line;
-      const isClear = own.named.length === 1 && !own.isAmbiguous;
-      return withFlags({ ...line, vat_rate: own.rate }, ['vat_rate'], isClear ? [] : own.flags);
+      if (!own) {
+        const keepsAnotherRate = general && (line.vat_rate ?? general.rate) !== general.rate;
+        return keepsAnotherRate ? withFlags(line, [], general.flags) : line;
+      }
+      const isSure = own.named.length === 1 && !own.isAmbiguous;
+      return withFlags({ ...line, vat_rate: own.rate }, ['vat_rate'], isSure ? [] : own.flags);
     }),
   };
 }

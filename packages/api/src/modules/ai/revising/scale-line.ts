@@ -3,8 +3,9 @@ import { toAmounts } from '../drafting/amounts.ts';
 import { flag } from '../drafting/flags.ts';
 import type { LineContext } from '../drafting/lines.ts';
 import { FREE } from '../drafting/qualifiers.ts';
+import { canBeQuantity } from '../reading/figures.ts';
 import { quote, type Reading } from '../reading/reading.ts';
-import { blankOut, pattern, type Span } from '../reading/spans.ts';
+import { blankOut, overlap, pattern, type Span } from '../reading/spans.ts';
 import { withFlags } from './change-line.ts';
 import { MORE, ONE_OF_THEM } from './intents.ts';
 import { clauseAround } from './request.ts';
@@ -23,7 +24,8 @@ const SCALINGS = {
   },
   free: { factor: 0, cue: pattern`${FREE}|\b(?:free|waive|offre|cadeau)\b` },
 };
-const ABOUT_THE_PRICE = /\b(?:price|rate|cost|charge|off|time|prix|tarif|taux|cher|factur[a-z]+)\b/;
+const ABOUT_THE_PRICE = pattern`\b(?:price|rate|cost|charge|off|double time|(?:is|are) (?:double|half)
+  |prix|tarif|taux|cher|factur[a-z]+)\b`;
 /** "Not free", "the first day is free" and "up by half" aren't the plain sum. */
 const QUALIFIED = pattern`n't|\b(?:not|pas|first|last|premiere?|derniere?)\b|${ONE_OF_THEM}|${MORE}`;
 export type Scaling = keyof typeof SCALINGS;
@@ -57,8 +59,12 @@ export function scaleLine<Line extends AiLine>(
     { quantity: scaled.quantity, price: scaled.unit_price, includedVatBp: 0, words },
     currency,
   );
-  const isClear =
-    isMeant && !QUALIFIED.test(clause) && saidScalings(reading, part).includes(scaling);
+  const isQualified =
+    QUALIFIED.test(clause) ||
+    saidScalings(reading, { start, end }).length > 1 ||
+    (scaling === 'free' &&
+      reading.figures.some((one) => canBeQuantity(one) && overlap(one, { start, end })));
+  const isClear = isMeant && !isQualified && saidScalings(reading, part).includes(scaling);
   return withFlags(
     { ...line, quantity, unit_price: fromCents(unit_price_cents, currency) },
     scaling === 'free' ? [field] : [],

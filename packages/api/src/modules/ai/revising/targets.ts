@@ -1,6 +1,6 @@
 import { searchKey, type AiLine, type Unit } from '@saybill/shared';
 import { clip, type Reading } from '../reading/reading.ts';
-import { overlap, type Span } from '../reading/spans.ts';
+import { blankOut, overlap, type Span } from '../reading/spans.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import { isLineNumber } from './request.ts';
 
@@ -25,6 +25,15 @@ export function labelOf(line: AiLine, lines: readonly AiLine[]): string {
   return twins.length > 0 ? `${name} (${twins.length + 1})` : name;
 }
 
+/** Every line is ranked for every other, which is slow on a long draft. */
+const knownKeys = new WeakMap<AiLine, string[]>();
+
+function keysOfLine(line: AiLine): string[] {
+  const keys = knownKeys.get(line) ?? [...new Set(keysOf(line.description))];
+  knownKeys.set(line, keys);
+  return keys;
+}
+
 /** The lines that the request, or a part of it, names by a word, place or old figure. Best first. */
 function rank(
   reading: Reading,
@@ -45,7 +54,7 @@ function rank(
   ];
   return lines
     .map((line) => {
-      const keys = keysOf(line.description);
+      const keys = keysOfLine(line);
       const named = keys.filter((key) => hasKin(key, said)).length;
       return { line, score: named + named / (keys.length + 1) + (placed.includes(line) ? 0.5 : 0) };
     })
@@ -82,9 +91,29 @@ export function isNamed(
   const better = named
     .slice(0, named.indexOf(line))
     .filter(({ description }) => description !== line.description)
-    .flatMap(({ description }) => keysOf(description));
+    .flatMap(keysOfLine);
   const words = reading.words.filter(({ key }) => !hasKin(key, better));
   return namedLines({ ...reading, words }, lines, part).includes(line);
+}
+
+/** Whether a clause holds nothing but names or numbers of lines, as in "and the gate". */
+export function onlyNames(clause: Span, lines: readonly AiLine[], reading: Reading): boolean {
+  const said = reading.words.filter((word) => overlap(word, clause));
+  const figures = reading.figures.filter((figure) => overlap(figure, clause));
+  return (
+    said.length + figures.length > 0 &&
+    said.every(({ key }) => lines.some((line) => hasKin(key, keysOfLine(line)))) &&
+    figures.every((figure) => isLineNumber(figure, reading.folded))
+  );
+}
+
+/** The folded request, less the "no VAT" and the name "skip" that would read as a line's removal. */
+export function saidAbout(line: AiLine, { folded, figures, words }: Reading): string {
+  const names = words.filter(
+    ({ key, start }) =>
+      hasKin(key, keysOfLine(line)) && /\b(?:the|rename) $/.test(folded.slice(0, start)),
+  );
+  return blankOut(folded, [...figures.filter(({ kind }) => kind === 'vat'), ...names]);
 }
 
 export function lineLabelled(label: string, lines: readonly AiLine[]): AiLine | undefined {
