@@ -59,7 +59,7 @@ describe('with a language model', () => {
       const names = Array.from({ length: 10 }, (_, index) => `Tiling, pattern ${batch}-${index}`);
       await Promise.all(names.map((name) => ana.createService({ name })));
     }
-    await ana.post('/ai/draft', { text: 'Tiling 12 m2 for Lina Morvan', type: 'invoice' });
+    await ana.post('/ai/draft', { text: 'Pattern tiling 12 m2 for Lina Morvan', type: 'invoice' });
 
     const [few, many] = models.chat.calls.map(({ body }) => body.messages);
     expect(many.slice(0, -1)).toEqual(few.slice(0, -1));

@@ -74,6 +74,16 @@ it('does not settle a doubt by losing the doubtful line', async () => {
   expect(reasons(draft.lines[1])).toEqual(['unit_price: unclear']);
 });
 
+it('shows the model only the saved services that the text singles out', async () => {
+  const names = ['Wall painting', 'Ceiling painting', 'Oven clean', 'Travel', 'Long travel'];
+  const services = names.map((name) => ({ name, unit: 'flat', unit_price_cents: 3500 }));
+  const model = answering(anAnswer([['Ceiling painting', 1, 250]]));
+  const request = { text: 'Paint the hall 250, the oven, travel', type: 'quote' };
+  const { lines } = await draftDocument(request, anAccount({ services }), model, neverAborted);
+  expect(model.questions[0].message).toMatch(/^Saved names: Travel; Oven clean\n/);
+  expect(reasons(lines[0])).toEqual(['description: not_said']);
+});
+
 it('does not talk the model into billing a saved service that was only mentioned', async () => {
   const model = answering(anAnswer([TAP]));
   const account = anAccount({

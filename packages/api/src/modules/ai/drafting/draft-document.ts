@@ -4,7 +4,7 @@ import { readText } from '../reading/reading.ts';
 import type { Account } from './account.ts';
 import { checkedDraft, isSounder } from './checked-draft.ts';
 import { draftQuestion, secondQuestion } from './draft-question.ts';
-import { mentionedServices } from './saved-services.ts';
+import { mentionedServices, namesToShow } from './saved-services.ts';
 import { excerptToReread, withReread } from './second-look.ts';
 
 /** Turns a description into a draft. The model says what each figure is for; code does the rest. */
@@ -16,7 +16,7 @@ export async function draftDocument(
 ): Promise<AiDraft> {
   const reading = readText(request.text);
   const services = mentionedServices(reading, account.services);
-  const serviceNames = services.map(({ service }) => service.name);
+  const serviceNames = namesToShow(reading, services);
   const sources = { request, reading, account, services };
 
   const answer = await model.answer(draftQuestion(reading, serviceNames), signal);

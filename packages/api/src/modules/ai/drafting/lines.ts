@@ -106,6 +106,8 @@ export function buildLine(answered: Trace, context: LineContext, doubts: Flag[] 
     ...(!isPriced && !trace.quantity && service && !['flat', 'unit'].includes(service.unit)
       ? [flag('quantity', 'not_said')]
       : []),
+    // The model put a saved name, such as "Ceiling painting", on work that was only called "paint".
+    ...(isPriced && match?.addsWords ? [flag('description', 'not_said')] : []),
     ...rate.flags,
     ...vat.flags,
     ...amounts.flags,

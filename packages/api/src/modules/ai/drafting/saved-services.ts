@@ -3,6 +3,7 @@ import type { Reading } from '../reading/reading.ts';
 import { hasKin, keysOf } from '../reading/words.ts';
 import type { SavedService } from './account.ts';
 
+const MAX_CONSIDERED = 40;
 const MAX_SHOWN = 8;
 const MAX_SHOWN_CHARS = 80;
 
@@ -33,6 +34,24 @@ export function mentionedServices(
     .sort((a, b) => b.share - a.share || b.keys.length - a.keys.length);
 }
 
+/**
+ * The services that the text singles out. Shown every one that shares the word "paint", a small
+ * model makes a line of each.
+ */
+export function namesToShow({ words }: Reading, mentioned: readonly MentionedService[]): string[] {
+  const said = [...new Set(words.map(({ key }) => key))];
+  const isSingledOut = (one: MentionedService): boolean => {
+    const shared = said.filter((key) => hasKin(key, one.keys));
+    return mentioned.every(
+      (other) => other === one || !shared.every((key) => hasKin(key, other.keys)),
+    );
+  };
+  return mentioned
+    .slice(0, MAX_CONSIDERED)
+    .filter((one) => one.share === 1 || (one.share >= 0.5 && isSingledOut(one)))
+    .map(({ service }) => service.name);
+}
+
 /** A few names, so that the model calls the work what the user saved it as. It sees no price. */
 export function listForModel(serviceNames: readonly string[]): string {
   const names = serviceNames
@@ -45,6 +64,8 @@ export interface ServiceMatch {
   service: SavedService;
   /** False when the user said only part of its name, or may mean other work. */
   isCertain: boolean;
+  /** The description has words of its name that the user didn't say. */
+  addsWords?: boolean;
 }
 
 /** "The photo booth" may be the saved "Photo booth with prints", if it can be no other. */
@@ -88,6 +109,7 @@ export function serviceFor(
   const isSameWork = addsNothing || saidUnit === best.service.unit;
   return {
     service: best.service,
+    addsWords: best.share < 1,
     isCertain: best.share === 1 && isSameWork && !hasTwin && !mayDifferInSize,
   };
 }

@@ -9,7 +9,7 @@ import type { Account } from '../drafting/account.ts';
 import { checkClientEmail, checkClientName } from '../drafting/client.ts';
 import { flagLeftovers } from '../drafting/leftovers.ts';
 import { flag, flaggedFields, replaceFlags } from '../drafting/flags.ts';
-import { mentionedServices } from '../drafting/saved-services.ts';
+import { mentionedServices, namesToShow } from '../drafting/saved-services.ts';
 import { checkCurrency, checkPeriod } from '../drafting/terms.ts';
 import { traceLines, type Trace } from '../drafting/traces.ts';
 import { toBasisPoints } from '../drafting/vat.ts';
@@ -39,7 +39,7 @@ export async function reviseDraft(
 ): Promise<AiRevision> {
   const asked = readRequest(text, draft.lines.length);
   const services = mentionedServices(asked, account.services);
-  const serviceNames = services.map(({ service }) => service.name);
+  const serviceNames = namesToShow(asked, services);
   const answer = await model.answer(revisionQuestion(asked, draft.lines, serviceNames), signal);
   const edits = askedEdits(answer, draft.lines, asked);
   const reading = withoutOldFigures(asked, figureChanges(edits, draft.lines));
