@@ -139,7 +139,7 @@ it('does not read a count of lines as a quantity to take off', async () => {
   ]);
   expect([lines[0].description, flags.map(({ words }) => words)]).toEqual([
     'Brushes',
-    ['two', 'Painting'],
+    ['two', 'remove the first two lines'],
   ]);
 });
 
@@ -193,11 +193,11 @@ it.each([
   );
 });
 
-it('names a line that it removed under another name', async () => {
+it('points out a removal that called the line by another name', async () => {
   const { lines, flags } = await revised(draft, 'drop the tools', [edit('remove', 'Brushes')]);
   expect([lines, flags]).toEqual([
     [painting, gate],
-    [{ field: 'lines', reason: 'unclear', words: 'Brushes' }],
+    [{ field: 'lines', reason: 'unclear', words: 'drop the tools' }],
   ]);
 });
 

@@ -58,7 +58,7 @@ function mayNotBeNew({ passage }: Trace, reading: Reading): Flag[] {
     : [];
 }
 
-/** The lines after the edits. The flags name work that may be missing from them. */
+/** The lines after the edits. The flags are for work that may be missing from them. */
 export function reviseLines(
   lines: RevisedLine[],
   edits: readonly Edit[],
@@ -87,10 +87,11 @@ export function reviseLines(
         line = rename(line, edit.name ?? '', reading);
       } else if (edit.action === 'remove') {
         const removal = judgeRemoval(original, lines, reading, part);
-        if (removal === 'guessed') guessedRemovals.push(flag('lines', 'unclear', line.description));
+        const words = quote(reading, part);
+        if (removal === 'guessed') guessedRemovals.push(flag('lines', 'unclear', words));
         if (removal === 'guessed' || removal === 'asked') return [];
         if (removal === 'unfounded') {
-          line = withFlags(line, [], [flag('quantity', 'unclear', quote(reading, part))]);
+          line = withFlags(line, [], [flag('quantity', 'unclear', words)]);
         }
       }
     }
