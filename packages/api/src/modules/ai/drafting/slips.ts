@@ -33,7 +33,7 @@ export function withoutEchoedPrice<Line extends AnsweredLine>(
 }
 
 /** In "mowing 60, hedge 25 m at 6", the 25 stands between the hedge and its rate. */
-function withoutBorrowedQuantity(trace: Trace, _: number, traces: readonly Trace[]): AnsweredLine {
+function withoutBorrowedQuantity(trace: Trace, traces: readonly Trace[]): AnsweredLine {
   const { line, quantity } = trace;
   const isBorrowed = traces.some(
     ({ anchor, price }) =>
@@ -99,7 +99,11 @@ export function withoutSlips(
   const unpadded = answered
     .filter((line) => !isNoWork(line))
     .map((line) => withoutEchoedPrice(line, reading));
-  const traces = traceLines(reading, traceLines(reading, unpadded).map(withoutBorrowedQuantity));
+  const asAnswered = traceLines(reading, unpadded);
+  const traces = traceLines(
+    reading,
+    asAnswered.map((trace) => withoutBorrowedQuantity(trace, asAnswered)),
+  );
   const lines = new Map<Trace, AnsweredLine>();
   for (const trace of traces) {
     if (isTotal(trace, traces, reading)) continue;

@@ -1,7 +1,7 @@
 import { ENDS_AN_ITEM } from '../reading/cues.ts';
 import type { Figure } from '../reading/figures.ts';
 import type { Reading } from '../reading/reading.ts';
-import { covering } from '../reading/spans.ts';
+import { overlap } from '../reading/spans.ts';
 import { countsThings, hasKin, isFrench, keysOf } from '../reading/words.ts';
 import type { Trace } from './traces.ts';
 
@@ -11,13 +11,13 @@ import type { Trace } from './traces.ts';
 const NAME_BEFORE = /\p{L} \p{Ll}?\p{Lu}[\p{L}\d]*[ -]$/u;
 const ARTICLE_BEFORE = /\b(?:an?|his|her|their) $/;
 
-/** One side of "205/55" or "40x60", said within an item that has its price elsewhere. */
-function isDimension(figure: Figure, price: Figure, { folded }: Reading): boolean {
-  const { start, end } = covering([figure, price]);
+/** One side of "205/55" or "40x60", between a line's work and its price. */
+function isDimension(figure: Figure, { core, price }: Trace, { folded }: Reading): boolean {
+  if (!core || !price || !overlap(figure, core)) return false;
   const isJoined =
     /\d[x/]$/.test(folded.slice(0, figure.start)) || /^[x/]\d/.test(folded.slice(figure.end));
-  const between = folded.slice(start, end);
-  return isJoined && figure.end + 1 < price.start && !ENDS_AN_ITEM.test(between);
+  const between = folded.slice(figure.end, price.start);
+  return isJoined && between.includes(' ') && !ENDS_AN_ITEM.test(between);
 }
 
 /** "A 40 gallon heater, 900" describes the line's own work, unlike "a 20 call-out". */
@@ -43,9 +43,8 @@ export function namesOrSizes(figure: Figure, trace: Trace, reading: Reading): bo
 
   const followsName =
     NAME_BEFORE.test(text.slice(0, figure.start)) &&
-    // "Fourniture Velux 480, pose 250" has the same shape, so the model must have copied the number.
-    (text[figure.start - 1] === '-' ||
-      (!!(price.currency ?? price.basis) &&
-        trace.line.work.split(' ').includes(String(figure.value))));
-  return followsName || isAttribute(figure, trace, reading) || isDimension(figure, price, reading);
+    !!(price.currency ?? price.basis) &&
+    // "Fourniture Velux 480, pose 250 €" has the same shape, so the model must have copied the number.
+    (text[figure.start - 1] === '-' || trace.line.work.split(' ').includes(String(figure.value)));
+  return followsName || isAttribute(figure, trace, reading) || isDimension(figure, trace, reading);
 }

@@ -21,14 +21,16 @@ export function countOf(
     .filter((figure) => canBeQuantity(figure) && overlap(figure, part))
     .find((figure) => (figure.unit ? figure.unit === line.unit : isCounted(figure)));
   if (count) return shownValue(count);
-  const ones = spansOf(folded, /\b(?:one|an?|une?)\b/).filter((word) => overlap(word, part));
+  const ones = spansOf(folded, /(?<!add |ajoute[rsz]? )\b(?:one|an?|une?)\b/).filter((word) =>
+    overlap(word, part),
+  );
   return ones.some(isCounted) ? 1 : undefined;
 }
 
 /**
  * What to make of the model's wish to remove a line, for which it `quoted` a part of the request.
- * It is `guessed` when that part calls the line by another name or only implies that it goes, and
- * `denied` when the request says to keep it.
+ * It is `guessed` when that part calls the line by another name or only implies that it goes,
+ * `unfounded` when it is about something else, and `denied` when the request says to keep the line.
  */
 export function judgeRemoval(
   line: AiLine,

@@ -25,7 +25,7 @@ export function labelOf(line: AiLine, lines: readonly AiLine[]): string {
   return twins.length > 0 ? `${name} (${twins.length + 1})` : name;
 }
 
-/** Every line is ranked for every other, which is slow on a long draft. */
+/** Each clause of a request ranks every line. */
 const knownKeys = new WeakMap<AiLine, string[]>();
 
 function keysOfLine(line: AiLine): string[] {
@@ -80,20 +80,34 @@ export function meantLine(
 }
 
 /** "The wire brushes" has a word of the line "Brushes", but only as part of another's name. */
+function distinctlyNamed(reading: Reading, lines: readonly AiLine[], part: Span): AiLine[] {
+  const placed = namedLines({ ...reading, words: [] }, lines, part);
+  const named: AiLine[] = [];
+  let unclaimed = reading.words.filter((word) => overlap(word, part));
+  for (const line of namedLines(reading, lines, part)) {
+    const rest = unclaimed.filter(({ key }) => !hasKin(key, keysOfLine(line)));
+    const isTwin = named.some(({ description }) => description === line.description);
+    if (rest.length < unclaimed.length || isTwin) named.push(line);
+    unclaimed = rest;
+  }
+  return [...placed, ...named];
+}
+
+/** Every line asks about every clause, which would take seconds on a long draft. */
+const knownNames = new WeakMap<readonly AiLine[], Map<string, AiLine[]>>();
+
+/** `lines` must be those of this one request, since the answers are kept with them. */
 export function isNamed(
   line: AiLine,
   lines: readonly AiLine[],
   reading: Reading,
   part: Span,
 ): boolean {
-  const named = namedLines(reading, lines, part);
-  if (!named.includes(line)) return false;
-  const better = named
-    .slice(0, named.indexOf(line))
-    .filter(({ description }) => description !== line.description)
-    .flatMap(keysOfLine);
-  const words = reading.words.filter(({ key }) => !hasKin(key, better));
-  return namedLines({ ...reading, words }, lines, part).includes(line);
+  const known = knownNames.get(lines) ?? new Map<string, AiLine[]>();
+  const key = `${part.start}-${part.end}`;
+  const named = known.get(key) ?? distinctlyNamed(reading, lines, part);
+  knownNames.set(lines, known.set(key, named));
+  return named.includes(line);
 }
 
 /** Whether a clause holds nothing but names or numbers of lines, as in "and the gate". */
