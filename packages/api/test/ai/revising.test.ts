@@ -1,17 +1,6 @@
 import { expect, it } from 'vitest';
-import { amounts, drafted, reasons, revised } from './support.ts';
-
-const draft = await drafted(
-  'Painting 3 days at 250, 4 brushes at 6, fix the gate, for Dupont, dupont@example.com',
-  [
-    ['Painting', 3, 250],
-    ['Brushes', 4, 6],
-    ['Fix the gate', 1, 0],
-  ],
-  { client: 'Dupont' },
-);
-const [painting, brushes, gate] = draft.lines.map((line, origin) => ({ ...line, origin }));
-const edit = (action, work, quantity = 0, price = 0) => ({ action, work, quantity, price });
+import { brushes, draft, edit, gate, painting } from './draft-to-change.ts';
+import { amounts, reasons, revised } from './support.ts';
 
 it('changes what was asked and nothing else', async () => {
   const { lines, ...rest } = await revised(draft, 'make it four days and add 40 for travel', [
@@ -118,39 +107,6 @@ it('takes an amount off a price exactly', async () => {
   expect(amounts(lines[1])).toEqual([4, 'unit', 5.9]);
 });
 
-it('removes a line only when asked to', async () => {
-  const removal = [{ action: 'remove', work: 'Brushes' }];
-  expect((await revised(draft, 'drop the brushes', removal)).lines).toEqual([painting, gate]);
-  for (const text of [
-    'drop the gate',
-    "don't remove the brushes",
-    'no VAT on the brushes',
-    'drop all but the brushes',
-  ]) {
-    expect((await revised(draft, text, removal)).lines.map(amounts)).toEqual(
-      draft.lines.map(amounts),
-    );
-  }
-});
-
-it('does not read a count of lines as a quantity to take off', async () => {
-  const { lines, flags } = await revised(draft, 'remove the first two lines', [
-    edit('remove', 'Painting'),
-  ]);
-  expect([lines[0].description, flags.map(({ words }) => words)]).toEqual([
-    'Brushes',
-    ['two', 'remove the first two lines'],
-  ]);
-});
-
-it.each(['drop the gate and the brushes', 'drop the gate, double the brushes'])(
-  'flags a line that the model passed over in %j',
-  async (text) => {
-    const { lines } = await revised(draft, text, [edit('remove', 'Fix the gate')]);
-    expect(lines.map(reasons)).toEqual([[], ['quantity: unclear']]);
-  },
-);
-
 it('tells two lines of one name apart', async () => {
   const twins = { ...draft, lines: [draft.lines[1], { ...draft.lines[1] }] };
   const { lines } = await revised(twins, 'line 2 is 7 €', [edit('set', 'Brushes (2)', 0, 7)]);
@@ -177,44 +133,6 @@ it.each([
   const { vat_rate, lines, flags } = await revised(draft, text, edits);
   expect([vat_rate, lines.map((line) => line.vat_rate)]).toEqual([general, own]);
   expect(flags.map(({ field }) => field)).toEqual(general === 10 ? ['vat_rate'] : []);
-});
-
-it.each([
-  ['drop the brushes and make the painting 4 days', ['Brushes', 'Painting'], ['Brushes']],
-  ['drop the brushes and the gate', ['Brushes', 'Fix the gate'], ['Brushes', 'Fix the gate']],
-  ['remove the painting it was a mistake', ['Painting'], ['Painting']],
-  ['remove the wire brushes', ['Brushes', 'Wire brushes'], ['Wire brushes']],
-])('removes no more than %j names', async (text, answered, gone) => {
-  const lines = [...draft.lines, { ...draft.lines[1], description: 'Wire brushes' }];
-  const edits = answered.map((work) => ({ action: 'remove', work }));
-  const kept = (await revised({ ...draft, lines }, text, edits)).lines.map(({ origin }) => origin);
-  expect(lines.filter((_, index) => !kept.includes(index)).map((line) => line.description)).toEqual(
-    gone,
-  );
-});
-
-it('points out a removal that called the line by another name', async () => {
-  const { lines, flags } = await revised(draft, 'drop the tools', [edit('remove', 'Brushes')]);
-  expect([lines, flags]).toEqual([
-    [painting, gate],
-    [{ field: 'lines', reason: 'unclear', words: 'drop the tools' }],
-  ]);
-});
-
-it('removes lines by their numbers', async () => {
-  const edits = [edit('remove', 'Brushes'), edit('remove', 'Fix the gate')];
-  expect(await revised(draft, 'delete lines 2 and 3', edits)).toMatchObject({
-    lines: [painting],
-    flags: [],
-  });
-});
-
-it('does not hold a dictated removal against the next figure', async () => {
-  const { lines } = await revised(draft, 'take the gate off the painting is four days', [
-    { ...edit('remove', 'Fix the gate'), words: 'take the gate off' },
-    edit('set', 'Painting', 4),
-  ]);
-  expect(lines).toMatchObject([{ quantity: 4, flags: [] }, brushes]);
 });
 
 it('flags a new line that the request spoke of as an old one', async () => {
@@ -289,28 +207,6 @@ it('leaves alone the lines that a model spreads a new price to', async () => {
   const edits = ['Painting', 'Brushes', 'Fix the gate'].map((work) => edit('set', work, 0, 260));
   const { lines } = await revised(draft, 'the painting is 260 a day', edits);
   expect(lines).toEqual([expect.objectContaining({ unit_price: 260, flags: [] }), brushes, gate]);
-});
-
-it.each([
-  ['brushes take one off', edit('remove', 'Brushes'), 'quantity: unclear'],
-  [
-    'the brushes are free',
-    { action: 'rename', work: 'Brushes', name: 'Free' },
-    'unit_price: unclear',
-  ],
-])('keeps and flags the line when the model overdoes %j', async (text, change, reason) => {
-  const line = (await revised(draft, text, [change])).lines[1];
-  expect([line.description, amounts(line), reasons(line)]).toEqual([
-    'Brushes',
-    [4, 'unit', 6],
-    [reason],
-  ]);
-});
-
-it('keeps a line that the request says to leave', async () => {
-  const edits = [edit('remove', 'Brushes'), edit('remove', 'Fix the gate')];
-  const { lines } = await revised(draft, 'leave the brushes and take the gate off', edits);
-  expect(lines).toEqual([painting, brushes]);
 });
 
 it('points a discount out, and does not take it for a client', async () => {

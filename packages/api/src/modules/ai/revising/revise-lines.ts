@@ -67,12 +67,11 @@ export function reviseLines(
 ): { lines: RevisedLine[]; flags: Flag[] } {
   const { reading } = context;
   const aboutFigures = onlyAboutFigures(reading, edits);
+  const targets = edits.map(({ action, work }) => action !== 'add' && lineLabelled(work, lines));
   const guessedRemovals: Flag[] = [];
 
   const kept = lines.flatMap((original) => {
-    const own = edits.filter(
-      (edit) => edit.action !== 'add' && lineLabelled(edit.work, lines) === original,
-    );
+    const own = edits.filter((_, index) => targets[index] === original);
     let line = original;
     for (const edit of own) {
       const part = locate(reading, edit.words) ?? { start: 0, end: reading.text.length };
